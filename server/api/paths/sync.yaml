@@ -1,0 +1,99 @@
+PushItem:
+  type: object
+  required: [id, entity, op, modifiedAt, payload]
+  properties:
+    id: {$ref: '../schemas/common.yaml#/Id'}
+    entity: {type: string, maxLength: 100}
+    op: {type: string, enum: [create, update, delete]}
+    modifiedAt: {$ref: '../schemas/common.yaml#/Instant'}
+    baseVersion: {type: integer, minimum: 0, maximum: 9007199254740991}
+    payload:
+      type: object
+      description: The whole record. A delete needs only its id.
+      required: [id]
+      additionalProperties: true
+      properties:
+        id: {$ref: '../schemas/common.yaml#/Id'}
+PushResult:
+  type: object
+  required: [id, status]
+  properties:
+    id: {type: string, description: The id of the item.}
+    status: {type: integer, description: '200, 403, 409 or 422.'}
+    record: {$ref: '../schemas/common.yaml#/Record'}
+    superseded:
+      type: boolean
+      description: A later concurrent write was kept instead of this one.
+    replaced: {$ref: '../schemas/common.yaml#/Record'}
+    error: {$ref: '../schemas/common.yaml#/Error'}
+PullPage:
+  type: object
+  required: [changes, cursor, hasMore]
+  properties:
+    changes:
+      type: object
+      description: Keyed by entity. Entities without changes are absent.
+      additionalProperties:
+        type: object
+        required: [records, deletedIds]
+        properties:
+          records:
+            type: array
+            items: {$ref: '../schemas/common.yaml#/Record'}
+          deletedIds:
+            type: array
+            items: {$ref: '../schemas/common.yaml#/Id'}
+    cursor: {type: string}
+    hasMore: {type: boolean}
+Pull:
+  get:
+    operationId: pullChanges
+    summary: Read one page of the changes after a cursor.
+    description: 410 means that the cursor is void and the client must pull everything.
+    parameters:
+      - name: since
+        in: query
+        allowEmptyValue: true
+        schema: {type: string, maxLength: 1000}
+    responses:
+      '200':
+        description: One page.
+        content:
+          application/json:
+            schema: {$ref: '#/PullPage'}
+      default: {$ref: '../schemas/common.yaml#/ErrorResponse'}
+Push:
+  post:
+    operationId: pushChanges
+    summary: Apply outbox items in order.
+    description: >-
+      At most 500 items and 4 MB (413). Each item is validated separately and
+      has its own result. A repeated item returns its stored result.
+    x-handler-validates-body: true
+    requestBody:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [deviceId, sentAt, items]
+            properties:
+              deviceId: {type: string, minLength: 1, maxLength: 100}
+              sentAt: {$ref: '../schemas/common.yaml#/Instant'}
+              items:
+                type: array
+                maxItems: 500
+                items: {$ref: '#/PushItem'}
+    responses:
+      '200':
+        description: One result per item, in order.
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [results]
+              properties:
+                results:
+                  type: array
+                  items: {$ref: '#/PushResult'}
+      default: {$ref: '../schemas/common.yaml#/ErrorResponse'}

@@ -1,0 +1,43 @@
+Role: {type: string, enum: [worker, supervisor, admin]}
+Email: {type: string, maxLength: 320}
+EmployeeNumber: {type: string, maxLength: 50}
+ContractHours: {type: number, format: double, minimum: 0.25, maximum: 24}
+Company:
+  type: object
+  required: [id, name, orgNumber]
+  properties:
+    id: {$ref: './common.yaml#/Id'}
+    version: {$ref: './common.yaml#/Version'}
+    name: {$ref: './common.yaml#/RequiredText'}
+    orgNumber: {$ref: './common.yaml#/RequiredText'}
+    workingTimeLimits:
+      type: string
+      enum: [statutory, unionAgreement]
+      description: Unchanged when absent.
+User:
+  type: object
+  description: A worker reads only id, name, phone, role and active of a colleague.
+  required: [id, name, role, active]
+  properties:
+    id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
+    version: {$ref: './common.yaml#/Version'}
+    name: {$ref: './common.yaml#/RequiredText'}
+    phone: {$ref: './common.yaml#/Text'}
+    role: {$ref: '#/Role'}
+    active: {type: boolean}
+    email: {$ref: '#/Email'}
+    employeeNumber: {$ref: '#/EmployeeNumber'}
+    contractHoursPerDay: {$ref: '#/ContractHours'}
+    birthDate: {$ref: './common.yaml#/Date'}
+    hmsCardNumber: {$ref: './common.yaml#/Text'}
+    previousContracts:
+      type: array
+      readOnly: true
+      description: Oldest first. Each applies to the dates before its `endsBefore`.
+      items:
+        type: object
+        required: [endsBefore, hoursPerDay]
+        properties:
+          endsBefore: {$ref: './common.yaml#/Date'}
+          hoursPerDay: {$ref: '#/ContractHours'}

@@ -1,0 +1,108 @@
+// Package account creates companies and administers their users.
+package account
+
+import (
+	"context"
+	"encoding/json"
+	"maps"
+
+	"github.com/google/uuid"
+
+	"feltvern.no/server/internal/access"
+	"feltvern.no/server/internal/apperror"
+	"feltvern.no/server/internal/auth"
+	"feltvern.no/server/internal/company"
+	"feltvern.no/server/internal/recordsync"
+)
+
+// Service writes companies and users through their sync definitions, together with passwords.
+type Service struct {
+	engine *recordsync.Engine
+	hasher *auth.PasswordHasher
+}
+
+// NewService returns a service that writes through engine.
+func NewService(engine *recordsync.Engine, hasher *auth.PasswordHasher) *Service {
+	return &Service{engine: engine, hasher: hasher}
+}
+
+// NewCompany describes a company and its first administrator.
+type NewCompany struct {
+	Name, OrgNumber                      string
+	AdminName, AdminEmail, AdminPassword string
+}
+
+// CreateCompany creates a company and returns its administrator.
+func (s *Service) CreateCompany(ctx context.Context, details NewCompany) (admin *company.User, err error) {
+	actor := access.Actor{CompanyID: uuid.NewString(), UserID: uuid.NewString(), Role: access.Admin}
+	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
+		if err := tx.ApplyPayload("company", actor.CompanyID, map[string]any{"name": details.Name, "orgNumber": details.OrgNumber}); err != nil {
+			return err
+		}
+		admin, err = s.saveUser(tx, newActiveUser(actor.UserID), map[string]any{
+			"name": details.AdminName, "email": details.AdminEmail, "password": details.AdminPassword, "role": string(access.Admin),
+		})
+		return err
+	})
+	return admin, err
+}
+
+// CreateUser creates a user from fields, which are those of the User schema and an optional password.
+func (s *Service) CreateUser(ctx context.Context, actor access.Actor, fields map[string]any) (user *company.User, err error) {
+	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
+		user, err = s.saveUser(tx, newActiveUser(uuid.NewString()), fields)
+		return err
+	})
+	return user, err
+}
+
+// UpdateUser changes the given fields of a user.
+func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, userID string, fields map[string]any) (user *company.User, err error) {
+	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
+		current, err := recordsync.FindRecord[company.User](tx, userID)
+		if err != nil {
+			return err
+		}
+		if current == nil {
+			return apperror.NewNotFound("user %s does not exist", userID)
+		}
+		user, err = s.saveUser(tx, current, fields)
+		return err
+	})
+	return user, err
+}
+
+func newActiveUser(id string) *company.User {
+	return &company.User{Metadata: recordsync.Metadata{ID: id}, Active: true}
+}
+
+// saveUser stores base with fields applied over it, and returns the stored user.
+func (s *Service) saveUser(tx *recordsync.Tx, base *company.User, fields map[string]any) (*company.User, error) {
+	payload, err := convertToPayload(base)
+	if err != nil {
+		return nil, err
+	}
+	maps.Copy(payload, fields)
+	if err := tx.ApplyPayload(base.GetEntityName(), base.ID, payload); err != nil {
+		return nil, err
+	}
+	if password, ok := fields["password"].(string); ok {
+		passwordHash, err := s.hasher.HashPassword(password)
+		if err != nil {
+			return nil, err
+		}
+		if err := auth.SetPasswordHash(tx.DB, base.ID, passwordHash, tx.Actor.SessionID); err != nil {
+			return nil, err
+		}
+	}
+	return recordsync.FindRecord[company.User](tx, base.ID)
+}
+
+func convertToPayload(user *company.User) (payload map[string]any, err error) {
+	encoded, err := json.Marshal(user)
+	if err != nil {
+		return nil, err
+	}
+	err = json.Unmarshal(encoded, &payload)
+	return payload, err
+}

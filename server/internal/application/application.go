@@ -1,0 +1,55 @@
+// Package application assembles the server from its packages.
+package application
+
+import (
+	"log/slog"
+	"net/http"
+	"time"
+
+	"gorm.io/gorm"
+
+	"feltvern.no/server/internal/account"
+	"feltvern.no/server/internal/auth"
+	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/httpapi"
+	"feltvern.no/server/internal/recordsync"
+)
+
+// Dependencies are what differs between production and tests.
+type Dependencies struct {
+	DB     *gorm.DB
+	Now    func() time.Time
+	Hasher *auth.PasswordHasher
+	Logger *slog.Logger
+}
+
+// Application is the assembled server.
+type Application struct {
+	httpapi.Services
+	Handler http.Handler
+}
+
+// New assembles the services and the HTTP handler.
+func New(settings config.Server, dependencies Dependencies) (*Application, error) {
+	services := httpapi.Services{
+		DB:       dependencies.DB,
+		Logger:   dependencies.Logger,
+		Sync:     newEngine(dependencies),
+		Auth:     auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher),
+		Accounts: NewAccountService(dependencies),
+	}
+	handler, err := httpapi.NewHandler(settings, services)
+	if err != nil {
+		return nil, err
+	}
+	return &Application{Services: services, Handler: handler}, nil
+}
+
+// NewAccountService returns the one service that the create-company command needs.
+func NewAccountService(dependencies Dependencies) *account.Service {
+	return account.NewService(newEngine(dependencies), dependencies.Hasher)
+}
+
+func newEngine(dependencies Dependencies) *recordsync.Engine {
+	return recordsync.NewEngine(dependencies.DB, dependencies.Now, ListEntities())
+}

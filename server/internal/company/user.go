@@ -1,0 +1,69 @@
+package company
+
+import (
+	"math"
+	"slices"
+	"strings"
+
+	"feltvern.no/server/internal/access"
+	"feltvern.no/server/internal/calendar"
+	"feltvern.no/server/internal/recordsync"
+)
+
+// DefaultContractHours is the working day of a user without another contract.
+const DefaultContractHours = 7.5
+
+// User is an employee with an account. The password hash is stored apart from it, by package auth.
+type User struct {
+	recordsync.Metadata
+	Name   string      `json:"name"`
+	Phone  string      `json:"phone"`
+	Role   access.Role `json:"role"`
+	Active bool        `json:"active"`
+	PersonalDetails
+}
+
+// PersonalDetails holds the fields that only the user and supervisors read.
+type PersonalDetails struct {
+	Email               string             `json:"email,omitempty"`
+	EmployeeNumber      string             `json:"employeeNumber,omitempty"`
+	ContractHoursPerDay float64            `json:"contractHoursPerDay,omitempty"`
+	PreviousContracts   []PreviousContract `json:"previousContracts,omitempty" gorm:"serializer:json"`
+	BirthDate           calendar.Date      `json:"birthDate,omitempty"`
+	HMSCardNumber       string             `json:"hmsCardNumber,omitempty"`
+}
+
+// PreviousContract holds the contract hours that applied before a date.
+type PreviousContract struct {
+	EndsBefore  calendar.Date `json:"endsBefore"`
+	HoursPerDay float64       `json:"hoursPerDay"`
+}
+
+// GetEntityName implements recordsync.Record.
+func (*User) GetEntityName() string { return "user" }
+
+// GetContractMinutes returns the length of the working day under the contract in force on date.
+func (u *User) GetContractMinutes(date calendar.Date) int {
+	hours := u.ContractHoursPerDay
+	for _, contract := range u.PreviousContracts {
+		if date < contract.EndsBefore {
+			hours = contract.HoursPerDay
+			break
+		}
+	}
+	return int(math.Round(hours * 60))
+}
+
+// setContractHours starts a contract on firstDate and keeps the replaced one for earlier dates.
+func (u *User) setContractHours(hoursPerDay float64, firstDate calendar.Date) {
+	if u.ContractHoursPerDay != 0 && u.ContractHoursPerDay != hoursPerDay {
+		replaced := PreviousContract{EndsBefore: firstDate, HoursPerDay: u.ContractHoursPerDay}
+		u.PreviousContracts = append(slices.Clone(u.PreviousContracts), replaced)
+	}
+	u.ContractHoursPerDay = hoursPerDay
+}
+
+// NormalizeEmail returns the form in which an e-mail address is stored and compared.
+func NormalizeEmail(email string) string {
+	return strings.ToLower(strings.TrimSpace(email))
+}

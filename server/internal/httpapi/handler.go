@@ -1,0 +1,84 @@
+// Package httpapi serves the routes of api/openapi.yaml.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"feltvern.no/server/internal/account"
+	"feltvern.no/server/internal/apperror"
+	"feltvern.no/server/internal/auth"
+	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/openapi"
+	"feltvern.no/server/internal/recordsync"
+)
+
+// Services are what the handlers call.
+type Services struct {
+	DB       *gorm.DB
+	Logger   *slog.Logger
+	Auth     *auth.Service
+	Accounts *account.Service
+	Sync     *recordsync.Engine
+}
+
+// server implements openapi.ServerInterface.
+type server struct {
+	Services
+}
+
+// NewHandler returns the router with its middleware.
+func NewHandler(settings config.Server, services Services) (http.Handler, error) {
+	gin.SetMode(gin.ReleaseMode)
+	router := gin.New()
+	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	handlers := &server{services}
+	router.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
+	if len(settings.CORSOrigins) > 0 {
+		corsConfig := cors.Config{
+			AllowOrigins: settings.CORSOrigins,
+			AllowMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch},
+			AllowHeaders: []string{"Authorization", "Content-Type"},
+			MaxAge:       time.Hour,
+		}
+		if err := corsConfig.Validate(); err != nil {
+			return nil, fmt.Errorf("parse CORS_ORIGINS: %w", err)
+		}
+		router.Use(cors.New(corsConfig))
+	}
+	router.NoRoute(func(c *gin.Context) {
+		respondWithError(c, apperror.NewNotFound("no route matches %s %s", c.Request.Method, c.Request.URL.Path))
+	})
+	routes := router.Group("",
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024)),
+		limitBody, handlers.authenticateRequest, validateRequest)
+	openapi.RegisterHandlersWithOptions(routes, handlers, openapi.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) {
+			respondWithError(c, apperror.NewMalformed("", "%v", err))
+		},
+	})
+	return router, nil
+}
+
+func (s *server) logRequest(c *gin.Context) {
+	startedAt := time.Now()
+	c.Next()
+	attributes := []any{
+		"method", c.Request.Method, "route", c.FullPath(), "status", c.Writer.Status(),
+		"durationMs", time.Since(startedAt).Milliseconds(), "clientIp", c.ClientIP(),
+	}
+	if fault := c.Errors.Last(); fault != nil {
+		s.Logger.Error("request failed", append(attributes, "error", fault.Err)...)
+		return
+	}
+	s.Logger.Info("request", attributes...)
+}

@@ -1,0 +1,59 @@
+// Package postgres connects to PostgreSQL and applies the migrations.
+package postgres
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	gormpostgres "gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+// The writers of a company queue on one row lock, so more connections would only add waiters.
+const maxConnectionCount = 10
+
+// Open returns a connection pool for databaseURL. Instants are read in UTC.
+func Open(databaseURL string) (*gorm.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCCodec))
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	db, err := gorm.Open(gormpostgres.New(gormpostgres.Config{Conn: pool}), &gorm.Config{
+		SkipDefaultTransaction: true,
+		// Callers log errors. GORM would also log each constraint violation that refuses a push item.
+		Logger: logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	return db, nil
+}
+
+// Close closes the connection pool of db.
+func Close(db *gorm.DB) {
+	pool, err := db.DB()
+	if err == nil {
+		err = pool.Close()
+	}
+	if err != nil {
+		slog.Error("close connection pool", "error", err)
+	}
+}
+
+func registerUTCCodec(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}

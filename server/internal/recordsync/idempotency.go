@@ -1,0 +1,59 @@
+package recordsync
+
+import "fmt"
+
+type mutationResult struct {
+	UserID   string `gorm:"primaryKey"`
+	ID       string `gorm:"primaryKey"`
+	Entity   string
+	RecordID string
+	Outcome
+}
+
+// applyOnce applies the mutations whose id the server has not seen, and stores their outcomes.
+// Every other mutation receives the stored outcome and changes nothing.
+func (tx *Tx) applyOnce(mutations []*mutation) error {
+	resultsByID, err := tx.findMutationResults(mutations)
+	if err != nil {
+		return err
+	}
+	var newMutations []*mutation
+	var newResults []*mutationResult
+	for _, item := range mutations {
+		if resultsByID[item.id] == nil {
+			result := &mutationResult{UserID: tx.Actor.UserID, ID: item.id, Entity: item.entityName, RecordID: item.recordID}
+			resultsByID[item.id] = result
+			newMutations, newResults = append(newMutations, item), append(newResults, result)
+		}
+	}
+	if err := tx.applyInBatches(newMutations); err != nil {
+		return err
+	}
+	for _, item := range newMutations {
+		resultsByID[item.id].Outcome = item.outcome
+	}
+	for _, item := range mutations {
+		result := resultsByID[item.id]
+		item.entityName, item.recordID, item.outcome = result.Entity, result.RecordID, result.Outcome
+	}
+	if err := insertRows(tx.DB, newResults); err != nil {
+		return fmt.Errorf("store mutation results: %w", err)
+	}
+	return nil
+}
+
+func (tx *Tx) findMutationResults(mutations []*mutation) (map[string]*mutationResult, error) {
+	ids := make([]string, len(mutations))
+	for index, item := range mutations {
+		ids[index] = item.id
+	}
+	var results []*mutationResult
+	if err := tx.DB.Where("user_id = ? AND id IN ?", tx.Actor.UserID, ids).Find(&results).Error; err != nil {
+		return nil, fmt.Errorf("read mutation results: %w", err)
+	}
+	resultsByID := make(map[string]*mutationResult, len(mutations))
+	for _, result := range results {
+		resultsByID[result.ID] = result
+	}
+	return resultsByID, nil
+}

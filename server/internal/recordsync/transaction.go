@@ -1,0 +1,111 @@
+package recordsync
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"feltvern.no/server/internal/access"
+)
+
+// insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
+const insertBatchSize = 500
+
+type versionCounter struct {
+	CompanyID string `gorm:"primaryKey"`
+	Version   int64
+	// EntityVersions holds the latest version of each entity, so that a pull skips unchanged tables.
+	EntityVersions map[string]int64 `gorm:"serializer:json"`
+}
+
+// Tx is a writing transaction. It holds the lock on the company's version counter,
+// so version order equals commit order and no other writer of the company runs meanwhile.
+type Tx struct {
+	// DB is not scoped to the company. Prefer QueryRecords for entity tables.
+	DB    *gorm.DB
+	Actor access.Actor
+	Now   time.Time
+
+	engine  *Engine
+	writer  string
+	counter *versionCounter
+}
+
+// RunTransaction runs operation in a writing transaction of the actor's company.
+func (e *Engine) RunTransaction(ctx context.Context, actor access.Actor, operation func(tx *Tx) error) error {
+	return e.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		counter := &versionCounter{CompanyID: actor.CompanyID, EntityVersions: map[string]int64{}}
+		if err := db.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).FirstOrCreate(counter).Error; err != nil {
+			return fmt.Errorf("lock version counter of company %s: %w", actor.CompanyID, err)
+		}
+		initialVersion := counter.Version
+		tx := &Tx{DB: db, Actor: actor, Now: e.now().UTC(), engine: e, writer: actor.UserID, counter: counter}
+		if err := operation(tx); err != nil {
+			return err
+		}
+		if counter.Version == initialVersion {
+			return nil
+		}
+		return db.Updates(counter).Error
+	})
+}
+
+// QueryRecords starts a query over the company's records, tombstones excluded.
+func (tx *Tx) QueryRecords() *gorm.DB {
+	return tx.DB.Where("company_id = ? AND NOT deleted", tx.Actor.CompanyID)
+}
+
+// FindRecord returns the company's record or tombstone with the given id, or nil if there is none.
+func FindRecord[T any](tx *Tx, id string) (*T, error) {
+	var records []*T
+	err := tx.DB.Where("company_id = ? AND id = ?", tx.Actor.CompanyID, id).Find(&records).Error
+	if err != nil || len(records) == 0 {
+		return nil, err
+	}
+	return records[0], nil
+}
+
+// SaveRecords stores records that the server derived, each under a new version.
+// Such a write does not make a client's write concurrent and appends no revision.
+func SaveRecords[R Record](tx *Tx, records ...R) error {
+	for _, record := range records {
+		tx.assignVersion(record)
+	}
+	return upsertRecords(tx, records)
+}
+
+func (tx *Tx) assignVersion(record Record) {
+	tx.counter.Version++
+	tx.counter.EntityVersions[record.GetEntityName()] = tx.counter.Version
+	metadata := record.GetMetadata()
+	metadata.CompanyID, metadata.Version = tx.Actor.CompanyID, tx.counter.Version
+}
+
+func upsertRecords[R Record](tx *Tx, records []R) error {
+	return insertRows(tx.DB.Clauses(clause.OnConflict{UpdateAll: true}), records)
+}
+
+func insertRows[T any](db *gorm.DB, rows []T) error {
+	return db.CreateInBatches(rows, insertBatchSize).Error
+}
+
+// runInSavepoint rolls back what operation wrote if it returns an error. GORM's nested
+// transactions are not used: they never release a savepoint, and each one holds a lock table entry.
+func (tx *Tx) runInSavepoint(operation func() error) error {
+	if err := tx.DB.Exec("SAVEPOINT mutation").Error; err != nil {
+		return err
+	}
+	operationError := operation()
+	if operationError != nil {
+		if err := tx.DB.Exec("ROLLBACK TO SAVEPOINT mutation").Error; err != nil {
+			return fmt.Errorf("roll back after %q: %w", operationError.Error(), err)
+		}
+	}
+	if err := tx.DB.Exec("RELEASE SAVEPOINT mutation").Error; err != nil {
+		return err
+	}
+	return operationError
+}

@@ -1,0 +1,52 @@
+package timesheet_test
+
+import (
+	"encoding/json"
+	"math/rand/v2"
+	"os"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"feltvern.no/server/internal/timesheet"
+)
+
+func TestAssignOvertimeMatchesTheSharedCases(t *testing.T) {
+	encoded, err := os.ReadFile("../../testdata/overtime-cases.json")
+	require.NoError(t, err)
+	var cases []struct {
+		Name        string
+		ContractMin int
+		Entries     []timesheet.DayEntry
+		Expected    []int
+	}
+	require.NoError(t, json.Unmarshal(encoded, &cases))
+	require.NotEmpty(t, cases)
+	for _, testCase := range cases {
+		t.Run(testCase.Name, func(t *testing.T) {
+			assert.Equal(t, testCase.Expected, timesheet.AssignOvertime(testCase.Entries, testCase.ContractMin))
+		})
+	}
+}
+
+func TestAssignOvertimeSumsToTheWorkBeyondTheContract(t *testing.T) {
+	random := rand.New(rand.NewPCG(1, 2))
+	for range 1000 {
+		entries := make([]timesheet.DayEntry, random.IntN(6))
+		workedMin, overtimeMin := 0, 0
+		for index := range entries {
+			entries[index].WorkedMin = random.IntN(400)
+			workedMin += entries[index].WorkedMin
+			if random.IntN(2) == 0 {
+				entries[index].ApprovedOvertimeMin = new(random.IntN(400))
+			}
+		}
+
+		for _, minutes := range timesheet.AssignOvertime(entries, 450) {
+			overtimeMin += minutes
+		}
+
+		require.Equal(t, max(workedMin-450, 0), overtimeMin)
+	}
+}
