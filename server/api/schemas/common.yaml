@@ -19,7 +19,8 @@ Error:
   type: object
   required: [code, message]
   properties:
-    code: {type: string, description: Stable identifier that the app translates.}
+    code:
+      {type: string, description: Stable identifier that the app translates.}
     message: {type: string, description: Technical English.}
     field: {type: string}
 ErrorResponse:

@@ -1,0 +1,62 @@
+const js = require('@eslint/js');
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
+
+const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'providers'];
+
+/** Forbids the non-test files of `files` to import `layers`, `device` or `dev`. */
+function forbidLayers(files, layers, packages = []) {
+  const layerNames = [...layers, 'device', 'dev'].join('|');
+  return {
+    files,
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: packages,
+          patterns: [
+            {
+              regex: `^(@|(\\.\\./)+)(${layerNames})/`,
+              message:
+                'Imports point one way: screens, redux, sync, storage and api, domain.',
+            },
+          ],
+        },
+      ],
+    },
+  };
+}
+
+module.exports = [
+  {ignores: ['android/', 'ios/', 'build/', 'server/', '**/*.d.ts']},
+  js.configs.recommended,
+  ...reactNativeConfig,
+  {
+    languageOptions: {globals: {crypto: 'readonly', globalThis: 'readonly'}},
+    rules: {
+      'no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+    },
+  },
+  {
+    files: ['dev/**', 'e2e/**', '*.config.js', '**/*.test.js'],
+    languageOptions: {globals: {...globals.node, ...globals.browser}},
+  },
+  forbidLayers(['App.js', 'src/**'], []),
+  forbidLayers(['src/components/**', 'src/hooks/**'], ['screens']),
+  forbidLayers(['src/redux/**', 'src/reports/**'], UI_LAYERS),
+  forbidLayers(['src/sync/**'], [...UI_LAYERS, 'redux']),
+  forbidLayers(
+    ['src/storage/**', 'src/api/**'],
+    [...UI_LAYERS, 'redux', 'sync'],
+  ),
+  forbidLayers(
+    ['src/domain/**'],
+    [...UI_LAYERS, 'redux', 'sync', 'storage', 'api'],
+    ['react', 'react-native'],
+  ),
+];

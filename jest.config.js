@@ -1,0 +1,19 @@
+const UNTRANSPILED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-native',
+  'react-redux',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.js'],
+  testTimeout: 30_000,
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
+};

@@ -1,0 +1,4 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @typedef {import('./schema').paths} Paths */
+
+export {};

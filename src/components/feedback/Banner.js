@@ -1,0 +1,61 @@
+import {StyleSheet, View} from 'react-native';
+import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {Touchable} from '../buttons/Touchable';
+import {AppText} from '../text/AppText';
+import {Icon} from '../text/Icon';
+
+const DEFAULT_ICONS = {
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  info: 'information-outline',
+  neutral: 'information-outline',
+};
+
+/**
+ * A tinted message. With `onPress` the whole banner is a button that ends in `actionLabel`.
+ *
+ * @param {{tone: import('@constants/theme').Tone, message: string, icon?: string, actionLabel?: string, onPress?: () => void}} props
+ */
+export function Banner({
+  tone,
+  message,
+  icon = DEFAULT_ICONS[tone],
+  actionLabel,
+  ...props
+}) {
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container
+      style={[styles.banner, {backgroundColor: colors[`${tone}Tint`]}]}
+      {...props}>
+      <Icon name={icon} color={tone} />
+      <View style={styles.texts}>
+        <AppText variant="captionStrong" color={tone}>
+          {message}
+        </AppText>
+        {actionLabel ? (
+          <AppText variant="label" color={tone} style={styles.action}>
+            {actionLabel}
+          </AppText>
+        ) : null}
+      </View>
+    </Container>
+  );
+}
+
+const createStyles = ({radii, sizes, spacing}) =>
+  StyleSheet.create({
+    banner: {
+      alignItems: 'center',
+      borderRadius: radii.input,
+      flexDirection: 'row',
+      gap: spacing.md,
+      minHeight: sizes.touchTarget,
+      padding: spacing.md,
+    },
+    texts: {flex: 1, gap: spacing.xs},
+    action: {textDecorationLine: 'underline'},
+  });

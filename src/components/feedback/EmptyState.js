@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ACCENTS} from '@constants/theme';
+import {useStyles} from '@providers/ThemeProvider';
+import {Button} from '../buttons/Button';
+import {AppText} from '../text/AppText';
+import {Icon} from '../text/Icon';
+
+/**
+ * @param {object} props
+ * @param {string} props.icon
+ * @param {keyof typeof ACCENTS} props.accent
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {object} [props.action] Props of the `Button` for the next action.
+ */
+export function EmptyState({icon, accent, title, message, action}) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.container}>
+      <View style={[styles.halo, {backgroundColor: `${ACCENTS[accent]}33`}]}>
+        <View style={[styles.circle, {backgroundColor: ACCENTS[accent]}]}>
+          <Icon name={icon} size={48} color="onAccent" />
+        </View>
+      </View>
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="muted" align="center">
+          {message}
+        </AppText>
+      ) : null}
+      {action && <Button style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+export function NoSearchResults() {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      accent="administration"
+      title={t('common.noResults')}
+      message={t('common.noResultsHint')}
+    />
+  );
+}
+
+const createStyles = ({radii, spacing}) =>
+  StyleSheet.create({
+    container: {
+      alignItems: 'center',
+      flexGrow: 1,
+      gap: spacing.sm,
+      justifyContent: 'center',
+      padding: spacing.xl,
+    },
+    halo: {
+      borderRadius: radii.round,
+      marginBottom: spacing.xs,
+      padding: spacing.xl,
+    },
+    circle: {
+      alignItems: 'center',
+      borderRadius: radii.round,
+      height: 96,
+      justifyContent: 'center',
+      width: 96,
+    },
+    action: {marginTop: spacing.lg, paddingHorizontal: spacing.xl},
+  });

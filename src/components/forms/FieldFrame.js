@@ -1,0 +1,77 @@
+import {getIn, useFormikContext} from 'formik';
+import {useContext, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {translateError} from '@translations/formatters';
+import {RevealContext} from '../layout/ScrollBody';
+import {Row, Stack} from '../layout/Stack';
+import {AppText} from '../text/AppText';
+import {Icon} from '../text/Icon';
+
+/** `error` is a schema's message, an error from `onSubmit`, or the errors of a list's elements. */
+function translateFieldError(i18n, error) {
+  if (typeof error === 'string') {
+    return i18n.t(error);
+  }
+  if (error?.key) {
+    return i18n.t(error.key, error.values);
+  }
+  return error?.code ? translateError(i18n, error) : undefined;
+}
+
+/**
+ * Binds a component to the form value at `name`. `error` is set from the first submission on,
+ * and each blocked submission scrolls to the view that has `ref`.
+ */
+export function useFormField(name) {
+  const {i18n} = useTranslation();
+  const {values, errors, submitCount, isSubmitting, setFieldValue} =
+    useFormikContext();
+  const revealView = useContext(RevealContext);
+  const ref = useRef(null);
+  const handledSubmitCountRef = useRef(submitCount);
+  const error =
+    submitCount > 0
+      ? translateFieldError(i18n, getIn(errors, name))
+      : undefined;
+
+  useEffect(() => {
+    if (!isSubmitting && handledSubmitCountRef.current !== submitCount) {
+      handledSubmitCountRef.current = submitCount;
+      if (error && ref.current) {
+        revealView(ref.current);
+      }
+    }
+  }, [error, isSubmitting, revealView, submitCount]);
+
+  const setValue = value => {
+    setFieldValue(name, value, submitCount > 0);
+  };
+  return {value: getIn(values, name), setValue, error, ref};
+}
+
+export function FieldError({message}) {
+  return message ? (
+    <Row role="alert">
+      <Icon name="alert-circle" size={18} color="danger" />
+      <AppText variant="captionStrong" color="danger" isFlexible>
+        {message}
+      </AppText>
+    </Row>
+  ) : null;
+}
+
+/** The label, hint and error around a control. `field` is the result of `useFormField`. */
+export function FieldFrame({field, label, hint, children}) {
+  return (
+    <Stack ref={field.ref} collapsable={false} gap="xs">
+      {label ? <AppText variant="label">{label}</AppText> : null}
+      {children}
+      {hint && !field.error ? (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
+      <FieldError message={field.error} />
+    </Stack>
+  );
+}

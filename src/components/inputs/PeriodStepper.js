@@ -1,0 +1,28 @@
+import {StyleSheet} from 'react-native';
+import {IconButton} from '../buttons/IconButton';
+import {Row} from '../layout/Stack';
+import {AppText} from '../text/AppText';
+
+/** The name of a period between buttons that call `onMove` with -1 or 1. */
+export function PeriodStepper({label, previousLabel, nextLabel, onMove}) {
+  return (
+    <Row gap="none" style={styles.stepper}>
+      <IconButton
+        icon="chevron-left"
+        label={previousLabel}
+        onPress={() => onMove(-1)}
+      />
+      <AppText role="heading" variant="label" align="center" isFlexible>
+        {label}
+      </AppText>
+      <IconButton
+        icon="chevron-right"
+        label={nextLabel}
+        onPress={() => onMove(1)}
+      />
+    </Row>
+  );
+}
+
+// The buttons' touch targets extend into the padding of the card around them.
+const styles = StyleSheet.create({stepper: {margin: -10}});

@@ -1,0 +1,141 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Dropdown} from 'react-native-element-dropdown';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {matchesSearch} from '@domain/text';
+import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {SheetHeader} from '../bottomSheets/BottomSheet';
+import {NoSearchResults} from '../feedback/EmptyState';
+import {InputButton} from './Input';
+import {OptionRow} from './OptionRow';
+import {SearchInput} from './SearchInput';
+
+/**
+ * Picks one option from a modal list.
+ *
+ * @param {object} props
+ * @param {string} props.label
+ * @param {{value: string, label: string, description?: string}[]} props.options
+ * @param {string} props.value
+ * @param {(value: string) => void} props.onChange
+ * @param {string} [props.valueLabel] Shown for a value that is no longer among the options.
+ * @param {string} [props.noneLabel] Adds an option that sets the value to the empty string.
+ * @param {string} [props.placeholder]
+ * @param {string} [props.searchPlaceholder] Makes the list searchable.
+ */
+export function Select({
+  label,
+  options,
+  value,
+  onChange,
+  valueLabel,
+  noneLabel,
+  placeholder,
+  searchPlaceholder,
+  ...buttonProps
+}) {
+  const {t} = useTranslation();
+  const {colors, spacing} = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const listWidth = useWindowDimensions().width - 2 * spacing.md;
+  const dropdownRef = useRef(null);
+  const [query, setQuery] = useState('');
+
+  const noneOptions = noneLabel ? [{value: '', label: noneLabel}] : [];
+  // The library writes to its items, so it gets copies.
+  const matchingOptions = [...noneOptions, ...options]
+    .filter(option => matchesSearch(query, option.label))
+    .map(option => ({...option}));
+  const openList = () => {
+    Keyboard.dismiss();
+    setQuery('');
+    dropdownRef.current.open();
+  };
+  const renderHeader = () => (
+    <>
+      <SheetHeader title={label} onClose={() => dropdownRef.current.close()} />
+      {searchPlaceholder && (
+        <View style={styles.search}>
+          <SearchInput
+            placeholder={searchPlaceholder}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View>
+      <InputButton
+        label={label}
+        icon="chevron-down"
+        value={
+          options.find(option => option.value === value)?.label ?? valueLabel
+        }
+        placeholder={placeholder ?? noneLabel ?? t('common.choose')}
+        onPress={openList}
+        {...buttonProps}
+      />
+      {/* The library's own trigger has no accessibility role, so it is collapsed. */}
+      <Dropdown
+        ref={dropdownRef}
+        mode="modal"
+        search
+        autoScroll={false}
+        dropdownPosition="bottom"
+        data={matchingOptions}
+        labelField="label"
+        valueField="value"
+        placeholder=""
+        selectedTextProps={{'aria-hidden': true}}
+        onChange={option => onChange(option.value)}
+        renderRightIcon={() => null}
+        renderInputSearch={renderHeader}
+        renderItem={option => (
+          <OptionRow
+            title={option.label}
+            subtitle={option.description}
+            isSelected={option.value === value}
+          />
+        )}
+        flatListProps={{
+          accessibilityLabel: label,
+          keyboardDismissMode: 'on-drag',
+          ListEmptyComponent: NoSearchResults,
+        }}
+        activeColor={colors.input}
+        backgroundColor={colors.backdrop}
+        style={styles.collapsed}
+        itemContainerStyle={styles.item}
+        containerStyle={[
+          styles.list,
+          searchPlaceholder && styles.searchableList,
+          {
+            width: listWidth,
+            marginTop: insets.top,
+            marginBottom: insets.bottom + spacing.lg,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({colors, radii, spacing}) =>
+  StyleSheet.create({
+    collapsed: {height: 0, overflow: 'hidden'},
+    list: {
+      backgroundColor: colors.surface,
+      borderRadius: radii.sheet,
+      borderWidth: 0,
+      overflow: 'hidden',
+      paddingBottom: spacing.sm,
+    },
+    searchableList: {flex: 1},
+    search: {paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
+    item: {paddingHorizontal: spacing.lg},
+  });

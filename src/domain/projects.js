@@ -1,0 +1,4 @@
+/** @param {{number: string, name: string} | null | undefined} project */
+export function getProjectLabel(project) {
+  return project ? `${project.number} ${project.name}` : '';
+}

@@ -1,0 +1,50 @@
+// Building blocks for form schemas. A message is a translation key, or `{key, values}`.
+import * as yup from 'yup';
+import {parseDecimal, parseTimeOfDay} from './input';
+
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_LIST_LENGTH = 500;
+
+function withLimits(key) {
+  return ({min, max}) => ({key, values: {min, max}});
+}
+
+yup.setLocale({
+  mixed: {required: 'errors.required', notType: 'errors.invalid_value'},
+  string: {
+    max: withLimits('errors.max_length'),
+    email: 'errors.invalid_email',
+  },
+  number: {
+    min: withLimits('errors.min_value'),
+    max: withLimits('errors.max_value'),
+    integer: 'errors.not_integer',
+  },
+  array: {max: withLimits('errors.max_items')},
+});
+
+export const text = yup.string().trim().max(MAX_TEXT_LENGTH).default('');
+
+export const requiredText = text.required();
+
+/** A number as people type it. An empty field is undefined. */
+export const decimal = yup
+  .number()
+  .transform((value, typed) => {
+    if (typeof typed !== 'string') {
+      return value;
+    }
+    return typed.trim() ? parseDecimal(typed) : undefined;
+  })
+  .typeError('errors.not_number');
+
+/** A time of day as people type it, cast to HH:mm. */
+export const timeOfDay = yup
+  .string()
+  .transform(typed => parseTimeOfDay(typed) ?? typed)
+  .test('time', 'errors.not_time', time => !time || !!parseTimeOfDay(time));
+
+/** The id of another record. No selection is undefined. */
+export const reference = yup.string().transform(id => id || undefined);
+
+export const list = yup.array().max(MAX_LIST_LENGTH);

@@ -1,0 +1,24 @@
+export const ROUTES = {
+  signIn: 'SignIn',
+  reauthenticate: 'Reauthenticate',
+  firstSync: 'FirstSync',
+  tabs: 'Tabs',
+  attention: 'Attention',
+  sync: 'Sync',
+  settings: 'Settings',
+};
+
+export const TAB_ROUTES = {
+  home: 'Home',
+  hours: 'Hours',
+  more: 'More',
+};
+
+/**
+ * Returns the destination of a tab, which closes any screens above the tabs.
+ *
+ * @returns {import('./features').Destination}
+ */
+export function getTabDestination(screen, params) {
+  return [ROUTES.tabs, {screen, params}, {pop: true}];
+}

@@ -1,0 +1,27 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const initialState = {
+  isOnline: true,
+  isSyncing: false,
+  /** The error of the last run, or null if it succeeded. */
+  error: null,
+  pulledCount: 0,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncStatusChanged: (state, {payload}) => {
+      Object.assign(state, payload);
+    },
+    syncStatusReset: () => initialState,
+  },
+  selectors: {
+    selectSyncStatus: state => state,
+    selectSyncErrorCode: state => state.error?.code,
+  },
+});
+
+export const {syncStatusChanged, syncStatusReset} = syncSlice.actions;
+export const {selectSyncStatus, selectSyncErrorCode} = syncSlice.selectors;

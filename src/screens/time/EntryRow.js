@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {DateStamp} from '@components/cards/DateStamp';
+import {ListRow} from '@components/cards/ListRow';
+import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
+import {AppText} from '@components/text/AppText';
+import {getOsloTime} from '@domain/calendar';
+import {getMinutesUntil} from '@domain/time/clock';
+import {formatTimeRange, getEntryDate} from '@domain/time/entries';
+import {useNow} from '@hooks/useNow';
+import {formatDuration} from '@translations/formatters';
+import {TIME_ROUTES} from './routes';
+import {useEntryTitle} from './timeEntryPresenter';
+
+export function EntryRow({entry}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const title = useEntryTitle(entry);
+  const lines = [
+    entry.end
+      ? formatTimeRange(entry)
+      : t('time.since', {time: getOsloTime(entry.start)}),
+    entry.overtimeMin > 0 &&
+      t('time.overtimeLength', {duration: formatDuration(entry.overtimeMin)}),
+  ];
+  return (
+    <ListRow
+      leading={<DateStamp date={getEntryDate(entry)} />}
+      title={title}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={
+        <>
+          <AppText variant="heading">
+            {formatDuration(getMinutesUntil(entry, now))}
+          </AppText>
+          <ReviewStatusBadge record={entry} />
+        </>
+      }
+      onPress={() =>
+        navigation.navigate(TIME_ROUTES.entry, {entryId: entry.id})
+      }
+    />
+  );
+}

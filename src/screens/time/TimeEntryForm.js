@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {IconButton} from '@components/buttons/IconButton';
+import {Banner} from '@components/feedback/Banner';
+import {SubmitButton} from '@components/forms/Form';
+import {FormScreen} from '@components/forms/FormScreen';
+import {
+  applyEntryFormValues,
+  createEntryFormSchema,
+  listEntryDates,
+  toEntryFormValues,
+} from '@domain/time/entryForm';
+import {useDeleteRecord} from '@hooks/useDeleteRecord';
+import {useToast} from '@providers/ToastProvider';
+import {saveEntries} from '@redux/time/entries';
+import {createId} from '@utils/ids';
+import {TimeEntryFields} from './TimeEntryFields';
+
+/**
+ * @param {object} props
+ * @param {import('@domain/time/entries').TimeEntry} props.entry
+ * @param {boolean} [props.isNew]
+ * @param {string} [props.endTimeReason] Why clocking out needs the end time from the user.
+ */
+export function TimeEntryForm({entry, isNew, endTimeReason}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const confirmDelete = useDeleteRecord('timeEntry', t('time.deleteTitle'));
+
+  const saveValues = async values => {
+    const entries = listEntryDates(values).map((date, index) =>
+      applyEntryFormValues(entry, {
+        ...values,
+        date,
+        id: index === 0 ? values.id : createId(),
+      }),
+    );
+    await dispatch(saveEntries(entries));
+    showToast(t('time.saved'));
+    navigation.goBack();
+  };
+  return (
+    <FormScreen
+      title={t(isNew ? 'time.addEntry' : 'time.editEntry')}
+      draftKey={`timeEntry/${isNew ? `new-${entry.kind}` : entry.id}`}
+      initialValues={toEntryFormValues(entry)}
+      schema={createEntryFormSchema({
+        isEndRequired: Boolean(entry.end || endTimeReason),
+      })}
+      onSubmit={saveValues}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t('common.delete')}
+            onPress={() => confirmDelete(entry)}
+          />
+        )
+      }
+      footer={<SubmitButton icon="check" label={t('common.save')} />}>
+      {endTimeReason && (
+        <Banner
+          tone="warning"
+          message={t(`time.endTimeReasons.${endTimeReason}`)}
+        />
+      )}
+      {entry.rejectReason && (
+        <Banner
+          tone="danger"
+          icon="undo-variant"
+          message={t('time.rejected', {reason: entry.rejectReason})}
+        />
+      )}
+      <TimeEntryFields entry={entry} isNew={isNew} />
+    </FormScreen>
+  );
+}

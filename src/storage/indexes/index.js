@@ -1,0 +1,26 @@
+import {coreIndexes} from './core';
+
+/**
+ * The values by which an entity's records are filtered and ordered. They are stored with each row,
+ * so changing a released entity's index needs a migration.
+ *
+ * @typedef {object} RecordIndex
+ * @property {string} [sortKey] A date, a `toIsoString` instant or a `toSortKey` name.
+ * @property {string} [userId]
+ * @property {string} [projectId]
+ * @property {string} [parentId] The record that this one belongs to, such as a machine or site.
+ * @property {string} [sourceId] The record that this one was created from.
+ * @property {string} [assigneeId]
+ * @property {string} [status]
+ * @property {string} [kind]
+ * @property {number} [amount] A value that `summarizeRecords` aggregates.
+ * @property {string} [searchText] Made by `toSearchText`.
+ */
+
+/** @type {Record<string, (record: object) => RecordIndex>} */
+const INDEXES = {...coreIndexes};
+
+/** An entity that only a newer server knows is stored without an index. */
+export function getRecordIndex(entity, record) {
+  return INDEXES[entity]?.(record) ?? {};
+}

@@ -1,0 +1,34 @@
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {(item: T) => number} getValue
+ */
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/**
+ * @template T, K
+ * @param {T[]} items
+ * @param {(item: T) => K} getKey
+ * @returns {Map<K, T[]>} Groups in order of first appearance.
+ */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+/**
+ * @template T
+ * @param {T[]} values
+ */
+export function listDistinct(values) {
+  return [...new Set(values)];
+}
