@@ -1,0 +1,80 @@
+import {openFakeDatabase} from './database';
+import {openFakeKeyValueStore} from './keyValueStore';
+import {createFakePushService} from './push';
+
+const PERMISSION_STATE_NAMES = {
+  camera: 'isCameraAllowed',
+  location: 'isLocationAllowed',
+};
+
+/**
+ * Returns every service but the native components, which only the preview has.
+ *
+ * @param {object} options
+ * @param {ReturnType<import('./deviceState').createDeviceState>} options.device
+ * @param {ReturnType<import('./memoryDisk').createMemoryDisk>} options.disk
+ * @param {import('sql.js').SqlJsStatic} options.sqlJs
+ * @param {string} options.apiUrl
+ * @param {(request: Request) => Promise<Response>} options.fetch Used while the device is online.
+ * @param {() => number} [options.now]
+ * @returns {import('../../src/services').Services}
+ */
+export function createFakeServices({
+  device,
+  disk,
+  sqlJs,
+  apiUrl,
+  fetch,
+  now = Date.now,
+}) {
+  const clock = {now: () => now() + device.getState().clockOffsetMs};
+  const isGranted = async name =>
+    device.getState()[PERMISSION_STATE_NAMES[name]];
+  const fetchIfOnline = async request => {
+    if (!device.getState().isOnline) {
+      throw new TypeError('Network request failed');
+    }
+    return fetch(request);
+  };
+  return {
+    apiUrl,
+    fetch: fetchIfOnline,
+    clock,
+    openDatabase: name => openFakeDatabase({sqlJs, disk, device}, name),
+    openKeyValueStore: name => openFakeKeyValueStore({disk, device}, name),
+    keychain: {
+      readTokens: async userId =>
+        (await disk.get(`keychain/${userId}`)) ?? null,
+      writeTokens: (userId, tokens) => disk.set(`keychain/${userId}`, tokens),
+      deleteTokens: userId => disk.del(`keychain/${userId}`),
+    },
+    network: {
+      subscribe(listener) {
+        listener(device.getState().isOnline);
+        return device.subscribe('isOnline', listener);
+      },
+    },
+    appState: {subscribe: listener => device.subscribe('isActive', listener)},
+    getLanguageCodes: () => ['en'],
+    permissions: {
+      isGranted,
+      requestPermission: isGranted,
+      openSettings: async () =>
+        device.setState({isCameraAllowed: true, isLocationAllowed: true}),
+    },
+    location: {
+      getPosition: async () =>
+        device.getState().position ??
+        Promise.reject(new Error('Location request timed out')),
+    },
+    push: createFakePushService({device, clock}),
+    share: {
+      async shareText(file) {
+        device.setState({
+          sharedFiles: [...device.getState().sharedFiles, file],
+        });
+        return true;
+      },
+    },
+  };
+}

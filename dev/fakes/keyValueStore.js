@@ -1,0 +1,30 @@
+import {throwIfStorageFull} from './deviceState';
+
+/** @returns {import('../../src/services').KeyValueStore} */
+export function openFakeKeyValueStore({disk, device}, name) {
+  const diskKey = `keyValue/${name}`;
+  const readValues = async () => (await disk.get(diskKey)) ?? {};
+  const setMany = async entries => {
+    throwIfStorageFull(device);
+    await disk.update(diskKey, values => ({...values, ...entries}));
+  };
+  const removeMany = keys =>
+    disk.update(diskKey, (values = {}) =>
+      Object.fromEntries(
+        Object.entries(values).filter(([key]) => !keys.includes(key)),
+      ),
+    );
+  return {
+    getItem: async key => (await readValues())[key] ?? null,
+    async getMany(keys) {
+      const values = await readValues();
+      return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
+    },
+    getAllKeys: async () => Object.keys(await readValues()),
+    setItem: (key, value) => setMany({[key]: value}),
+    setMany,
+    removeItem: key => removeMany([key]),
+    removeMany,
+    clear: () => disk.del(diskKey),
+  };
+}

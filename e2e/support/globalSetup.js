@@ -1,0 +1,51 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import path from 'node:path';
+import Metro from 'metro';
+import {createStaticMiddleware} from '@dev/preview/staticFiles';
+import {
+  buildServer,
+  PROJECT_DIRECTORY,
+  startServer,
+} from '@dev/support/goServer';
+import {createTemporaryDatabase, dropDatabase} from '@dev/support/postgres';
+
+async function buildPreviewBundle() {
+  const config = await Metro.loadConfig({
+    config: path.join(PROJECT_DIRECTORY, 'dev/preview/metro.config.js'),
+  });
+  const {code} = await Metro.runBuild(
+    {...config, reporter: {update() {}}},
+    {entry: 'dev/preview/index.js', platform: 'web', dev: false, minify: false},
+  );
+  return Buffer.from(code);
+}
+
+/** Starts the Go server on a temporary database, and serves a production build of the preview. */
+export default async function startEnvironment() {
+  buildServer();
+  const bundle = await buildPreviewBundle();
+  const databaseUrl = await createTemporaryDatabase();
+  const previewServer = createServer().listen(0, '127.0.0.1');
+  await once(previewServer, 'listening');
+  const previewUrl = `http://127.0.0.1:${previewServer.address().port}`;
+  const {apiUrl, stopServer} = await startServer({
+    DATABASE_URL: databaseUrl,
+    LISTEN_ADDRESS: '127.0.0.1:0',
+    CORS_ORIGINS: previewUrl,
+  });
+  previewServer.on(
+    'request',
+    createStaticMiddleware(apiUrl).use(
+      '/dev/preview/index.bundle',
+      (_request, response) => response.end(bundle),
+    ),
+  );
+  process.env.E2E_SERVER = JSON.stringify({apiUrl, databaseUrl, previewUrl});
+
+  return async function stopEnvironment() {
+    previewServer.close();
+    await stopServer();
+    await dropDatabase(databaseUrl);
+  };
+}
