@@ -30,6 +30,8 @@ paths:
     $ref: './paths/records.yaml#/Records'
   /records/{entity}/{id}/revisions:
     $ref: './paths/records.yaml#/Revisions'
+  /media/{key}:
+    $ref: './paths/media.yaml#/MediaByKey'
 components:
   securitySchemes:
     bearerAuth:

@@ -40,6 +40,7 @@ func NewServer(t testing.TB, options ...func(*config.Server)) *Server {
 	server := &Server{t: t, elapsed: new(atomic.Int64), Settings: config.Server{
 		Database:  config.Database{URL: postgrestest.CreateDatabase(t)},
 		JWTSecret: uuid.NewString(),
+		Media:     config.Media{Directory: t.TempDir()},
 	}}
 	for _, applyOption := range options {
 		applyOption(&server.Settings)

@@ -12,6 +12,7 @@ import (
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/config"
 	"feltvern.no/server/internal/httpapi"
+	"feltvern.no/server/internal/media"
 	"feltvern.no/server/internal/recordsync"
 )
 
@@ -31,10 +32,16 @@ type Application struct {
 
 // New assembles the services and the HTTP handler.
 func New(settings config.Server, dependencies Dependencies) (*Application, error) {
+	mediaStore, err := media.NewStore(settings.Media)
+	if err != nil {
+		return nil, err
+	}
+	engine := newEngine(dependencies)
 	services := httpapi.Services{
 		DB:       dependencies.DB,
 		Logger:   dependencies.Logger,
-		Sync:     newEngine(dependencies),
+		Sync:     engine,
+		Media:    media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
 		Auth:     auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher),
 		Accounts: NewAccountService(dependencies),
 	}

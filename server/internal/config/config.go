@@ -21,6 +21,22 @@ type Server struct {
 	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	CORSOrigins    []string `env:"CORS_ORIGINS"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	Media          Media
+}
+
+// Media says where files are stored: in S3 if its endpoint is set, and otherwise in Directory.
+type Media struct {
+	Directory string `env:"MEDIA_DIRECTORY" envDefault:"media"`
+	S3        S3     `envPrefix:"S3_"`
+}
+
+// S3 holds the address of a bucket and its credentials.
+type S3 struct {
+	Endpoint  string `env:"ENDPOINT"`
+	Region    string `env:"REGION"`
+	Bucket    string `env:"BUCKET"`
+	AccessKey string `env:"ACCESS_KEY"`
+	SecretKey string `env:"SECRET_KEY"`
 }
 
 // LoadDatabase reads DATABASE_URL.
@@ -36,6 +52,9 @@ func LoadServer() (Server, error) {
 	}
 	if len(settings.JWTSecret) < minSecretBytes {
 		return Server{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(settings.JWTSecret), minSecretBytes)
+	}
+	if s3 := settings.Media.S3; (s3.Endpoint == "") != (s3.Bucket == "") {
+		return Server{}, fmt.Errorf("S3_ENDPOINT is %q and S3_BUCKET is %q, expected both or neither", s3.Endpoint, s3.Bucket)
 	}
 	return settings, nil
 }

@@ -16,6 +16,7 @@ import (
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/media"
 	"feltvern.no/server/internal/openapi"
 	"feltvern.no/server/internal/recordsync"
 )
@@ -27,6 +28,7 @@ type Services struct {
 	Auth     *auth.Service
 	Accounts *account.Service
 	Sync     *recordsync.Engine
+	Media    *media.Service
 }
 
 // server implements openapi.ServerInterface.
@@ -59,7 +61,7 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 		respondWithError(c, apperror.NewNotFound("no route matches %s %s", c.Request.Method, c.Request.URL.Path))
 	})
 	routes := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024)),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024), gzip.WithExcludedPaths([]string{"/media/"})),
 		limitBody, handlers.authenticateRequest, validateRequest)
 	openapi.RegisterHandlersWithOptions(routes, handlers, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {

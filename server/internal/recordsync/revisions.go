@@ -31,15 +31,15 @@ func (e *Engine) ListRevisions(ctx context.Context, actor access.Actor, entityNa
 		return nil, apperror.NewNotFound("entity %q is unknown", entityName)
 	}
 	db := e.db.WithContext(ctx)
-	var readableCount int64
-	if err := newReadableQuery(db, entity, actor).Where("id = ?", recordID).Count(&readableCount).Error; err != nil {
+	isReadable, err := hasRows(newReadableQuery(db, entity, actor).Where("id = ?", recordID))
+	if err != nil {
 		return nil, fmt.Errorf("check access to %s %s: %w", entityName, recordID, err)
 	}
-	if readableCount == 0 {
+	if !isReadable {
 		return nil, apperror.NewNotFound("%s %s does not exist", entityName, recordID)
 	}
 	var revisions []RecordRevision
-	err := db.Where(&RecordRevision{CompanyID: actor.CompanyID, Entity: entityName, RecordID: recordID}).
+	err = db.Where(&RecordRevision{CompanyID: actor.CompanyID, Entity: entityName, RecordID: recordID}).
 		Order("sequence_number").Find(&revisions).Error
 	if err != nil {
 		return nil, fmt.Errorf("read revisions of %s %s: %w", entityName, recordID, err)

@@ -85,6 +85,11 @@ func (tx *Tx) assignVersion(record Record) {
 }
 
 func upsertRecords[R Record](tx *Tx, records []R) error {
+	for _, record := range records {
+		if err := tx.storeMediaReferences(record); err != nil {
+			return err
+		}
+	}
 	return insertRows(tx.DB.Clauses(clause.OnConflict{UpdateAll: true}), records)
 }
 
