@@ -16,6 +16,8 @@
  * @property {Permissions} permissions
  * @property {{getPosition: () => Promise<Position>}} location Rejects without a fix.
  * @property {PushService} push
+ * @property {FileService} files
+ * @property {Pickers} pickers
  * @property {ShareService} share
  * @property {NativeComponents} components
  */
@@ -63,11 +65,46 @@
 /**
  * @typedef {object} ShareService Each function resolves to false if the user cancels.
  * @property {(file: {fileName: string, mimeType: string, text: string}) => Promise<boolean>} shareText
+ * @property {(document: {fileName: string, html: string}) => Promise<boolean>} sharePdf
+ *   Prints `html` to an A4 PDF. `fileName` has no extension.
+ */
+
+/**
+ * Paths are relative to the app's private directory, which iOS moves on update.
+ *
+ * @typedef {object} FileService
+ * @property {(path: string) => Promise<string>} getUri
+ * @property {(path: string) => Promise<number>} getSize In bytes, or 0 if the file does not exist.
+ * @property {(path: string) => Promise<string>} readText
+ * @property {(path: string) => Promise<string>} readBase64
+ * @property {(path: string, base64: string) => Promise<void>} writeBase64
+ * @property {(uri: string, path: string) => Promise<void>} moveFile
+ * @property {(path: string) => Promise<void>} deletePath Deletes a file or directory, if it exists.
+ * @property {(request: Transfer & {method: string, uri: string}) => Promise<{status: number, text: string}>} uploadFile
+ * @property {(request: Transfer & {path: string}) => Promise<{status: number, headers: Headers}>} downloadFile
+ *   Writes the response body to `path`, whatever the status.
+ */
+
+/** @typedef {{url: string, headers: object, signal: AbortSignal, onProgress: (fraction: number) => void}} Transfer */
+/** @typedef {{uri: string, name: string, mimeType: string, sizeBytes: number}} PickedFile */
+
+/**
+ * Photos have a long edge of at most 1600 px. If the user cancels, the result is empty or null.
+ *
+ * @typedef {object} Pickers
+ * @property {() => Promise<PickedFile[]>} takePhoto
+ * @property {(maxCount: number) => Promise<PickedFile[]>} choosePhotos
+ * @property {(kind: 'pdf' | 'spreadsheet') => Promise<PickedFile | null>} chooseDocument
  */
 
 /**
  * @typedef {object} NativeComponents
  * @property {import('react').ComponentType<DateTimePickerProps>} DateTimePicker Open while mounted.
+ * @property {import('react').ComponentType<{label: string, penColor: string, onChange: (pngBase64: string) => void}>} SignaturePad
+ *   Fills its parent, and reports the drawing after each stroke.
+ * @property {import('react').ComponentType<{isActive: boolean, onScan: (code: string) => void, onError: (error: Error) => void}>} QrScanner
+ *   Covers its parent, and reports a code on every frame that shows one. It needs camera permission.
+ * @property {import('react').ComponentType<{uri: string, label: string, onError: (error: Error) => void}>} PdfViewer
  */
 
 /**

@@ -1,4 +1,5 @@
 import {openFakeDatabase} from './database';
+import {createFakeFileService} from './files';
 import {openFakeKeyValueStore} from './keyValueStore';
 import {createFakePushService} from './push';
 
@@ -8,7 +9,7 @@ const PERMISSION_STATE_NAMES = {
 };
 
 /**
- * Returns every service but the native components, which only the preview has.
+ * Returns every service but the pickers and native components, which only the preview has.
  *
  * @param {object} options
  * @param {ReturnType<import('./deviceState').createDeviceState>} options.device
@@ -35,6 +36,10 @@ export function createFakeServices({
       throw new TypeError('Network request failed');
     }
     return fetch(request);
+  };
+  const shareText = async file => {
+    device.setState({sharedFiles: [...device.getState().sharedFiles, file]});
+    return true;
   };
   return {
     apiUrl,
@@ -68,13 +73,15 @@ export function createFakeServices({
         Promise.reject(new Error('Location request timed out')),
     },
     push: createFakePushService({device, clock}),
+    files: createFakeFileService({disk, device, fetch: fetchIfOnline}),
     share: {
-      async shareText(file) {
-        device.setState({
-          sharedFiles: [...device.getState().sharedFiles, file],
-        });
-        return true;
-      },
+      shareText,
+      sharePdf: ({fileName, html}) =>
+        shareText({
+          fileName: `${fileName}.html`,
+          mimeType: 'text/html',
+          text: html,
+        }),
     },
   };
 }

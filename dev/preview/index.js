@@ -4,6 +4,10 @@ import App from '../../App';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createDeviceState} from '../fakes/deviceState';
 import {DateTimePicker} from './components/DateTimePicker';
+import {PdfViewer} from './components/PdfViewer';
+import {QrScanner} from './components/QrScanner';
+import {SignaturePad} from './components/SignaturePad';
+import {pickers} from './pickers';
 
 const DEVICE_STATE_KEY = 'deviceState';
 
@@ -35,7 +39,8 @@ async function startPreview() {
       fetch: request => fetch(request),
     }),
     getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]),
-    components: {DateTimePicker},
+    pickers,
+    components: {DateTimePicker, PdfViewer, QrScanner, SignaturePad},
   };
   AppRegistry.registerComponent('preview', () => App);
   AppRegistry.runApplication('preview', {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
 
 const MAX_PUSH_ITEM_COUNT = 500;
 
@@ -80,6 +81,19 @@ export class ApiSession {
   async saveRecord(entity, record) {
     const [saved] = await this.saveRecords(entity, [record]);
     return saved;
+  }
+
+  /** Uploads `content` and returns its key. `extension` is jpg, png or pdf. */
+  async uploadMedia(extension, content) {
+    const key = `${randomUUID()}.${extension}`;
+    await this.sendRequest(`/media/${key}`, {method: 'PUT', body: content});
+    return key;
+  }
+
+  /** Uploads a file of `dev/seed/media/` and returns its key. */
+  async uploadSampleMedia(fileName) {
+    const content = await readFile(`${__dirname}/../seed/media/${fileName}`);
+    return this.uploadMedia(fileName.split('.').pop(), content);
   }
 
   /** Returns every record of `entity` that a first pull delivers. */

@@ -18,18 +18,30 @@ export const test = base.extend({
     ),
 });
 
-/** Saves `build/screenshots/<project>/<name>-<light|dark>.png`. Toasts are hidden unless `showsToast`. */
-export async function captureScreen({page}, name, {showsToast} = {}) {
-  const directory = path.join(
+function getOutputPath(fileName) {
+  return path.join(
     BUILD_DIRECTORY,
     'screenshots',
     test.info().project.name,
+    fileName,
   );
+}
+
+/** Prints the HTML of a report to `build/screenshots/<project>/<name>.pdf`. */
+export async function captureReport(phone, name, html) {
+  const page = await phone.page.context().newPage();
+  await page.setContent(html);
+  await page.pdf({path: getOutputPath(`${name}.pdf`), preferCSSPageSize: true});
+  await page.close();
+}
+
+/** Saves `build/screenshots/<project>/<name>-<light|dark>.png`. Toasts are hidden unless `showsToast`. */
+export async function captureScreen({page}, name, {showsToast} = {}) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({colorScheme});
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({
-      path: path.join(directory, `${name}-${colorScheme}.png`),
+      path: getOutputPath(`${name}-${colorScheme}.png`),
       style: showsToast ? '' : '[role="status"] {display: none}',
     });
   }

@@ -8,6 +8,7 @@ export class Phone {
   /** @param {import('@playwright/test').Page} page */
   constructor(page, language) {
     this.page = page;
+    this.language = language;
     this.t = createI18n(language).t;
   }
 

@@ -1,5 +1,7 @@
 import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
 import {createServer} from 'node:http';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
 import Metro from 'metro';
 import {createStaticMiddleware} from '@dev/preview/staticFiles';
@@ -26,6 +28,7 @@ export default async function startEnvironment() {
   buildServer();
   const bundle = await buildPreviewBundle();
   const databaseUrl = await createTemporaryDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'feltvern-media-'));
   const previewServer = createServer().listen(0, '127.0.0.1');
   await once(previewServer, 'listening');
   const previewUrl = `http://127.0.0.1:${previewServer.address().port}`;
@@ -33,6 +36,7 @@ export default async function startEnvironment() {
     DATABASE_URL: databaseUrl,
     LISTEN_ADDRESS: '127.0.0.1:0',
     CORS_ORIGINS: previewUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
   });
   previewServer.on(
     'request',
@@ -47,5 +51,6 @@ export default async function startEnvironment() {
     previewServer.close();
     await stopServer();
     await dropDatabase(databaseUrl);
+    await rm(mediaDirectory, {recursive: true});
   };
 }

@@ -1,4 +1,5 @@
 import {AppError} from '@domain/AppError';
+import {downloadFile, uploadFile} from './fileTransfer';
 import {createUnexpectedResponseError, sendRequest} from './request';
 
 /** Sends requests as one user, with that user's tokens from the keychain. */
@@ -18,6 +19,20 @@ export class ApiClient {
         ...options,
         headers: {...options.headers, ...headers},
       }),
+    );
+  }
+
+  /** Takes the request of `uploadFile`, without headers. */
+  uploadFile(request) {
+    return this.runAuthorized(headers =>
+      uploadFile(this.services, {...request, headers}),
+    );
+  }
+
+  /** Takes the request of `downloadFile`, without headers. */
+  downloadFile(request) {
+    return this.runAuthorized(headers =>
+      downloadFile(this.services, {...request, headers}),
     );
   }
 

@@ -27,7 +27,13 @@ const sharedTokens = {
   },
   spacing: {none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24},
   radii: {badge: 8, input: 12, card: 14, sheet: 24, round: 999},
-  sizes: {accent: 40, touchTarget: 48, input: 52, primaryAction: 56},
+  sizes: {
+    accent: 40,
+    touchTarget: 48,
+    input: 52,
+    primaryAction: 56,
+    thumbnail: 82,
+  },
 };
 
 const sharedColors = {
@@ -38,6 +44,8 @@ const sharedColors = {
   heroLive: '#7EE2B8',
   destructive: '#B42318',
   onAccent: '#0D1B2A',
+  paper: '#FFFFFF',
+  ink: '#0D1B2A',
   brand: '#F5CD47',
   chartBar: '#1E88DB',
   chartHighlight: '#F59E0B',

@@ -4,12 +4,17 @@ import {getApiUrl} from './apiUrl';
 import {appState} from './appState';
 import {openDatabase} from './database';
 import {DateTimePicker} from './DateTimePicker';
+import {files} from './files';
 import {keychain} from './keychain';
 import {location} from './location';
 import {network} from './network';
+import {PdfViewer} from './PdfViewer';
 import {permissions} from './permissions';
+import {pickers} from './pickers';
 import {createPushService} from './push';
+import {QrScanner} from './QrScanner';
 import {share} from './share';
+import {SignaturePad} from './SignaturePad';
 
 /** @returns {import('../services').Services} */
 export function createDeviceServices() {
@@ -26,7 +31,9 @@ export function createDeviceServices() {
     permissions,
     location,
     push: createPushService(),
+    files,
+    pickers,
     share,
-    components: {DateTimePicker},
+    components: {DateTimePicker, PdfViewer, QrScanner, SignaturePad},
   };
 }

@@ -6,11 +6,16 @@ export const ROUTES = {
   attention: 'Attention',
   sync: 'Sync',
   settings: 'Settings',
+  /** Takes `{photoKeys, index?}`. */
+  photoViewer: 'PhotoViewer',
 };
 
 export const TAB_ROUTES = {
   home: 'Home',
   hours: 'Hours',
+  /** Takes `{section?: 'deviations' | 'checklists' | 'sja' | 'meetings'}`. */
+  safety: 'Safety',
+  machines: 'Machines',
   more: 'More',
 };
 

@@ -3,6 +3,7 @@ import {useSyncOverviewQuery} from '@redux/outbox';
 import {FirstSyncScreen} from '@screens/auth/FirstSyncScreen';
 import {SignInScreen} from '@screens/auth/SignInScreen';
 import {AttentionScreen} from '@screens/home/AttentionScreen';
+import {PhotoViewerScreen} from '@screens/media/PhotoViewerScreen';
 import {SyncScreen} from '@screens/sync/SyncScreen';
 import {mergeFromFeatures} from './features';
 import {ROUTES} from './routes';
@@ -18,6 +19,7 @@ const SIGNED_IN_SCREENS = {
   [ROUTES.tabs]: Tabs,
   [ROUTES.attention]: AttentionScreen,
   [ROUTES.sync]: SyncScreen,
+  [ROUTES.photoViewer]: PhotoViewerScreen,
   [ROUTES.reauthenticate]: SignInScreen,
   ...mergeFromFeatures('screens'),
 };

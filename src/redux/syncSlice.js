@@ -6,6 +6,8 @@ const initialState = {
   /** The error of the last run, or null if it succeeded. */
   error: null,
   pulledCount: 0,
+  /** `{number, total, fraction}` of the file that is being uploaded, or null. */
+  upload: null,
 };
 
 export const syncSlice = createSlice({
@@ -19,9 +21,11 @@ export const syncSlice = createSlice({
   },
   selectors: {
     selectSyncStatus: state => state,
+    selectIsOnline: state => state.isOnline,
     selectSyncErrorCode: state => state.error?.code,
   },
 });
 
 export const {syncStatusChanged, syncStatusReset} = syncSlice.actions;
-export const {selectSyncStatus, selectSyncErrorCode} = syncSlice.selectors;
+export const {selectSyncStatus, selectIsOnline, selectSyncErrorCode} =
+  syncSlice.selectors;

@@ -58,6 +58,11 @@ export class Outbox {
     );
   }
 
+  /** @returns {OutboxItem[]} The items that have not failed, oldest first. */
+  listPendingItems() {
+    return this.listItems().filter(item => !item.lastError);
+  }
+
   /** Stores new items atomically and returns them with their sequence numbers. */
   async appendItems(items) {
     const sequenced = items.map(item => ({

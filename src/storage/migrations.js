@@ -19,6 +19,7 @@ export const MIGRATIONS = [
       kind TEXT,
       amount REAL,
       search_text TEXT,
+      offline_key TEXT,
       PRIMARY KEY (entity, id)
     )`,
     'CREATE INDEX records_by_sort_key ON records (entity, sort_key, id)',
@@ -39,6 +40,15 @@ export const MIGRATIONS = [
      WHERE user_id IS NOT NULL`,
     "CREATE INDEX records_unsynced ON records (entity, id) WHERE sync_state <> 'synced'",
     'CREATE INDEX records_stale ON records (entity, id) WHERE is_stale = 1',
+    `CREATE INDEX records_by_offline_key ON records (offline_key, user_id, sort_key)
+     WHERE offline_key IS NOT NULL`,
+    `CREATE TABLE media_files (
+      key TEXT PRIMARY KEY,
+      size_bytes INTEGER NOT NULL,
+      is_uploaded INTEGER NOT NULL,
+      used_at INTEGER NOT NULL
+    )`,
+    'CREATE INDEX media_files_unsent ON media_files (key) WHERE is_uploaded = 0',
     'CREATE TABLE sync_values (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
     'CREATE TABLE notices (id TEXT PRIMARY KEY, data TEXT NOT NULL)',
   ],

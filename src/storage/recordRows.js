@@ -2,8 +2,8 @@ import {getRecordIndex} from './indexes';
 
 const REPLACE_ROW = `INSERT OR REPLACE INTO records (
   entity, id, server_data, local_data, sync_state, is_deleted, is_stale, sort_key, user_id,
-  project_id, parent_id, source_id, assignee_id, status, kind, amount, search_text
-) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`;
+  project_id, parent_id, source_id, assignee_id, status, kind, amount, search_text, offline_key
+) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`;
 
 /**
  * The server's last known state of one record.
@@ -54,6 +54,7 @@ export function buildRowStatement({entity, id, record, isStale}, latestItem) {
     index.kind,
     index.amount,
     index.searchText,
+    index.offlineKey || null,
   ];
   return [REPLACE_ROW, parameters.map(value => value ?? null)];
 }

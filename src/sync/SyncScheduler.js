@@ -78,6 +78,10 @@ export class SyncScheduler {
     return this.queuedRun;
   }
 
+  waitUntilIdle() {
+    return this.mutex.waitForUnlock();
+  }
+
   async runAndReschedule() {
     clearTimeout(this.timer);
     this.onStatus({isSyncing: true});

@@ -1,11 +1,15 @@
 import mitt from 'mitt';
 import {ApiClient} from '@api/ApiClient';
 import {createJsonStore} from '@storage/jsonStore';
+import {MediaStore} from '@storage/MediaStore';
 import {applyMigrations} from '@storage/migrations';
 import {Outbox} from '@storage/Outbox';
 import {RecordReader} from '@storage/RecordReader';
 import {RecordWriter} from '@storage/RecordWriter';
 import {createId} from '@utils/ids';
+import {MediaDownloader} from './MediaDownloader';
+import {evictMedia} from './mediaEviction';
+import {uploadPendingMedia} from './mediaUpload';
 import {pullChanges} from './pull';
 import {pushOutbox} from './push';
 import {SyncScheduler} from './SyncScheduler';
@@ -21,9 +25,11 @@ async function getOrCreateDeviceId(store) {
 
 /**
  * One user's storage, API client and sync. Nothing in it is shared with another user.
+ * Records, uploads and downloads have a scheduler each, so that a stalled file delays no record.
  *
  * `events` emits `changed` with the names of the changed entities (`sync` for the outbox and
- * notices), `statusChanged` with part of the sync status, and `itemsQueued`.
+ * notices, `media` for files), `statusChanged` with part of the sync status, `itemsQueued`,
+ * `mediaUploaded` and `recordsPulled`.
  */
 export class Workspace {
   /** @param {import('../services').Services} services */
@@ -39,6 +45,7 @@ export class Workspace {
       store,
       database,
     });
+    await workspace.media.loadUnsentKeys();
     await workspace.outbox.loadItems();
     await workspace.writer.replayOutbox();
     return workspace;
@@ -54,6 +61,8 @@ export class Workspace {
     this.api = new ApiClient(services, userId);
     this.drafts = createJsonStore(store, 'draft/');
     this.outbox = new Outbox(store);
+    this.media = new MediaStore(services, database, `media-${userId}`);
+    this.downloader = new MediaDownloader(this);
     this.reader = new RecordReader(database);
     this.writer = new RecordWriter({
       database,
@@ -61,16 +70,27 @@ export class Workspace {
       clock: services.clock,
       events: this.events,
     });
-    this.scheduler = new SyncScheduler(
-      services,
-      () => this.syncRecords(),
-      status => this.events.emit('statusChanged', status),
-    );
+    this.schedulers = {
+      records: new SyncScheduler(
+        services,
+        () => this.syncRecords(),
+        status => this.events.emit('statusChanged', status),
+      ),
+      uploads: new SyncScheduler(services, () => uploadPendingMedia(this)),
+      downloads: new SyncScheduler(services, () => this.refreshMediaCache()),
+    };
     this.events.on('itemsQueued', () => this.requestSync());
+    this.events.on('mediaUploaded', () => this.schedulers.records.requestRun());
+    this.events.on('recordsPulled', () =>
+      this.schedulers.downloads.requestRun(),
+    );
   }
 
-  requestSync() {
-    return this.scheduler.requestRun();
+  /** Resolves once records and uploads have been attempted. Downloads continue in the background. */
+  async requestSync() {
+    const {records, uploads} = this.schedulers;
+    await Promise.all([records.requestRun(), uploads.requestRun()]);
+    await records.waitUntilIdle();
   }
 
   async syncRecords() {
@@ -78,12 +98,17 @@ export class Workspace {
     await pullChanges(this);
   }
 
+  async refreshMediaCache() {
+    await evictMedia(this);
+    await this.downloader.downloadOfflineFiles();
+  }
+
   startSync() {
-    this.scheduler.start();
+    Object.values(this.schedulers).forEach(scheduler => scheduler.start());
   }
 
   stopSync() {
-    this.scheduler.stop();
+    Object.values(this.schedulers).forEach(scheduler => scheduler.stop());
     this.events.all.clear();
   }
 
@@ -94,6 +119,7 @@ export class Workspace {
     await this.writer.runExclusive(async () => {
       await this.store.clear();
       await this.database.deleteDatabase();
+      await this.media.deleteDirectory();
     });
   }
 }

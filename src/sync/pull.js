@@ -79,4 +79,7 @@ export async function pullChanges(workspace) {
     events.emit('statusChanged', {pulledCount});
   } while (page.hasMore);
   await finishPull(workspace);
+  if (pulledCount > 0) {
+    events.emit('recordsPulled');
+  }
 }

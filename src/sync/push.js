@@ -2,13 +2,27 @@ import {createUnexpectedResponseError} from '@api/request';
 import {serializeError} from '@domain/AppError';
 import {toIsoString} from '@domain/calendar';
 import {applyPushResults} from './pushResults';
+import {listStrings} from './references';
 import {isContentError} from './requestErrors';
 
 const BATCH_SIZE = 100;
 const RESULT_STATUSES = [200, 403, 409, 422];
 
-function listSendableItems({outbox}) {
-  return outbox.listItems().filter(item => !item.lastError);
+/** An item waits for its own files, and for a waiting item whose record it writes or refers to. */
+function listSendableItems({outbox, media}) {
+  const blockingValues = new Set(media.unsentKeys);
+  const sendableItems = [];
+  for (const item of outbox.listPendingItems()) {
+    if (
+      blockingValues.size > 0 &&
+      listStrings(item.payload).some(value => blockingValues.has(value))
+    ) {
+      blockingValues.add(item.payload.id);
+    } else {
+      sendableItems.push(item);
+    }
+  }
+  return sendableItems;
 }
 
 function toPushItem({id, entity, op, modifiedAt, baseVersion, payload}) {

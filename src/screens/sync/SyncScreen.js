@@ -13,6 +13,7 @@ import {FailedItemCard} from './FailedItemCard';
 import {NoticeCard} from './NoticeCard';
 import {PendingItemRow} from './PendingItemRow';
 import {LastSyncedText, SyncNowButton} from './SyncNowButton';
+import {UploadProgress} from './UploadProgress';
 
 const ACCESS_ERROR_CODES = ['session_expired', 'account_disabled'];
 
@@ -52,7 +53,7 @@ function listRows(overview) {
 export function SyncScreen() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {isOnline, error} = useSelector(selectSyncStatus);
+  const {isOnline, error, upload} = useSelector(selectSyncStatus);
   const query = useSyncOverviewQuery();
   const hasUnsentItems =
     query.data?.pendingItems.length + query.data?.failedItems.length > 0;
@@ -82,8 +83,10 @@ export function SyncScreen() {
             isGrouped={row => row.section === 'pendingItems'}
             getSectionTitle={row => t(`sync.sections.${row.section}`)}
             header={
-              (!isOnline || error) && (
+              !isOnline || error ? (
                 <ConnectionBanner isOnline={isOnline} error={error} />
+              ) : (
+                upload && <UploadProgress {...upload} />
               )
             }
             empty={

@@ -15,6 +15,7 @@ import {coreIndexes} from './core';
  * @property {string} [kind]
  * @property {number} [amount] A value that `summarizeRecords` aggregates.
  * @property {string} [searchText] Made by `toSearchText`.
+ * @property {string} [offlineKey] A media file that is downloaded with the record and never evicted.
  */
 
 /** @type {Record<string, (record: object) => RecordIndex>} */
