@@ -4,6 +4,7 @@
  * @typedef {object} Services
  * @property {string} apiUrl
  * @property {(request: Request) => Promise<Response>} fetch
+ * @property {(url: string) => WebSocket} openWebSocket
  * @property {{now: () => number}} clock Milliseconds since the epoch.
  * @property {(name: string) => Promise<Database>} openDatabase
  * @property {(name: string) => KeyValueStore} openKeyValueStore

@@ -44,6 +44,7 @@ export function createFakeServices({
   return {
     apiUrl,
     fetch: fetchIfOnline,
+    openWebSocket: url => new WebSocket(url),
     clock,
     openDatabase: name => openFakeDatabase({sqlJs, disk, device}, name),
     openKeyValueStore: name => openFakeKeyValueStore({disk, device}, name),

@@ -26,6 +26,8 @@ paths:
     $ref: './paths/sync.yaml#/Pull'
   /sync/push:
     $ref: './paths/sync.yaml#/Push'
+  /live:
+    $ref: './paths/live.yaml#/Live'
   /records/{entity}:
     $ref: './paths/records.yaml#/Records'
   /records/{entity}/{id}/revisions:

@@ -21,6 +21,7 @@ export function createDeviceServices() {
   return {
     apiUrl: getApiUrl(),
     fetch: request => fetch(request),
+    openWebSocket: url => new WebSocket(url),
     clock: {now: Date.now},
     openDatabase,
     openKeyValueStore: createAsyncStorage,

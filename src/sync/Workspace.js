@@ -7,6 +7,7 @@ import {Outbox} from '@storage/Outbox';
 import {RecordReader} from '@storage/RecordReader';
 import {RecordWriter} from '@storage/RecordWriter';
 import {createId} from '@utils/ids';
+import {LiveConnection} from './LiveConnection';
 import {MediaDownloader} from './MediaDownloader';
 import {evictMedia} from './mediaEviction';
 import {uploadPendingMedia} from './mediaUpload';
@@ -79,6 +80,9 @@ export class Workspace {
       uploads: new SyncScheduler(services, () => uploadPendingMedia(this)),
       downloads: new SyncScheduler(services, () => this.refreshMediaCache()),
     };
+    this.liveConnection = new LiveConnection(services, this.api, () =>
+      this.schedulers.records.requestRun(),
+    );
     this.events.on('itemsQueued', () => this.requestSync());
     this.events.on('mediaUploaded', () => this.schedulers.records.requestRun());
     this.events.on('recordsPulled', () =>
@@ -105,10 +109,12 @@ export class Workspace {
 
   startSync() {
     Object.values(this.schedulers).forEach(scheduler => scheduler.start());
+    this.liveConnection.start();
   }
 
   stopSync() {
     Object.values(this.schedulers).forEach(scheduler => scheduler.stop());
+    this.liveConnection.stop();
     this.events.all.clear();
   }
 

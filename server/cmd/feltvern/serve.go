@@ -49,6 +49,7 @@ func runServer(ctx context.Context, settings config.Server, dependencies applica
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, settings.ListenAddress, app.Handler) })
+	group.Go(func() error { return app.Live.Run(ctx) })
 	group.Go(func() error {
 		return scheduler.RunJobs(ctx, app.Logger,
 			scheduler.Job{Name: "delete expired sessions", Interval: time.Hour, Run: app.Auth.DeleteExpiredRows})

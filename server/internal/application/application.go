@@ -13,6 +13,7 @@ import (
 	"feltvern.no/server/internal/config"
 	"feltvern.no/server/internal/httpapi"
 	"feltvern.no/server/internal/media"
+	"feltvern.no/server/internal/realtime"
 	"feltvern.no/server/internal/recordsync"
 )
 
@@ -41,6 +42,7 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 		DB:       dependencies.DB,
 		Logger:   dependencies.Logger,
 		Sync:     engine,
+		Live:     realtime.NewHub(settings.Database.URL, engine, dependencies.Logger),
 		Media:    media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
 		Auth:     auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher),
 		Accounts: NewAccountService(dependencies),

@@ -18,6 +18,7 @@ import (
 	"feltvern.no/server/internal/config"
 	"feltvern.no/server/internal/media"
 	"feltvern.no/server/internal/openapi"
+	"feltvern.no/server/internal/realtime"
 	"feltvern.no/server/internal/recordsync"
 )
 
@@ -28,6 +29,7 @@ type Services struct {
 	Auth     *auth.Service
 	Accounts *account.Service
 	Sync     *recordsync.Engine
+	Live     *realtime.Hub
 	Media    *media.Service
 }
 
@@ -61,7 +63,7 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 		respondWithError(c, apperror.NewNotFound("no route matches %s %s", c.Request.Method, c.Request.URL.Path))
 	})
 	routes := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024), gzip.WithExcludedPaths([]string{"/media/"})),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024), gzip.WithExcludedPaths([]string{"/media/", "/live"})),
 		limitBody, handlers.authenticateRequest, validateRequest)
 	openapi.RegisterHandlersWithOptions(routes, handlers, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
