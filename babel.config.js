@@ -1,12 +1,4 @@
-const {compilerOptions} = require('./jsconfig.json');
-
-// Editors and Playwright read the import aliases from jsconfig.json, so they are declared there.
-const alias = Object.fromEntries(
-  Object.entries(compilerOptions.paths).map(([name, [directory]]) => [
-    name.replace('/*', ''),
-    directory.replace('/*', ''),
-  ]),
-);
+const alias = require('./aliases.config');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],

@@ -1,6 +1,8 @@
 const js = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
+const alias = require('./aliases.config');
 
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'providers'];
 
@@ -45,6 +47,22 @@ module.exports = [
   {
     files: ['dev/**', 'e2e/**', '*.config.js', '**/*.test.js'],
     languageOptions: {globals: {...globals.node, ...globals.browser}},
+  },
+  {
+    plugins: {import: importPlugin},
+    settings: {
+      'import/resolver': {'babel-module': {alias}},
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+      // The resolver does not read the exports of a package.json, so it checks project paths only.
+      'import/no-unresolved': [
+        'error',
+        {ignore: [`^(?!\\.|(${Object.keys(alias).join('|')})/)`]},
+      ],
+    },
   },
   forbidLayers(['App.js', 'src/**'], []),
   forbidLayers(['src/components/**', 'src/hooks/**'], ['screens']),

@@ -1,6 +1,17 @@
+import {seedCertificates} from './certificates';
+import {seedChecklistRuns} from './checklistRuns';
+import {seedChecklistTemplates} from './checklistTemplates';
+import {seedChemicals} from './chemicals';
+import {seedDeviations} from './deviations';
 import {seedHours} from './hours';
+import {seedMachineChecks} from './machineChecks';
+import {seedMachines} from './machines';
+import {seedPayroll} from './payroll';
 import {seedPeople} from './people';
 import {seedProjects} from './projects';
+import {seedSafetyForms} from './safetyForms';
+import {seedSites} from './sites';
+import {seedTrips} from './trips';
 
 /**
  * What the seed steps share. Each step receives it and may return members to add.
@@ -14,7 +25,22 @@ import {seedProjects} from './projects';
  * @property {object[]} jobs
  */
 
-const SEED_STEPS = [seedPeople, seedProjects, seedHours];
+const SEED_STEPS = [
+  seedPeople,
+  seedProjects,
+  seedHours,
+  seedTrips,
+  seedPayroll,
+  seedChecklistTemplates,
+  seedMachines,
+  seedCertificates,
+  seedChecklistRuns,
+  seedMachineChecks,
+  seedSafetyForms,
+  seedDeviations,
+  seedChemicals,
+  seedSites,
+];
 
 /**
  * Creates the sample firm through the public API, with data relative to `today`.

@@ -44,6 +44,14 @@ export async function createTestPhone({
     /** Runs a thunk that does not read the Redux state. */
     dispatch: thunk => thunk(phone.dispatch, undefined, phone),
     syncRecords: () => phone.workspace.syncRecords(),
+    /** Syncs once with `fetch` in place of the server. */
+    syncThrough(fetch) {
+      const previousFetch = phone.fetch;
+      phone.fetch = fetch;
+      return phone.syncRecords().finally(() => {
+        phone.fetch = previousFetch;
+      });
+    },
     getRecord: (entity, id) => phone.workspace.reader.getRecord(entity, id),
     listRecords: entity => phone.workspace.reader.listRecords({entity}),
     listOutboxItems: () => phone.workspace.outbox.listItems(),

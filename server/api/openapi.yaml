@@ -34,6 +34,12 @@ paths:
     $ref: './paths/records.yaml#/Revisions'
   /media/{key}:
     $ref: './paths/media.yaml#/MediaByKey'
+  /payroll/export:
+    $ref: './paths/payroll.yaml#/Export'
+  /payroll/summary:
+    $ref: './paths/payroll.yaml#/Summary'
+  /data-sheets/{key}:
+    $ref: './paths/data_sheets.yaml#/DataSheetByKey'
 components:
   securitySchemes:
     bearerAuth:
@@ -56,3 +62,39 @@ components:
       $ref: './schemas/timesheet.yaml#/TimeBank'
     TimeBankAdjustment:
       $ref: './schemas/timesheet.yaml#/TimeBankAdjustment'
+    WageType:
+      $ref: './schemas/payroll.yaml#/WageType'
+    PayrollExport:
+      $ref: './schemas/payroll.yaml#/PayrollExport'
+    RateTable:
+      $ref: './schemas/trips.yaml#/RateTable'
+    Trip:
+      $ref: './schemas/trips.yaml#/Trip'
+    Chemical:
+      $ref: './schemas/chemicals.yaml#/Chemical'
+    Machine:
+      $ref: './schemas/machines.yaml#/Machine'
+    Maintenance:
+      $ref: './schemas/machines.yaml#/Maintenance'
+    Certificate:
+      $ref: './schemas/certificates.yaml#/Certificate'
+    ChecklistTemplate:
+      $ref: './schemas/checklists.yaml#/ChecklistTemplate'
+    ChecklistRun:
+      $ref: './schemas/checklists.yaml#/ChecklistRun'
+    SafetyForm:
+      $ref: './schemas/safety_forms.yaml#/SafetyForm'
+    SafetyFormSignature:
+      $ref: './schemas/safety_forms.yaml#/SafetyFormSignature'
+    Deviation:
+      $ref: './schemas/deviations.yaml#/Deviation'
+    DeviationEvent:
+      $ref: './schemas/deviations.yaml#/DeviationEvent'
+    Site:
+      $ref: './schemas/sites.yaml#/Site'
+    Guest:
+      $ref: './schemas/sites.yaml#/Guest'
+    CheckIn:
+      $ref: './schemas/sites.yaml#/CheckIn'
+    RollCall:
+      $ref: './schemas/sites.yaml#/RollCall'

@@ -1,5 +1,19 @@
+import {administrationFeature} from '@screens/administration/feature';
+import {approvalFeature} from '@screens/approval/feature';
+import {certificatesFeature} from '@screens/certificates/feature';
+import {checklistsFeature} from '@screens/checklists/feature';
+import {chemicalsFeature} from '@screens/chemicals/feature';
+import {deviationsFeature} from '@screens/deviations/feature';
+import {machinesFeature} from '@screens/machines/feature';
+import {notificationsFeature} from '@screens/notifications/feature';
+import {payrollFeature} from '@screens/payroll/feature';
+import {projectsFeature} from '@screens/projects/feature';
+import {safetyFeature} from '@screens/safety/feature';
+import {safetyFormsFeature} from '@screens/safetyForms/feature';
 import {settingsFeature} from '@screens/settings/feature';
+import {sitesFeature} from '@screens/sites/feature';
 import {timeFeature} from '@screens/time/feature';
+import {tripsFeature} from '@screens/trips/feature';
 
 /**
  * What a feature adds to the app. Every member is optional.
@@ -63,7 +77,24 @@ import {timeFeature} from '@screens/time/feature';
  */
 
 /** @type {Feature[]} In the order of their tabs, tiles and attention rows. */
-const FEATURES = [timeFeature, settingsFeature];
+const FEATURES = [
+  timeFeature,
+  safetyFeature,
+  deviationsFeature,
+  checklistsFeature,
+  safetyFormsFeature,
+  machinesFeature,
+  sitesFeature,
+  tripsFeature,
+  chemicalsFeature,
+  certificatesFeature,
+  approvalFeature,
+  payrollFeature,
+  projectsFeature,
+  administrationFeature,
+  notificationsFeature,
+  settingsFeature,
+];
 
 /** Concatenates one list member, such as `tiles`, of every feature. */
 export function listFromFeatures(member) {

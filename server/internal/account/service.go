@@ -17,13 +17,15 @@ import (
 
 // Service writes companies and users through their sync definitions, together with passwords.
 type Service struct {
-	engine *recordsync.Engine
-	hasher *auth.PasswordHasher
+	engine         *recordsync.Engine
+	hasher         *auth.PasswordHasher
+	createDefaults func(*recordsync.Tx) error
 }
 
-// NewService returns a service that writes through engine.
-func NewService(engine *recordsync.Engine, hasher *auth.PasswordHasher) *Service {
-	return &Service{engine: engine, hasher: hasher}
+// NewService returns a service that writes through engine. createDefaults stores the records
+// that a new company starts with.
+func NewService(engine *recordsync.Engine, hasher *auth.PasswordHasher, createDefaults func(*recordsync.Tx) error) *Service {
+	return &Service{engine: engine, hasher: hasher, createDefaults: createDefaults}
 }
 
 // NewCompany describes a company and its first administrator.
@@ -42,7 +44,10 @@ func (s *Service) CreateCompany(ctx context.Context, details NewCompany) (admin 
 		admin, err = s.saveUser(tx, newActiveUser(actor.UserID), map[string]any{
 			"name": details.AdminName, "email": details.AdminEmail, "password": details.AdminPassword, "role": string(access.Admin),
 		})
-		return err
+		if err != nil {
+			return err
+		}
+		return s.createDefaults(tx)
 	})
 	return admin, err
 }

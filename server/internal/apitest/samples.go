@@ -21,7 +21,10 @@ type Sample struct {
 
 // ListSamples returns one sample for each entity.
 func ListSamples() []Sample {
-	return slices.Concat(coreSamples)
+	return slices.Concat(
+		coreSamples, payrollSamples, tripSamples, chemicalSamples, machineSamples, certificateSamples,
+		checklistSamples, safetyFormSamples, deviationSamples, siteSamples,
+	)
 }
 
 var coreSamples = []Sample{

@@ -11,10 +11,13 @@ import (
 	"feltvern.no/server/internal/account"
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/datasheet"
 	"feltvern.no/server/internal/httpapi"
 	"feltvern.no/server/internal/media"
+	"feltvern.no/server/internal/payroll"
 	"feltvern.no/server/internal/realtime"
 	"feltvern.no/server/internal/recordsync"
+	"feltvern.no/server/internal/trip"
 )
 
 // Dependencies are what differs between production and tests.
@@ -39,13 +42,15 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 	}
 	engine := newEngine(dependencies)
 	services := httpapi.Services{
-		DB:       dependencies.DB,
-		Logger:   dependencies.Logger,
-		Sync:     engine,
-		Live:     realtime.NewHub(settings.Database.URL, engine, dependencies.Logger),
-		Media:    media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
-		Auth:     auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher),
-		Accounts: NewAccountService(dependencies),
+		DB:         dependencies.DB,
+		Logger:     dependencies.Logger,
+		Sync:       engine,
+		Live:       realtime.NewHub(settings.Database.URL, engine, dependencies.Logger),
+		Media:      media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
+		Auth:       auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher),
+		Accounts:   NewAccountService(dependencies),
+		Payroll:    payroll.NewService(dependencies.DB),
+		DataSheets: datasheet.NewExtractor(),
 	}
 	handler, err := httpapi.NewHandler(settings, services)
 	if err != nil {
@@ -56,7 +61,7 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 
 // NewAccountService returns the one service that the create-company command needs.
 func NewAccountService(dependencies Dependencies) *account.Service {
-	return account.NewService(newEngine(dependencies), dependencies.Hasher)
+	return account.NewService(newEngine(dependencies), dependencies.Hasher, trip.CreateDefaultRateTables)
 }
 
 func newEngine(dependencies Dependencies) *recordsync.Engine {

@@ -16,21 +16,25 @@ import (
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/datasheet"
 	"feltvern.no/server/internal/media"
 	"feltvern.no/server/internal/openapi"
+	"feltvern.no/server/internal/payroll"
 	"feltvern.no/server/internal/realtime"
 	"feltvern.no/server/internal/recordsync"
 )
 
 // Services are what the handlers call.
 type Services struct {
-	DB       *gorm.DB
-	Logger   *slog.Logger
-	Auth     *auth.Service
-	Accounts *account.Service
-	Sync     *recordsync.Engine
-	Live     *realtime.Hub
-	Media    *media.Service
+	DB         *gorm.DB
+	Logger     *slog.Logger
+	Auth       *auth.Service
+	Accounts   *account.Service
+	Sync       *recordsync.Engine
+	Live       *realtime.Hub
+	Media      *media.Service
+	Payroll    *payroll.Service
+	DataSheets *datasheet.Extractor
 }
 
 // server implements openapi.ServerInterface.

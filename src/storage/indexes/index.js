@@ -1,4 +1,13 @@
+import {certificateIndexes} from './certificates';
+import {checklistIndexes} from './checklists';
+import {chemicalIndexes} from './chemicals';
 import {coreIndexes} from './core';
+import {deviationIndexes} from './deviations';
+import {machineIndexes} from './machines';
+import {payrollIndexes} from './payroll';
+import {safetyFormIndexes} from './safetyForms';
+import {siteIndexes} from './sites';
+import {tripIndexes} from './trips';
 
 /**
  * The values by which an entity's records are filtered and ordered. They are stored with each row,
@@ -19,7 +28,18 @@ import {coreIndexes} from './core';
  */
 
 /** @type {Record<string, (record: object) => RecordIndex>} */
-const INDEXES = {...coreIndexes};
+const INDEXES = {
+  ...certificateIndexes,
+  ...checklistIndexes,
+  ...chemicalIndexes,
+  ...coreIndexes,
+  ...deviationIndexes,
+  ...machineIndexes,
+  ...payrollIndexes,
+  ...safetyFormIndexes,
+  ...siteIndexes,
+  ...tripIndexes,
+};
 
 /** An entity that only a newer server knows is stored without an index. */
 export function getRecordIndex(entity, record) {

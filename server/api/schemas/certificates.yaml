@@ -1,0 +1,3 @@
+Certificate:
+  type: object
+  title: Certificate

@@ -1,0 +1,6 @@
+ChecklistTemplate:
+  type: object
+  title: ChecklistTemplate
+ChecklistRun:
+  type: object
+  title: ChecklistRun

@@ -1,0 +1,3 @@
+Chemical:
+  type: object
+  title: Chemical

@@ -1,0 +1,6 @@
+Deviation:
+  type: object
+  title: Deviation
+DeviationEvent:
+  type: object
+  title: DeviationEvent

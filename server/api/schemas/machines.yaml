@@ -1,0 +1,6 @@
+Machine:
+  type: object
+  title: Machine
+Maintenance:
+  type: object
+  title: Maintenance

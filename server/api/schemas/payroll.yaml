@@ -1,0 +1,6 @@
+WageType:
+  type: object
+  title: WageType
+PayrollExport:
+  type: object
+  title: PayrollExport

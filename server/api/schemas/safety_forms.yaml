@@ -1,0 +1,6 @@
+SafetyForm:
+  type: object
+  title: SafetyForm
+SafetyFormSignature:
+  type: object
+  title: SafetyFormSignature

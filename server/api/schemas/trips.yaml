@@ -1,0 +1,6 @@
+RateTable:
+  type: object
+  title: RateTable
+Trip:
+  type: object
+  title: Trip

@@ -1,0 +1,3 @@
+package apitest
+
+var tripSamples = []Sample{}

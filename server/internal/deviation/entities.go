@@ -1,0 +1,9 @@
+// Package deviation holds deviations and their timelines.
+package deviation
+
+import "feltvern.no/server/internal/recordsync"
+
+// NewEntities returns the package's entities in pull order.
+func NewEntities() []recordsync.Entity {
+	return []recordsync.Entity{}
+}

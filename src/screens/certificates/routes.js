@@ -1,0 +1,5 @@
+export const CERTIFICATE_ROUTES = {
+  list: 'Certificates',
+  /** Params: `{certificateId}`. */
+  detail: 'Certificate',
+};

@@ -1,0 +1,5 @@
+export const CHEMICAL_ROUTES = {
+  list: 'Chemicals',
+  /** Params: `{chemicalId}`. */
+  detail: 'Chemical',
+};

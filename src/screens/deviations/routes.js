@@ -1,0 +1,6 @@
+export const DEVIATION_ROUTES = {
+  /** Params: `{deviationId}` to edit, or `{prefill?}` with initial field values. */
+  form: 'DeviationForm',
+  /** Params: `{deviationId}`. */
+  detail: 'Deviation',
+};

@@ -1,0 +1,4 @@
+export const MACHINE_ROUTES = {
+  /** Params: `{machineId}`. */
+  card: 'Machine',
+};

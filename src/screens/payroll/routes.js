@@ -1,0 +1,4 @@
+export const PAYROLL_ROUTES = {
+  export: 'PayrollExport',
+  wageTypes: 'WageTypes',
+};

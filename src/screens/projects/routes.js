@@ -1,0 +1,5 @@
+export const PROJECT_ROUTES = {
+  list: 'Projects',
+  /** Params: `{projectId}`. */
+  detail: 'Project',
+};

@@ -1,0 +1,4 @@
+export const SAFETY_FORM_ROUTES = {
+  /** Params: `{formId}`. */
+  detail: 'SafetyForm',
+};

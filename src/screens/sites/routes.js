@@ -1,0 +1,3 @@
+export const SITE_ROUTES = {
+  checkIn: 'CheckIn',
+};

@@ -1,0 +1,2 @@
+/** @type {import('@navigation/features').Feature} */
+export const tripsFeature = {};

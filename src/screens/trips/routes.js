@@ -1,0 +1,7 @@
+export const TRIP_ROUTES = {
+  list: 'Trips',
+  /** Params: `{tripId}`. */
+  detail: 'Trip',
+  approval: 'TripApproval',
+  rateTables: 'RateTables',
+};
