@@ -2,7 +2,10 @@ const alias = require('./aliases.config');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    '@babel/plugin-transform-class-static-block',
+    'react-native-worklets/plugin',
+  ],
   overrides: [
     {
       exclude: fileName => fileName?.includes('node_modules'),
