@@ -38,6 +38,10 @@ export const MIGRATIONS = [
     ),
     `CREATE INDEX records_by_user_status ON records (entity, user_id, status, sort_key, id)
      WHERE user_id IS NOT NULL`,
+    `CREATE INDEX records_by_parent_kind ON records (entity, parent_id, kind, sort_key, id)
+     WHERE parent_id IS NOT NULL`,
+    `CREATE INDEX records_with_amount_by_parent ON records (entity, parent_id, status, id)
+     WHERE parent_id IS NOT NULL AND amount <> 0`,
     "CREATE INDEX records_unsynced ON records (entity, id) WHERE sync_state <> 'synced'",
     'CREATE INDEX records_stale ON records (entity, id) WHERE is_stale = 1',
     `CREATE INDEX records_by_offline_key ON records (offline_key, user_id, sort_key)

@@ -1,1 +1,17 @@
-export const certificateIndexes = {};
+import {toClassSearchTerm} from '@domain/certificates/operatorClasses';
+import {getLastValidDate} from '@domain/certificates/validity';
+import {toSearchText} from '@domain/text';
+
+export const certificateIndexes = {
+  certificate: certificate => ({
+    sortKey: getLastValidDate(certificate),
+    userId: certificate.userId,
+    parentId: certificate.machineId,
+    searchText: toSearchText(
+      certificate.name,
+      certificate.issuer,
+      ...certificate.operatorClasses.map(toClassSearchTerm),
+    ),
+    offlineKey: certificate.photoKey,
+  }),
+};

@@ -1,0 +1,83 @@
+import {groupBy} from '@utils/collections';
+import {countDaysBetween} from '../calendar';
+import {hasRole} from '../roles';
+import {toSearchText} from '../text';
+
+/** @typedef {import('@api/types').Schemas['Certificate']} Certificate */
+/** @typedef {'upcoming' | 'valid' | 'expiring' | 'expired'} Validity */
+
+export const EXPIRING_DAY_COUNT = 30;
+
+const NO_EXPIRY_DATE = '9999-12-31';
+
+export function getLastValidDate(certificate) {
+  return certificate.expiresOn ?? NO_EXPIRY_DATE;
+}
+
+/**
+ * A certificate is valid from its issue date through its expiry date.
+ *
+ * @returns {Validity}
+ */
+export function getValidity(certificate, today) {
+  const dayCount = countDaysBetween(today, getLastValidDate(certificate));
+  if (dayCount < 0) {
+    return 'expired';
+  }
+  if (certificate.issuedOn > today) {
+    return 'upcoming';
+  }
+  return dayCount <= EXPIRING_DAY_COUNT ? 'expiring' : 'valid';
+}
+
+/** @param {Certificate[]} certificates */
+export function sortByExpiry(certificates) {
+  return [...certificates].sort(
+    (first, second) =>
+      Date.parse(getLastValidDate(first)) -
+      Date.parse(getLastValidDate(second)),
+  );
+}
+
+/**
+ * Judges a requirement by the issued one of `certificates` that lasts longest.
+ *
+ * @returns {{status: 'missing' | 'valid' | 'expiring' | 'expired', certificate?: Certificate}}
+ */
+export function assessCertificates(certificates, today) {
+  const certificate = sortByExpiry(
+    certificates.filter(({issuedOn}) => issuedOn <= today),
+  ).at(-1);
+  return certificate
+    ? {status: getValidity(certificate, today), certificate}
+    : {status: 'missing'};
+}
+
+function isRenewalOf(certificate, earlier) {
+  const hasSameSubject = earlier.isInspection
+    ? certificate.isInspection
+    : toSearchText(certificate.name) === toSearchText(earlier.name);
+  return (
+    hasSameSubject &&
+    getLastValidDate(certificate) > getLastValidDate(earlier) &&
+    earlier.operatorClasses.every(operatorClass =>
+      certificate.operatorClasses.includes(operatorClass),
+    )
+  );
+}
+
+/** Leaves out each certificate whose holder has a later one for the same thing. */
+export function omitRenewed(certificates) {
+  const getHolderId = ({userId, machineId}) => userId ?? machineId;
+  const certificatesByHolder = groupBy(certificates, getHolderId);
+  return certificates.filter(
+    certificate =>
+      !certificatesByHolder
+        .get(getHolderId(certificate))
+        .some(other => isRenewalOf(other, certificate)),
+  );
+}
+
+export function canEditCertificate(certificate, user) {
+  return certificate.userId === user.id || hasRole(user, 'supervisor');
+}

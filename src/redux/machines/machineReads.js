@@ -1,0 +1,121 @@
+import {
+  CHECK_KINDS,
+  findDueCheck,
+  getCheckPeriods,
+  getMachineStatus,
+  listChecks,
+} from '@domain/machines/checks';
+import {getHoursMeter} from '@domain/machines/hoursMeter';
+import {assessInspection, assessTraining} from '@domain/machines/requirements';
+import {getNextService} from '@domain/machines/service';
+import {hasRole} from '@domain/roles';
+import {
+  listLastChecks,
+  listUnreleasedFailures,
+} from '@storage/machines/checkRows';
+import {groupBy} from '@utils/collections';
+
+/** @typedef {import('@storage/RecordReader').RecordReader} RecordReader */
+
+/**
+ * @typedef {object} MachineState
+ * @property {import('@api/types').Schemas['Machine']} machine
+ * @property {import('@domain/machines/checks').Check[]} checks
+ * @property {string[]} failedRunIds The checks that keep the machine out of service.
+ * @property {ReturnType<typeof getMachineStatus>} status
+ */
+
+// A reading is optional, so this many of the latest records are searched for one.
+const READING_SEARCH_COUNT = 30;
+
+/**
+ * @param {RecordReader} reader
+ * @returns {Promise<MachineState[]>} In the order of `machines`.
+ */
+export async function readMachineStates({database}, machines, today) {
+  const ids = machines.map(machine => machine.id);
+  const getMachineId = row => row.machineId;
+  const lastChecks = groupBy(
+    await listLastChecks(database, ids, CHECK_KINDS),
+    getMachineId,
+  );
+  const failures = groupBy(
+    await listUnreleasedFailures(database, ids),
+    getMachineId,
+  );
+  const periods = getCheckPeriods(today);
+  return machines.map(machine => {
+    const checks = listChecks(machine, lastChecks.get(machine.id), periods);
+    const failedRunIds = failures.get(machine.id)?.map(row => row.runId) ?? [];
+    const status = getMachineStatus(machine, checks, failedRunIds);
+    return {machine, checks, failedRunIds, status};
+  });
+}
+
+/** Lists the active machines, or with `responsibleUserId` those of one user. */
+export function listActiveMachines(reader, responsibleUserId) {
+  return reader.listRecords({
+    entity: 'machine',
+    status: 'active',
+    assigneeId: responsibleUserId,
+  });
+}
+
+/** Lists the machines that `user` is alerted about: all for a supervisor, and otherwise their own. */
+export function listWatchedMachines(reader, user) {
+  return hasRole(user, 'supervisor')
+    ? listActiveMachines(reader)
+    : listActiveMachines(reader, user.id);
+}
+
+/** Lists the machines in service that the user is responsible for and must check, each with its `dueCheck`. */
+export async function listMachinesWithDueChecks(reader, {userId, today}) {
+  const machines = await listActiveMachines(reader, userId);
+  return (await readMachineStates(reader, machines, today))
+    .filter(({status}) => status === 'due' || status === 'overdue')
+    .map(({machine, checks}) => ({...machine, dueCheck: findDueCheck(checks)}));
+}
+
+/** Resolves to the machine's last reading, or 0 if it has none. */
+export async function readHoursMeter(reader, machine) {
+  const query = {
+    parentId: machine.id,
+    isDescending: true,
+    limit: READING_SEARCH_COUNT,
+  };
+  const runs = await reader.listRecords({...query, entity: 'checklistRun'});
+  const records = await reader.listRecords({...query, entity: 'maintenance'});
+  return getHoursMeter(machine, {
+    run: runs.find(
+      run => run.status === 'submitted' && Number.isFinite(run.hoursMeter),
+    ),
+    maintenance: records.find(record => Number.isFinite(record.hoursAt)),
+  });
+}
+
+/** Resolves to `{hoursMeter, nextService}`. */
+export async function readServiceState(reader, {machine, today}) {
+  const hoursMeter = await readHoursMeter(reader, machine);
+  const lastService = await reader.findRecord({
+    entity: 'maintenance',
+    parentId: machine.id,
+    kind: 'service',
+    isDescending: true,
+  });
+  return {
+    hoursMeter,
+    nextService: getNextService(lastService, {hoursMeter, today}),
+  };
+}
+
+/** Resolves to the result of `assessInspection`. */
+export async function readInspection(reader, {machine, today}) {
+  const query = {entity: 'certificate', parentId: machine.id};
+  return assessInspection(machine, await reader.listRecords(query), today);
+}
+
+/** Resolves to the result of `assessTraining`. */
+export async function readTraining(reader, {machine, userId, today}) {
+  const query = {entity: 'certificate', userId};
+  return assessTraining(machine, await reader.listRecords(query), today);
+}

@@ -1,0 +1,46 @@
+import {defineLocalQuery} from '../queries';
+import {
+  listActiveMachines,
+  readInspection,
+  readMachineStates,
+  readServiceState,
+  readTraining,
+} from './machineReads';
+
+/** The entities from which a machine's state is derived. */
+export const MACHINE_STATE_ENTITIES = [
+  'machine',
+  'checklistRun',
+  'maintenance',
+];
+
+/** Takes today's date. Its data is the status of each active machine, by id. */
+export const useMachineStatusesQuery = defineLocalQuery(
+  'machineStatuses',
+  MACHINE_STATE_ENTITIES,
+  async ({reader}, today) => {
+    const machines = await listActiveMachines(reader);
+    const states = await readMachineStates(reader, machines, today);
+    return Object.fromEntries(
+      states.map(({machine, status}) => [machine.id, status]),
+    );
+  },
+);
+
+/**
+ * Takes `{machine, today}`. Its data is a `MachineState` with `hoursMeter`, `nextService`,
+ * `inspection` and the signed-in user's `training`.
+ */
+export const useMachineOverviewQuery = defineLocalQuery(
+  'machineOverview',
+  [...MACHINE_STATE_ENTITIES, 'certificate'],
+  async ({reader, userId}, {machine, today}) => {
+    const [state] = await readMachineStates(reader, [machine], today);
+    return {
+      ...state,
+      ...(await readServiceState(reader, {machine, today})),
+      inspection: await readInspection(reader, {machine, today}),
+      training: await readTraining(reader, {machine, userId, today}),
+    };
+  },
+);
