@@ -46,6 +46,7 @@ function DraftStatus({draftKey}) {
  * With `draftKey` the values are stored as the user types, restored when the screen opens again,
  * and deleted once `onSubmit` succeeds. Include the record's `id` and `version` in the values:
  * a repeated save then updates the same record, and a conflict is judged by what the user saw.
+ * `onSubmit` resolves to `false` if the user cancelled a confirmation, and the draft is then kept.
  */
 export function FormScreen({
   draftKey,
@@ -69,8 +70,8 @@ export function FormScreen({
   }, [dispatch, draftKey]);
 
   const submitValues = async values => {
-    await onSubmit(values);
-    if (draftKey) {
+    const isSubmitted = (await onSubmit(values)) !== false;
+    if (isSubmitted && draftKey) {
       await dispatch(deleteDraft(draftKey));
     }
   };
