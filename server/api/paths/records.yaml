@@ -33,6 +33,10 @@ Records:
       - $ref: '#/Entity'
       - $ref: '#/From'
       - $ref: '#/To'
+      - name: userId
+        in: query
+        description: Selects one user's records, for an entity whose records have an owner.
+        schema: {$ref: '../schemas/common.yaml#/Id'}
     responses:
       '200':
         description: The records that the caller may read.

@@ -28,7 +28,7 @@ func (s *server) PullChanges(c *gin.Context, params openapi.PullChangesParams) {
 }
 
 func (s *server) ListRecords(c *gin.Context, entity string, params openapi.ListRecordsParams) {
-	records, err := s.Sync.ListRecords(c.Request.Context(), getActor(c), entity, calendar.Date(params.From), calendar.Date(params.To))
+	records, err := s.Sync.ListRecords(c.Request.Context(), getActor(c), entity, calendar.Date(params.From), calendar.Date(params.To), params.UserId)
 	respondWithJSON(c, http.StatusOK, gin.H{"records": records}, err)
 }
 

@@ -51,6 +51,8 @@ type ReadAccess struct {
 	// RetainedCondition selects. ListRecords serves the others.
 	DateColumn        string
 	RetainedCondition string
+	// OwnerColumn, if set, lets ListRecords select the records of one user.
+	OwnerColumn string
 }
 
 // Write is one pushed change to one record.

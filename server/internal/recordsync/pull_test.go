@@ -114,4 +114,14 @@ func TestOldApprovedEntry(t *testing.T) {
 		company.Supervisor.Get("/records/timeEntry?from=2025-03-01&to=2025-03-03").DecodeJSON(&body)
 		assert.Equal(t, []object{entry}, body.Records)
 	})
+	const pathByUser = "/records/timeEntry?from=2025-03-01&to=2025-03-03&userId="
+	t.Run("is listed by its owner's id", func(t *testing.T) {
+		assert.Len(t, company.Supervisor.Get(pathByUser + company.Worker.UserID).GetObject()["records"], 1)
+	})
+	t.Run("is not listed by another user's id", func(t *testing.T) {
+		assert.Equal(t, []any{}, company.Supervisor.Get(pathByUser + company.Admin.UserID).GetObject()["records"])
+	})
+	t.Run("is not listed by a malformed id", func(t *testing.T) {
+		assert.Equal(t, http.StatusUnprocessableEntity, company.Supervisor.Get(pathByUser+"42").Code)
+	})
 }

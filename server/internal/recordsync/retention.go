@@ -28,7 +28,8 @@ func limitToRetained(query *gorm.DB, read ReadAccess, actor access.Actor, now ti
 }
 
 // ListRecords returns the records dated from through to that actor may read, whatever their age.
-func (e *Engine) ListRecords(ctx context.Context, actor access.Actor, entityName string, from, to calendar.Date) ([]Record, error) {
+// If ownerID is not nil, it returns only that user's.
+func (e *Engine) ListRecords(ctx context.Context, actor access.Actor, entityName string, from, to calendar.Date, ownerID *string) ([]Record, error) {
 	entity, ok := e.findEntity(entityName)
 	if !ok || entity.getReadAccess().DateColumn == "" {
 		return nil, apperror.NewNotFound("entity %q is not listed by period", entityName)
@@ -39,5 +40,12 @@ func (e *Engine) ListRecords(ctx context.Context, actor access.Actor, entityName
 	}
 	query := newReadableQuery(e.db.WithContext(ctx), entity, actor).
 		Where("NOT deleted AND ? BETWEEN ? AND ?", clause.Column{Name: entity.getReadAccess().DateColumn}, from, to)
+	if ownerID != nil {
+		ownerColumn := entity.getReadAccess().OwnerColumn
+		if ownerColumn == "" {
+			return nil, apperror.NewInvalid("invalid_value", "userId", "entity %q is not listed by userId", entityName)
+		}
+		query = query.Where(clause.Eq{Column: ownerColumn, Value: *ownerID})
+	}
 	return entity.findRecords(query, actor)
 }

@@ -26,6 +26,7 @@ var ReadAccess = recordsync.ReadAccess{
 	Condition:         "user_id = @userID",
 	DateColumn:        "date",
 	RetainedCondition: "user_id = @userID OR status <> 'approved'",
+	OwnerColumn:       "user_id",
 }
 
 // State is embedded in a reviewed record. Its Status is empty for a record that is not yet stored.
