@@ -2,14 +2,29 @@ import {hasRole} from './roles';
 
 const LOCKED_STATUSES = ['submitted', 'approved'];
 
-/** Reports whether `user` may edit a time entry or trip. One that failed to sync is always editable. */
+/** Reports whether a time entry or trip is read-only to its owner. One that failed to sync is not. */
+export function isRecordLocked(record) {
+  return (
+    LOCKED_STATUSES.includes(record.status) && record.syncState !== 'failed'
+  );
+}
+
 export function canEditRecord(record, user) {
-  if (hasRole(user, 'admin')) {
-    return true;
-  }
-  const isLocked =
-    LOCKED_STATUSES.includes(record.status) && record.syncState !== 'failed';
-  return record.userId === user.id && !isLocked;
+  return (
+    hasRole(user, 'admin') ||
+    (record.userId === user.id && !isRecordLocked(record))
+  );
+}
+
+/** Supervisors review everyone but themselves, and administrators everyone. */
+export function canReviewUser(reviewer, userId) {
+  return hasRole(reviewer, userId === reviewer.id ? 'admin' : 'supervisor');
+}
+
+export function canReviewRecord(record, reviewer) {
+  return (
+    record.status === 'submitted' && canReviewUser(reviewer, record.userId)
+  );
 }
 
 /** Returns the status to show. The server stores a rejected record as a draft with a reason. */

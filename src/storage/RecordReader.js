@@ -132,4 +132,21 @@ export class RecordReader {
     );
     return {count, totalAmount};
   }
+
+  /**
+   * Summarizes the records of `query` for each combination of the values of `filters`.
+   *
+   * @param {RecordQuery} query
+   * @param {(keyof typeof FILTER_COLUMNS)[]} filters Each result has these as members too.
+   * @returns {Promise<{count: number, totalAmount: number}[]>}
+   */
+  summarizeGroups(query, filters) {
+    const {sql, parameters} = buildCondition(query);
+    const columns = filters.map(name => `${FILTER_COLUMNS[name]} AS ${name}`);
+    return this.database.queryRows(
+      `SELECT ${columns}, count(*) AS count, total(amount) AS totalAmount FROM records
+       WHERE ${sql} GROUP BY ${filters}`,
+      parameters,
+    );
+  }
 }

@@ -1,4 +1,5 @@
 import {toIsoString} from '@domain/calendar';
+import {getReviewStatus} from '@domain/review';
 import {toSearchText, toSortKey} from '@domain/text';
 import {getBankMinutes} from '@domain/time/entries';
 
@@ -23,7 +24,7 @@ export const coreIndexes = {
     sortKey: toIsoString(entry.start),
     userId: entry.userId,
     projectId: entry.projectId,
-    status: entry.status,
+    status: getReviewStatus(entry),
     kind: entry.kind,
     amount: getBankMinutes(entry),
   }),
