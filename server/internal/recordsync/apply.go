@@ -82,7 +82,7 @@ func (e *typedEntity[T, R]) prepareWrite(tx *Tx, item *mutation, current *T) (*W
 			return nil, err
 		}
 	}
-	return write, tx.authorizeMediaKeys(R(write.Next))
+	return write, tx.AuthorizeMediaKeys(R(write.Next))
 }
 
 func (e *typedEntity[T, R]) newWrite(tx *Tx, item *mutation, current *T) (*Write[T], error) {

@@ -55,9 +55,9 @@ func (e *Engine) canReadMedia(db *gorm.DB, actor access.Actor, key string) (bool
 	return false, nil
 }
 
-// authorizeMediaKeys refuses a key that the actor may not read. A key that the record held earlier
+// AuthorizeMediaKeys refuses a key that the actor may not read. A key that the record held earlier
 // is accepted, since an offline edit can carry a photo that someone has since removed.
-func (tx *Tx) authorizeMediaKeys(record Record) error {
+func (tx *Tx) AuthorizeMediaKeys(record Record) error {
 	keys := listMediaKeys(record)
 	if len(keys) == 0 {
 		return nil

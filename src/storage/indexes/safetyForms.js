@@ -1,1 +1,18 @@
-export const safetyFormIndexes = {};
+import {toIsoString} from '@domain/calendar';
+import {toSearchText} from '@domain/text';
+
+export const safetyFormIndexes = {
+  safetyForm: form => ({
+    sortKey: `${form.date} ${toIsoString(form.createdAt)}`,
+    userId: form.userId,
+    projectId: form.projectId,
+    status: form.status,
+    kind: form.kind,
+    searchText: toSearchText(form.title, form.locationText),
+  }),
+  safetyFormSignature: signature => ({
+    sortKey: toIsoString(signature.signedAt),
+    parentId: signature.safetyFormId,
+    offlineKey: signature.key,
+  }),
+};
