@@ -3,4 +3,14 @@ export const DEVIATION_ROUTES = {
   form: 'DeviationForm',
   /** Params: `{deviationId}`. */
   detail: 'Deviation',
+  /** Params: `{deviationId, isClosing?}`. */
+  followUp: 'DeviationFollowUp',
+  /** Params: `{deviationId, comment?}`, where `comment` is one that the server refused. */
+  comment: 'DeviationComment',
+  overview: 'SafetyOverview',
 };
+
+/** @returns {import('@navigation/features').Destination} */
+export function getDeviationDestination(deviationId) {
+  return [DEVIATION_ROUTES.detail, {deviationId}];
+}

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {StatusBadge} from '@components/feedback/StatusBadge';
+import {STATUS_APPEARANCES} from './appearances';
+
+export function DeviationStatusBadge({status}) {
+  const {t} = useTranslation();
+  return (
+    <StatusBadge
+      {...STATUS_APPEARANCES[status]}
+      label={t(`deviations.statuses.${status}`)}
+    />
+  );
+}
+
+export function OverdueBadge() {
+  const {t} = useTranslation();
+  return (
+    <StatusBadge
+      tone="danger"
+      icon="clock-alert-outline"
+      label={t('deviations.overdue')}
+    />
+  );
+}
