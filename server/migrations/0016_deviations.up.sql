@@ -33,7 +33,8 @@ CREATE TABLE deviations (
     FOREIGN KEY (company_id, user_id) REFERENCES users,
     FOREIGN KEY (company_id, assignee_id) REFERENCES users,
     FOREIGN KEY (company_id, assigned_by_id) REFERENCES users,
-    FOREIGN KEY (company_id, project_id) REFERENCES projects
+    FOREIGN KEY (company_id, project_id) REFERENCES projects,
+    FOREIGN KEY (company_id, machine_id) REFERENCES machines
 );
 
 CREATE TABLE deviation_events (

@@ -64,11 +64,13 @@ func (d *Deviation) setReport(report Report, modifiedAt time.Time) {
 
 func (d *Deviation) setClassification(classification Classification) {
 	d.Classification = Classification{Type: classification.Type, ProjectID: classification.ProjectID}
-	if d.isIncident() {
-		d.Injury = classification.Injury
-		if d.Injury != injuryNone {
-			d.InjuryDetails = strings.TrimSpace(classification.InjuryDetails)
-		}
+	if !d.isIncident() {
+		d.WasPublic = true
+		return
+	}
+	d.Injury = classification.Injury
+	if d.Injury != injuryNone {
+		d.InjuryDetails = strings.TrimSpace(classification.InjuryDetails)
 	}
 }
 
