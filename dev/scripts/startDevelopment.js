@@ -2,6 +2,7 @@ import concurrently from 'concurrently';
 import {getOsloDate} from '@domain/calendar';
 import {seedCompany} from '../seed';
 import {buildServer, startServer} from '../support/goServer';
+import {startMailListener} from '../support/mailListener';
 import {createDatabaseIfMissing, runSql} from '../support/postgres';
 
 const {DATABASE_URL: databaseUrl, PREVIEW_PORT: previewPort} = process.env;
@@ -16,6 +17,10 @@ async function seedIfEmpty(apiUrl) {
       today: getOsloDate(Date.now()),
     });
   }
+}
+
+function printMail({to, subject, text}) {
+  console.log(`\n[mail] To: ${to}\n[mail] Subject: ${subject}\n\n${text}`);
 }
 
 function runBundlers(apiUrl) {
@@ -40,6 +45,7 @@ async function startDevelopment() {
   const {apiUrl, stopServer} = await startServer({
     CORS_ORIGINS: `http://127.0.0.1:${previewPort},http://localhost:${previewPort}`,
     ...process.env,
+    ...(await startMailListener(printMail)),
   });
   try {
     await seedIfEmpty(apiUrl);
@@ -47,6 +53,7 @@ async function startDevelopment() {
   Preview      http://127.0.0.1:${previewPort}
   Server       ${apiUrl}
   Metro        http://127.0.0.1:8081
+  Mail         printed here, and not delivered
   Test logins  dev/README.md
 `);
     await runBundlers(apiUrl);

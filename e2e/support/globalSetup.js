@@ -10,6 +10,7 @@ import {
   PROJECT_DIRECTORY,
   startServer,
 } from '@dev/support/goServer';
+import {startMailListener} from '@dev/support/mailListener';
 import {createTemporaryDatabase, dropDatabase} from '@dev/support/postgres';
 
 async function buildPreviewBundle() {
@@ -32,7 +33,9 @@ export default async function startEnvironment() {
   const previewServer = createServer().listen(0, '127.0.0.1');
   await once(previewServer, 'listening');
   const previewUrl = `http://127.0.0.1:${previewServer.address().port}`;
+  const mailMessages = [];
   const {apiUrl, stopServer} = await startServer({
+    ...(await startMailListener(message => mailMessages.push(message))),
     DATABASE_URL: databaseUrl,
     LISTEN_ADDRESS: '127.0.0.1:0',
     CORS_ORIGINS: previewUrl,
@@ -40,10 +43,13 @@ export default async function startEnvironment() {
   });
   previewServer.on(
     'request',
-    createStaticMiddleware(apiUrl).use(
-      '/dev/preview/index.bundle',
-      (_request, response) => response.end(bundle),
-    ),
+    createStaticMiddleware(apiUrl)
+      .use('/dev/preview/index.bundle', (_request, response) =>
+        response.end(bundle),
+      )
+      .use('/mail.json', (_request, response) =>
+        response.end(JSON.stringify(mailMessages)),
+      ),
   );
   process.env.E2E_SERVER = JSON.stringify({apiUrl, databaseUrl, previewUrl});
 

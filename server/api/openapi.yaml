@@ -18,6 +18,18 @@ paths:
     $ref: './paths/auth.yaml#/Refresh'
   /auth/logout:
     $ref: './paths/auth.yaml#/Logout'
+  /auth/password:
+    $ref: './paths/passwords.yaml#/Password'
+  /auth/password-code:
+    $ref: './paths/passwords.yaml#/PasswordCode'
+  /auth/password-reset:
+    $ref: './paths/passwords.yaml#/PasswordReset'
+  /invitations:
+    $ref: './paths/invitations.yaml#/Invitations'
+  /imports/{entity}:
+    $ref: './paths/imports.yaml#/Import'
+  /imports/{entity}/preview:
+    $ref: './paths/imports.yaml#/Preview'
   /users:
     $ref: './paths/users.yaml#/Users'
   /users/{id}:

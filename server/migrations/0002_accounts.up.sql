@@ -3,6 +3,7 @@ CREATE TABLE companies (
     name text NOT NULL,
     org_number text NOT NULL,
     working_time_limits text NOT NULL,
+    is_setup_dismissed boolean NOT NULL,
     UNIQUE (id),
     CHECK (id = company_id)
 );
@@ -19,6 +20,7 @@ CREATE TABLE users (
     previous_contracts jsonb,
     birth_date date,
     hms_card_number text NOT NULL,
+    language text NOT NULL CHECK (language IN ('nb', 'en', 'pl')),
     UNIQUE (id),
     CONSTRAINT users_unique_email UNIQUE (email),
     CONSTRAINT users_unique_employee_number UNIQUE (company_id, employee_number),

@@ -9,6 +9,18 @@ RefreshTokenRequest:
   required: [refreshToken]
   properties:
     refreshToken: {type: string, maxLength: 200}
+LoginResponse:
+  description: The session's tokens, user and company.
+  content:
+    application/json:
+      schema:
+        allOf:
+          - $ref: '#/Tokens'
+          - type: object
+            required: [user, company]
+            properties:
+              user: {$ref: '../schemas/company.yaml#/User'}
+              company: {$ref: '../schemas/company.yaml#/Company'}
 Login:
   post:
     operationId: logIn
@@ -28,18 +40,7 @@ Login:
               email: {$ref: '../schemas/company.yaml#/Email'}
               password: {$ref: '../schemas/common.yaml#/Text'}
     responses:
-      '200':
-        description: The session's tokens, user and company.
-        content:
-          application/json:
-            schema:
-              allOf:
-                - $ref: '#/Tokens'
-                - type: object
-                  required: [user, company]
-                  properties:
-                    user: {$ref: '../schemas/company.yaml#/User'}
-                    company: {$ref: '../schemas/company.yaml#/Company'}
+      '200': {$ref: '#/LoginResponse'}
       default: {$ref: '../schemas/common.yaml#/ErrorResponse'}
 Refresh:
   post:

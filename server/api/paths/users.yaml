@@ -4,9 +4,8 @@ UserFields:
     name: {$ref: '../schemas/common.yaml#/RequiredText'}
     email: {$ref: '../schemas/company.yaml#/Email'}
     role: {$ref: '../schemas/company.yaml#/Role'}
-    password:
-      type: string
-      description: At least 8 characters and at most 72 bytes.
+    password: {$ref: './passwords.yaml#/NewPassword'}
+    language: {$ref: '../schemas/company.yaml#/Language'}
     phone: {$ref: '../schemas/common.yaml#/Text'}
     employeeNumber: {$ref: '../schemas/company.yaml#/EmployeeNumber'}
     contractHoursPerDay: {$ref: '../schemas/company.yaml#/ContractHours'}

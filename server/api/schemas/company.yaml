@@ -1,4 +1,10 @@
 Role: {type: string, enum: [worker, supervisor, admin]}
+Language:
+  {
+    type: string,
+    enum: [nb, en, pl],
+    description: The language of mail to a user.,
+  }
 Email: {type: string, maxLength: 320}
 EmployeeNumber: {type: string, maxLength: 50}
 ContractHours: {type: number, format: double, minimum: 0.25, maximum: 24}
@@ -14,6 +20,9 @@ Company:
       type: string
       enum: [statutory, unionAgreement]
       description: Unchanged when absent.
+    isSetupDismissed:
+      type: boolean
+      description: Hides the set-up checklist. Once set, it stays set.
 User:
   type: object
   description: A worker reads only id, name, phone, role and active of a colleague.
@@ -31,6 +40,7 @@ User:
     contractHoursPerDay: {$ref: '#/ContractHours'}
     birthDate: {$ref: './common.yaml#/Date'}
     hmsCardNumber: {$ref: './common.yaml#/Text'}
+    language: {$ref: '#/Language'}
     previousContracts:
       type: array
       readOnly: true

@@ -47,6 +47,7 @@ func runServer(ctx context.Context, settings config.Server, dependencies applica
 	if err != nil {
 		return err
 	}
+	defer app.AccountMail.WaitForResets()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, settings.ListenAddress, app.Handler) })
 	group.Go(func() error { return app.Live.Run(ctx) })

@@ -91,16 +91,16 @@ func (s *Service) saveUser(tx *recordsync.Tx, base *company.User, fields map[str
 	if err := tx.ApplyPayload(base.GetEntityName(), base.ID, payload); err != nil {
 		return nil, err
 	}
-	if password, ok := fields["password"].(string); ok {
-		passwordHash, err := s.hasher.HashPassword(password)
-		if err != nil {
-			return nil, err
-		}
-		if err := auth.SetPasswordHash(tx.DB, base.ID, passwordHash, tx.Actor.SessionID); err != nil {
-			return nil, err
-		}
+	user, err := recordsync.FindRecord[company.User](tx, base.ID)
+	password, hasPassword := fields["password"].(string)
+	if err != nil || !hasPassword {
+		return user, err
 	}
-	return recordsync.FindRecord[company.User](tx, base.ID)
+	passwordHash, err := s.hasher.HashPassword(password)
+	if err != nil {
+		return nil, err
+	}
+	return user, auth.SetPasswordHash(tx.DB, user, passwordHash, tx.Actor.SessionID)
 }
 
 func convertToPayload(user *company.User) (payload map[string]any, err error) {

@@ -9,10 +9,13 @@ import (
 	"gorm.io/gorm"
 
 	"feltvern.no/server/internal/account"
+	"feltvern.no/server/internal/accountmail"
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/config"
 	"feltvern.no/server/internal/datasheet"
 	"feltvern.no/server/internal/httpapi"
+	"feltvern.no/server/internal/importer"
+	"feltvern.no/server/internal/mail"
 	"feltvern.no/server/internal/media"
 	"feltvern.no/server/internal/payroll"
 	"feltvern.no/server/internal/realtime"
@@ -40,17 +43,24 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 	if err != nil {
 		return nil, err
 	}
+	mailSender, err := mail.NewSender(settings.SMTP)
+	if err != nil {
+		return nil, err
+	}
 	engine := newEngine(dependencies)
+	authService := auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher)
 	services := httpapi.Services{
-		DB:         dependencies.DB,
-		Logger:     dependencies.Logger,
-		Sync:       engine,
-		Live:       realtime.NewHub(settings.Database.URL, engine, dependencies.Logger),
-		Media:      media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
-		Auth:       auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher),
-		Accounts:   NewAccountService(dependencies),
-		Payroll:    payroll.NewService(dependencies.DB),
-		DataSheets: datasheet.NewExtractor(),
+		DB:          dependencies.DB,
+		Logger:      dependencies.Logger,
+		Sync:        engine,
+		Live:        realtime.NewHub(settings.Database.URL, engine, dependencies.Logger),
+		Media:       media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
+		Auth:        authService,
+		AccountMail: accountmail.NewService(dependencies.DB, authService, mailSender, dependencies.Logger),
+		Imports:     importer.NewService(engine, dependencies.Now),
+		Accounts:    NewAccountService(dependencies),
+		Payroll:     payroll.NewService(dependencies.DB),
+		DataSheets:  datasheet.NewExtractor(),
 	}
 	handler, err := httpapi.NewHandler(settings, services)
 	if err != nil {

@@ -32,7 +32,11 @@ func (s *Service) LogIn(ctx context.Context, email, password string) (Login, err
 	if !user.Active {
 		return Login{}, errAccountDisabled
 	}
-	login := Login{User: user}
+	return s.createLogin(db, user)
+}
+
+func (s *Service) createLogin(db *gorm.DB, user company.User) (login Login, err error) {
+	login.User = user
 	if err := db.Take(&login.Company, "id = ?", user.CompanyID).Error; err != nil {
 		return Login{}, fmt.Errorf("read company %s: %w", user.CompanyID, err)
 	}

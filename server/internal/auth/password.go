@@ -2,6 +2,7 @@ package auth
 
 import (
 	"crypto/rand"
+	"errors"
 	"sync"
 	"unicode/utf8"
 
@@ -10,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"feltvern.no/server/internal/apperror"
+	"feltvern.no/server/internal/company"
 )
 
 const (
@@ -60,11 +62,13 @@ func (h *PasswordHasher) verifyPassword(hash, password string) bool {
 	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil && len(password) <= maxPasswordBytes
 }
 
-// SetPasswordHash stores a user's password hash and ends the user's sessions, except keptSessionID.
-func SetPasswordHash(db *gorm.DB, userID, passwordHash, keptSessionID string) error {
-	err := db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&credential{UserID: userID, PasswordHash: passwordHash}).Error
-	if err != nil {
-		return err
-	}
-	return db.Where("user_id = ? AND id::text <> ?", userID, keptSessionID).Delete(&session{}).Error
+// SetPasswordHash stores a user's password hash. It deletes the user's password codes,
+// failed logins and sessions, except keptSessionID.
+func SetPasswordHash(db *gorm.DB, user *company.User, passwordHash, keptSessionID string) error {
+	return errors.Join(
+		db.Where("user_id = ?", user.ID).Delete(&passwordCode{}).Error,
+		db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&credential{UserID: user.ID, PasswordHash: passwordHash}).Error,
+		db.Where("user_id = ? AND id::text <> ?", user.ID, keptSessionID).Delete(&session{}).Error,
+		clearFailures(db, user.Email),
+	)
 }

@@ -33,10 +33,11 @@ func NewService(db *gorm.DB, now func() time.Time, jwtSecret string, hasher *Pas
 	return &Service{db: db, now: now, jwtSecret: []byte(jwtSecret), hasher: hasher}
 }
 
-// DeleteExpiredRows deletes expired sessions and login failure counts. It is idempotent.
+// DeleteExpiredRows deletes expired sessions, password codes and login failure counts. It is idempotent.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	db := s.db.WithContext(ctx)
 	return errors.Join(
+		db.Where("expires_at <= ?", s.now()).Delete(&passwordCode{}).Error,
 		db.Where("expires_at <= ?", s.now()).Delete(&session{}).Error,
 		db.Where("expires_at <= ?", s.now()).Delete(&loginFailure{}).Error,
 	)

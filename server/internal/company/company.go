@@ -16,6 +16,7 @@ type Company struct {
 	Name              string `json:"name"`
 	OrgNumber         string `json:"orgNumber"`
 	WorkingTimeLimits string `json:"workingTimeLimits"`
+	IsSetupDismissed  bool   `json:"isSetupDismissed"`
 }
 
 // GetEntityName implements recordsync.Record.
@@ -42,6 +43,7 @@ func applyCompany(_ *recordsync.Tx, write *recordsync.Write[Company]) error {
 	next, payload := write.Next, write.Payload
 	next.Name = strings.TrimSpace(payload.Name)
 	next.WorkingTimeLimits = cmp.Or(payload.WorkingTimeLimits, next.WorkingTimeLimits, "statutory")
+	next.IsSetupDismissed = next.IsSetupDismissed || payload.IsSetupDismissed
 	var err error
 	next.OrgNumber, err = ParseOrgNumber(payload.OrgNumber)
 	return err

@@ -13,6 +13,8 @@ import (
 // DefaultContractHours is the working day of a user without another contract.
 const DefaultContractHours = 7.5
 
+const defaultLanguage = "nb"
+
 // User is an employee with an account. The password hash is stored apart from it, by package auth.
 type User struct {
 	recordsync.Metadata
@@ -31,6 +33,7 @@ type PersonalDetails struct {
 	PreviousContracts   []PreviousContract `json:"previousContracts,omitempty" gorm:"serializer:json"`
 	BirthDate           calendar.Date      `json:"birthDate,omitempty"`
 	HMSCardNumber       string             `json:"hmsCardNumber,omitempty"`
+	Language            string             `json:"language,omitempty"`
 }
 
 // PreviousContract holds the contract hours that applied before a date.

@@ -4,6 +4,9 @@ import (
 	"cmp"
 	"fmt"
 	"net/mail"
+	"regexp"
+	"slices"
+	"strconv"
 	"strings"
 
 	"feltvern.no/server/internal/access"
@@ -12,15 +15,25 @@ import (
 	"feltvern.no/server/internal/recordsync"
 )
 
+// numericPattern matches the employee numbers that fit in 64 bits.
+var numericPattern = regexp.MustCompile(`^[0-9]{1,18}$`)
+
 // NewUserEntity returns the sync definition of User. afterSave updates what is derived from a contract.
 func NewUserEntity(afterSave func(*recordsync.Tx, []*recordsync.Write[User]) error) recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[User]{
-		Read:      recordsync.ReadAccess{Role: access.Worker},
-		Redact:    redactUser,
-		WriteRole: access.Admin,
-		Authorize: authorizeUser,
-		Apply:     applyUser,
-		AfterSave: afterSave,
+		Read:       recordsync.ReadAccess{Role: access.Worker},
+		Redact:     redactUser,
+		WriteRole:  access.Admin,
+		Authorize:  authorizeUser,
+		Apply:      applyUser,
+		BeforeSave: assignEmployeeNumbers,
+		AfterSave: func(tx *recordsync.Tx, writes []*recordsync.Write[User]) error {
+			if err := requireActiveAdmin(tx, writes); err != nil {
+				return err
+			}
+			return afterSave(tx, writes)
+		},
+		Batched: true,
 		ConstraintErrors: map[string]*apperror.Error{
 			"users_unique_email": apperror.NewConflict("email_taken", "email", "email belongs to another user"),
 			"users_unique_employee_number": apperror.NewConflict("employee_number_taken", "employeeNumber",
@@ -49,41 +62,60 @@ func applyUser(tx *recordsync.Tx, write *recordsync.Write[User]) error {
 	next.Email = NormalizeEmail(payload.Email)
 	next.EmployeeNumber = cmp.Or(strings.TrimSpace(payload.EmployeeNumber), next.EmployeeNumber)
 	next.BirthDate, next.HMSCardNumber = payload.BirthDate, strings.TrimSpace(payload.HMSCardNumber)
+	next.Language = cmp.Or(payload.Language, next.Language, defaultLanguage)
 	contractHours := cmp.Or(payload.ContractHoursPerDay, next.ContractHoursPerDay, DefaultContractHours)
 	next.setContractHours(contractHours, calendar.GetDate(tx.Now))
 
 	if address, err := mail.ParseAddress(next.Email); err != nil || address.Address != next.Email {
 		return apperror.NewInvalid("invalid_email", "email", "email %q is not an e-mail address", payload.Email)
 	}
-	if !write.IsCreate() && isActiveAdmin(write.Current) && !isActiveAdmin(next) {
-		if err := requireOtherAdmin(tx, next.ID); err != nil {
-			return err
-		}
-	}
-	if next.EmployeeNumber == "" {
-		return assignEmployeeNumber(tx, next)
+	if next.BirthDate > calendar.GetDate(tx.Now) {
+		return apperror.NewInvalid("invalid_birth_date", "birthDate", "birthDate %s is in the future", next.BirthDate)
 	}
 	return nil
 }
 
-func isActiveAdmin(user *User) bool {
-	return user.Active && user.Role == access.Admin
-}
-
-func requireOtherAdmin(tx *recordsync.Tx, userID string) error {
+// requireActiveAdmin refuses writes that have left the company without an active administrator.
+func requireActiveAdmin(tx *recordsync.Tx, writes []*recordsync.Write[User]) error {
+	changesAdmin := func(write *recordsync.Write[User]) bool {
+		return !write.IsCreate() && write.Current.Role == access.Admin
+	}
+	if !slices.ContainsFunc(writes, changesAdmin) {
+		return nil
+	}
 	var adminCount int64
-	err := tx.QueryRecords().Model(&User{}).Where("active AND role = ? AND id <> ?", access.Admin, userID).Count(&adminCount).Error
-	if err != nil {
+	if err := tx.QueryRecords().Model(&User{}).Where("active AND role = ?", access.Admin).Count(&adminCount).Error; err != nil {
 		return fmt.Errorf("count administrators: %w", err)
 	}
 	if adminCount == 0 {
-		return apperror.NewConflict("last_admin", "role", "user %s is the last active administrator", userID)
+		return apperror.NewConflict("last_admin", "role", "the last active administrator cannot be disabled or demoted")
 	}
 	return nil
 }
 
-// assignEmployeeNumber continues from the company's highest numeric employee number.
-func assignEmployeeNumber(tx *recordsync.Tx, user *User) error {
-	return tx.QueryRecords().Model(&User{}).Where("employee_number ~ '^[0-9]+$'").
-		Select("(coalesce(max(employee_number::numeric), 0) + 1)::text").Scan(&user.EmployeeNumber).Error
+// assignEmployeeNumbers continues from the highest numeric employee number, stored or about to be.
+func assignEmployeeNumbers(tx *recordsync.Tx, writes []*recordsync.Write[User]) error {
+	var unnumberedUsers []*User
+	var highestNumber int64
+	for _, write := range writes {
+		if write.Next.EmployeeNumber == "" {
+			unnumberedUsers = append(unnumberedUsers, write.Next)
+		} else if numericPattern.MatchString(write.Next.EmployeeNumber) {
+			number, _ := strconv.ParseInt(write.Next.EmployeeNumber, 10, 64)
+			highestNumber = max(highestNumber, number)
+		}
+	}
+	if len(unnumberedUsers) == 0 {
+		return nil
+	}
+	err := tx.QueryRecords().Model(&User{}).Where("employee_number ~ ?", numericPattern.String()).
+		Select("greatest(max(employee_number::bigint), ?)", highestNumber).Scan(&highestNumber).Error
+	if err != nil {
+		return fmt.Errorf("read the highest employee number: %w", err)
+	}
+	for _, user := range unnumberedUsers {
+		highestNumber++
+		user.EmployeeNumber = strconv.FormatInt(highestNumber, 10)
+	}
+	return nil
 }

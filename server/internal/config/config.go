@@ -2,12 +2,16 @@
 package config
 
 import (
+	"cmp"
 	"fmt"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minSecretBytes = 32
+const (
+	minSecretBytes  = 32
+	implicitTLSPort = 465
+)
 
 // Database holds the setting that every command needs.
 type Database struct {
@@ -22,6 +26,26 @@ type Server struct {
 	CORSOrigins    []string `env:"CORS_ORIGINS"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	Media          Media
+	SMTP           SMTP `envPrefix:"SMTP_"`
+}
+
+// SMTP holds the address of a mail server and its credentials. Without Host no mail is sent.
+type SMTP struct {
+	Host string `env:"HOST"`
+	Port int    `env:"PORT" envDefault:"587"`
+	// Security is starttls, tls or none.
+	Security string `env:"SECURITY"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM"`
+}
+
+// GetSecurity returns Security, or else the encryption that is standard for Port.
+func (s SMTP) GetSecurity() string {
+	if s.Port == implicitTLSPort {
+		return cmp.Or(s.Security, "tls")
+	}
+	return cmp.Or(s.Security, "starttls")
 }
 
 // Media says where files are stored: in S3 if its endpoint is set, and otherwise in Directory.

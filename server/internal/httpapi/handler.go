@@ -13,10 +13,12 @@ import (
 	"gorm.io/gorm"
 
 	"feltvern.no/server/internal/account"
+	"feltvern.no/server/internal/accountmail"
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/config"
 	"feltvern.no/server/internal/datasheet"
+	"feltvern.no/server/internal/importer"
 	"feltvern.no/server/internal/media"
 	"feltvern.no/server/internal/openapi"
 	"feltvern.no/server/internal/payroll"
@@ -26,15 +28,17 @@ import (
 
 // Services are what the handlers call.
 type Services struct {
-	DB         *gorm.DB
-	Logger     *slog.Logger
-	Auth       *auth.Service
-	Accounts   *account.Service
-	Sync       *recordsync.Engine
-	Live       *realtime.Hub
-	Media      *media.Service
-	Payroll    *payroll.Service
-	DataSheets *datasheet.Extractor
+	DB          *gorm.DB
+	Logger      *slog.Logger
+	Auth        *auth.Service
+	Accounts    *account.Service
+	AccountMail *accountmail.Service
+	Imports     *importer.Service
+	Sync        *recordsync.Engine
+	Live        *realtime.Hub
+	Media       *media.Service
+	Payroll     *payroll.Service
+	DataSheets  *datasheet.Extractor
 }
 
 // server implements openapi.ServerInterface.

@@ -31,6 +31,7 @@ func newProjectEntity() recordsync.Entity {
 		Read:      recordsync.ReadAccess{Role: access.Worker},
 		WriteRole: access.Supervisor,
 		Apply:     applyProject,
+		Batched:   true,
 		ConstraintErrors: map[string]*apperror.Error{
 			"projects_unique_number": apperror.NewConflict("project_number_taken", "number", "number belongs to another project"),
 		},

@@ -10,17 +10,31 @@ import (
 // concurrent. A refusal is returned as an *apperror.Error and leaves the transaction usable.
 func (tx *Tx) ApplyPayload(entityName, recordID string, payload map[string]any) error {
 	payload["id"] = recordID
-	item := &mutation{
-		entityName: entityName, recordID: recordID, op: opUpdate, payload: payload,
-		modifiedAt: tx.Now, baseVersion: math.MaxInt64,
+	refusals, err := tx.ApplyPayloads(entityName, payload)
+	if err == nil && refusals[0] != nil {
+		return refusals[0]
 	}
-	if err := tx.applyInBatches([]*mutation{item}); err != nil {
-		return err
+	return err
+}
+
+// ApplyPayloads is ApplyPayload for several payloads, each with its id.
+// It returns the refusal of each, which is nil if the record was stored.
+func (tx *Tx) ApplyPayloads(entityName string, payloads ...map[string]any) ([]*apperror.Error, error) {
+	mutations := make([]*mutation, len(payloads))
+	for index, payload := range payloads {
+		mutations[index] = &mutation{
+			entityName: entityName, recordID: payload["id"].(string), op: opUpdate, payload: payload,
+			modifiedAt: tx.Now, baseVersion: math.MaxInt64,
+		}
 	}
-	if item.outcome.Error != nil {
-		return item.outcome.Error
+	if err := tx.applyInBatches(mutations); err != nil {
+		return nil, err
 	}
-	return nil
+	refusals := make([]*apperror.Error, len(mutations))
+	for index, item := range mutations {
+		refusals[index] = item.outcome.Error
+	}
+	return refusals, nil
 }
 
 // applyInBatches applies mutations in order and sets the outcome of each.

@@ -1,0 +1,124 @@
+package importer
+
+import (
+	"math"
+	"net/mail"
+	"regexp"
+	"strconv"
+	"strings"
+	"time"
+
+	"feltvern.no/server/internal/calendar"
+	"feltvern.no/server/internal/company"
+	"feltvern.no/server/internal/spreadsheet"
+)
+
+// cellParser returns the value of a cell that is not empty, or else the code of an error.
+type cellParser func(cell spreadsheet.Cell, today calendar.Date) (value any, errorCode string)
+
+const (
+	// minHoursPerDay refuses a time such as 7:30 that has lost its format and reads 0.3125.
+	minHoursPerDay = 1
+	maxHoursPerDay = 24
+	minBirthYear   = 1900
+)
+
+var (
+	// ignoredInWordPattern matches a remark in parentheses, punctuation and space.
+	ignoredInWordPattern = regexp.MustCompile(`\(.*\)|[^\p{L}\p{N}]`)
+	// textMarkerPattern matches '007 and ="007", with which exports keep a spreadsheet from seeing a number.
+	textMarkerPattern = regexp.MustCompile(`^'(.+)$|^="(.*)"$`)
+	scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+	hoursPattern      = regexp.MustCompile(`^(?:(\d+(?:[.,]\d+)?)|(\d+):([0-5]\d)(?::00)?) ?(?i:t|timer|h|hours)?$`)
+	midnightPattern   = regexp.MustCompile(`[T ]00[:.]00([:.]00)?Z?$`)
+	// Day and month around a slash are left out: their order depends on who saved the file.
+	dateLayouts = []string{"2.1.2006", "2.1.06", "2006-1-2", "2006/1/2", "02012006", "020106", "20060102"}
+)
+
+// normalizeWord reduces a heading or a choice to its lower-case letters and digits.
+func normalizeWord(text string) string {
+	return strings.ToLower(ignoredInWordPattern.ReplaceAllString(text, ""))
+}
+
+// newChoiceParser takes the words that stand for each value, separated by spaces.
+func newChoiceParser(errorCode string, wordsByValue map[any]string) cellParser {
+	valuesByWord := map[string]any{}
+	for value, words := range wordsByValue {
+		for word := range strings.FieldsSeq(words) {
+			valuesByWord[word] = value
+		}
+	}
+	return func(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
+		if value, ok := valuesByWord[normalizeWord(cell.Text)]; ok {
+			return value, ""
+		}
+		return nil, errorCode
+	}
+}
+
+func parseText(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
+	return cell.Text, ""
+}
+
+// parseEmail also accepts "Kari <kari@example.com>" and a mailto link.
+func parseEmail(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
+	address, err := mail.ParseAddress(strings.TrimPrefix(company.NormalizeEmail(cell.Text), "mailto:"))
+	if err != nil {
+		return nil, "invalid_email"
+	}
+	return address.Address, ""
+}
+
+// parseIdentifier keeps the leading zeros and spaces of a number format, but not its separators.
+func parseIdentifier(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
+	if cell.Number != nil && cell.Number.Value == math.Trunc(cell.Number.Value) && strings.ContainsAny(cell.Text, ",.") {
+		return strconv.FormatFloat(cell.Number.Value, 'f', -1, 64), ""
+	}
+	if scientificPattern.MatchString(cell.Text) {
+		return nil, "rounded_number"
+	}
+	return textMarkerPattern.ReplaceAllString(cell.Text, "$1$2"), ""
+}
+
+// parseHours accepts 7,5, 7.5 and 7:30. The stored number takes precedence over a rounded display.
+func parseHours(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
+	var hours float64
+	match := hoursPattern.FindStringSubmatch(cell.Text)
+	switch {
+	case match != nil && match[2] != "":
+		duration, _ := time.ParseDuration(match[2] + "h" + match[3] + "m")
+		hours = duration.Hours()
+	case cell.Number != nil:
+		hours = cell.Number.Value
+	case match != nil:
+		hours, _ = strconv.ParseFloat(strings.Replace(match[1], ",", ".", 1), 64)
+	}
+	if isInRange := hours >= minHoursPerDay && hours <= maxHoursPerDay; !isInRange || strings.Contains(cell.Text, "%") {
+		return nil, "invalid_hours_per_day"
+	}
+	return hours, ""
+}
+
+// parseBirthDate takes a two-digit year to be the latest one that is not in the future.
+func parseBirthDate(cell spreadsheet.Cell, today calendar.Date) (any, string) {
+	text := strings.ReplaceAll(midnightPattern.ReplaceAllString(cell.Text, ""), " ", "")
+	// A format that displays only digits, such as 010190, pads a number and is not a date format.
+	if _, err := strconv.Atoi(text); err != nil && cell.Number != nil {
+		if date, err := cell.Number.ToTime(); err == nil {
+			text = date.Format(time.DateOnly)
+		}
+	}
+	for _, layout := range dateLayouts {
+		date, err := time.Parse(layout, text)
+		if err != nil {
+			continue
+		}
+		if hasShortYear := !strings.Contains(layout, "2006"); hasShortYear && date.After(today.ToTime()) {
+			date = date.AddDate(-100, 0, 0)
+		}
+		if date.Year() >= minBirthYear && date.Before(today.ToTime()) {
+			return date.Format(time.DateOnly), ""
+		}
+	}
+	return nil, "invalid_birth_date"
+}
