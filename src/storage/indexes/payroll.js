@@ -1,1 +1,8 @@
-export const payrollIndexes = {};
+import {toIsoString} from '@domain/calendar';
+
+export const payrollIndexes = {
+  wageType: wageType => ({kind: wageType.kind}),
+  payrollExport: payrollExport => ({
+    sortKey: toIsoString(payrollExport.exportedAt),
+  }),
+};
