@@ -66,6 +66,8 @@
 /**
  * @typedef {object} ShareService Each function resolves to false if the user cancels.
  * @property {(file: {fileName: string, mimeType: string, text: string}) => Promise<boolean>} shareText
+ * @property {(file: {fileName: string, mimeType: string, base64: string}) => Promise<boolean>} shareBytes
+ *   Shares the exact bytes. A conversion to text would lose a byte order mark.
  * @property {(document: {fileName: string, html: string}) => Promise<boolean>} sharePdf
  *   Prints `html` to an A4 PDF. `fileName` has no extension.
  */

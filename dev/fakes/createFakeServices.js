@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import {openFakeDatabase} from './database';
 import {createFakeFileService} from './files';
 import {openFakeKeyValueStore} from './keyValueStore';
@@ -77,6 +78,13 @@ export function createFakeServices({
     files: createFakeFileService({disk, device, fetch: fetchIfOnline}),
     share: {
       shareText,
+      shareBytes: ({base64, ...file}) =>
+        shareText({
+          ...file,
+          text: new TextDecoder('utf-8', {ignoreBOM: true}).decode(
+            toByteArray(base64),
+          ),
+        }),
       sharePdf: ({fileName, html}) =>
         shareText({
           fileName: `${fileName}.html`,

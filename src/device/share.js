@@ -20,13 +20,16 @@ async function shareFile(path, mimeType) {
   return success;
 }
 
+async function shareContent({fileName, mimeType}, content, encoding) {
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+  await BlobUtil.fs.writeFile(path, content, encoding);
+  return shareFile(path, mimeType);
+}
+
 /** @type {import('../services').ShareService} */
 export const share = {
-  async shareText({fileName, mimeType, text}) {
-    const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
-    await BlobUtil.fs.writeFile(path, text, 'utf8');
-    return shareFile(path, mimeType);
-  },
+  shareText: file => shareContent(file, file.text, 'utf8'),
+  shareBytes: file => shareContent(file, file.base64, 'base64'),
   async sharePdf({fileName, html}) {
     const {filePath} = await generatePDF({...A4_OPTIONS, fileName, html});
     return shareFile(filePath, 'application/pdf');
