@@ -17,7 +17,8 @@ CREATE TABLE checklist_runs (
     CHECK ((status = 'submitted') = (signature_key <> '')),
     FOREIGN KEY (company_id, user_id) REFERENCES users,
     FOREIGN KEY (company_id, template_id) REFERENCES checklist_templates,
-    FOREIGN KEY (company_id, project_id) REFERENCES projects
+    FOREIGN KEY (company_id, project_id) REFERENCES projects,
+    FOREIGN KEY (company_id, machine_id) REFERENCES machines
 );
 CREATE INDEX ON checklist_runs (company_id, date);
 CREATE INDEX ON checklist_runs (company_id, machine_id, submitted_at) WHERE hours_meter IS NOT NULL;

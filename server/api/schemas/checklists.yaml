@@ -58,12 +58,7 @@ ChecklistRun:
     kind: {$ref: '#/ChecklistKind'}
     projectId: {$ref: './common.yaml#/Id'}
     machineId: {$ref: './common.yaml#/Id'}
-    hoursMeter:
-      type: number
-      format: double
-      minimum: 0
-      maximum: 1000000
-      description: Ignored without `machineId`.
+    hoursMeter: {$ref: './machines.yaml#/MeterHours'}
     answers:
       type: array
       maxItems: 500

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {useConfirmation} from '@providers/ConfirmationProvider';
+import {useDiscardConfirmation} from '@hooks/useDiscardConfirmation';
 import {deleteDraft, readDraft, writeDraft} from '@redux/drafts';
 import {Banner} from '../feedback/Banner';
 import {Screen} from '../layout/Screen';
@@ -60,7 +60,7 @@ export function FormScreen({
 }) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const [draft, setDraft] = useState(draftKey ? undefined : null);
 
   useEffect(() => {
@@ -76,13 +76,7 @@ export function FormScreen({
     }
   };
   const discardDraft = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('drafts.discardTitle'),
-      message: t('drafts.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       await dispatch(deleteDraft(draftKey));
       setDraft(null);
     }

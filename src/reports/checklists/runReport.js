@@ -1,0 +1,144 @@
+import {getOsloDate} from '@domain/calendar';
+import {
+  ANSWER_TONES,
+  ANSWER_VALUES,
+  countAnswersWithValue,
+} from '@domain/checklists/answers';
+import {getCheckSubject, getRunResult} from '@domain/checklists/run';
+import {translateStarterText} from '@domain/checklists/starterTexts';
+import {getProjectLabel} from '@domain/projects';
+import {
+  createFieldList,
+  createHeading,
+  createNotice,
+  createPhotoList,
+  createSignatureList,
+  createTable,
+} from '../blocks';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+function createAnswerTable({t}, answers) {
+  return createTable({
+    columns: [
+      {label: t('checklists.report.number'), isNumeric: true},
+      t('checklists.report.item'),
+      t('checklists.report.result'),
+      t('checklists.comment'),
+    ],
+    rows: answers.map((answer, index) => [
+      index + 1,
+      {
+        text: answer.text,
+        note: answer.isCritical ? t('checklists.critical') : '',
+      },
+      {
+        text: t(`checklists.values.${answer.value}`).replaceAll(
+          ' ',
+          NO_BREAK_SPACE,
+        ),
+        tone: ANSWER_TONES[answer.value],
+      },
+      answer.comment,
+    ]),
+  });
+}
+
+function listPhotoBlocks({t}, answers) {
+  const photoLists = answers
+    .map((answer, index) =>
+      createPhotoList(answer.photoKeys, `${index + 1}. ${answer.text}`),
+    )
+    .filter(Boolean);
+  return photoLists.length > 0
+    ? [createHeading(t('checklists.report.photos')), ...photoLists]
+    : [];
+}
+
+async function listDeviationBlocks({reader, t}, run) {
+  const deviations = await reader.listRecords({
+    entity: 'deviation',
+    sourceId: run.id,
+  });
+  if (deviations.length === 0) {
+    return [];
+  }
+  const rows = await Promise.all(
+    deviations.map(async deviation => [
+      deviation.number,
+      {text: deviation.title, note: deviation.correctiveAction},
+      (await reader.getRecord('user', deviation.assigneeId))?.name,
+      t(`deviations.statuses.${deviation.status}`),
+    ]),
+  );
+  const columns = [
+    {label: t('checklists.report.number'), isNumeric: true},
+    t('checklists.deviation'),
+    t('checklists.assignee'),
+    t('common.status'),
+  ];
+  return [
+    createHeading(t('checklists.deviations')),
+    createTable({columns, rows}),
+  ];
+}
+
+/**
+ * @param {import('../blocks').ReportContext} context
+ * @param {import('@domain/checklists/run').Run} run A submitted run.
+ * @returns {Promise<import('../blocks').Report>}
+ */
+export async function buildChecklistRunReport(context, run) {
+  const {reader, t, format, language} = context;
+  const [project, machine, author] = await Promise.all([
+    reader.getRecord('project', run.projectId),
+    reader.getRecord('machine', run.machineId),
+    reader.getRecord('user', run.userId),
+  ]);
+  const answers = run.answers.map(answer => ({
+    ...answer,
+    text: translateStarterText(answer.text, language),
+  }));
+  const signedAt = format.formatDateTime(run.submittedAt);
+  const counts = ANSWER_VALUES.map(
+    value =>
+      `${t(`checklists.values.${value}`)}: ${countAnswersWithValue(answers, value)}`,
+  );
+  return {
+    title: translateStarterText(run.templateName, language),
+    subtitle: [
+      machine?.name ?? getProjectLabel(project),
+      format.formatDate(getOsloDate(run.submittedAt), 'full'),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    blocks: [
+      createFieldList([
+        [
+          t('common.project'),
+          {text: getProjectLabel(project), note: project?.address},
+        ],
+        [t('checklists.machine'), {text: machine?.name, note: machine?.serial}],
+        [
+          t('checklists.hoursMeter'),
+          run.hoursMeter && t('checklists.hours', {hours: run.hoursMeter}),
+        ],
+        [t('checklists.signedBy'), author?.name],
+        [t('checklists.signedAt'), signedAt],
+        [t('checklists.report.result'), counts.join(' · ')],
+      ]),
+      getRunResult(run) === 'critical' &&
+        createNotice(
+          t(`checklists.criticalFound.${getCheckSubject(run)}`),
+          'danger',
+        ),
+      createAnswerTable(context, answers),
+      ...(await listDeviationBlocks(context, run)),
+      createHeading(t('media.signature')),
+      createSignatureList([
+        {key: run.signatureKey, name: author?.name, caption: signedAt},
+      ]),
+      ...listPhotoBlocks(context, answers),
+    ],
+  };
+}

@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import {ListRow} from '@components/cards/ListRow';
+import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
+import {getOsloTime} from '@domain/calendar';
+import {useFormat} from '@hooks/useFormat';
+import {useRecord} from '@redux/records';
+import {ChecklistIcon} from './ChecklistIcon';
+import {CHECKLIST_ROUTES} from './routes';
+import {RunResultBadge} from './RunResultBadge';
+import {useRunTarget} from './useRunTarget';
+import {useStarterText} from './useStarterText';
+
+/** `isDateHidden` and `isTargetHidden` leave out the date, and the machine or project, where the screen shows them. */
+export function ChecklistRunRow({run, isDateHidden, isTargetHidden}) {
+  const navigation = useNavigation();
+  const {formatRelativeDateTime} = useFormat();
+  const translateText = useStarterText();
+  const author = useRecord('user', run.userId);
+  const target = useRunTarget(run);
+  const formatTime = isDateHidden ? getOsloTime : formatRelativeDateTime;
+  const byline = [author?.name, run.submittedAt && formatTime(run.submittedAt)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <ListRow
+      leading={<ChecklistIcon kind={run.kind} name={run.templateName} />}
+      title={translateText(run.templateName)}
+      subtitle={target && !isTargetHidden ? `${target}\n${byline}` : byline}
+      trailing={
+        <>
+          <RunResultBadge run={run} />
+          <SyncStateBadge record={run} />
+        </>
+      }
+      onPress={() => navigation.navigate(CHECKLIST_ROUTES.run, {runId: run.id})}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '@components/cards/ListRow';
+import {RowGroup} from '@components/cards/RowGroup';
+import {StatusBadge} from '@components/feedback/StatusBadge';
+import {SectionHeader} from '@components/layout/SectionHeader';
+import {countAnswered} from '@domain/checklists/answers';
+import {useRunDraftsQuery} from '@redux/checklists/queries';
+import {ChecklistIcon} from './ChecklistIcon';
+import {CHECKLIST_ROUTES} from './routes';
+import {useRunTarget} from './useRunTarget';
+import {useStarterText} from './useStarterText';
+
+export function DraftRow({draft}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const translateText = useStarterText();
+  const target = useRunTarget(draft);
+  return (
+    <ListRow
+      leading={<ChecklistIcon kind={draft.kind} name={draft.templateName} />}
+      title={translateText(draft.templateName)}
+      subtitle={[t('checklists.notSigned'), target].filter(Boolean).join(' · ')}
+      trailing={
+        <StatusBadge
+          tone="info"
+          icon="pencil-outline"
+          label={t('checklists.progress', {
+            number: countAnswered(draft.answers),
+            total: draft.answers.length,
+          })}
+        />
+      }
+      onPress={() =>
+        navigation.navigate(CHECKLIST_ROUTES.form, {runId: draft.id})
+      }
+    />
+  );
+}
+
+/** The user's unfinished runs under a heading, or nothing. */
+export function DraftRows() {
+  const {t} = useTranslation();
+  const {data: drafts = []} = useRunDraftsQuery();
+  if (drafts.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('checklists.continue')} />
+      <RowGroup>
+        {drafts.map(draft => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

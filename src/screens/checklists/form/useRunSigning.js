@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {SignatureSheet} from '@components/media/SignatureSheet';
+import {getCheckSubject, getRunResult} from '@domain/checklists/run';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useConfirmation} from '@providers/ConfirmationProvider';
+import {useToast} from '@providers/ToastProvider';
+import {submitRun} from '@redux/checklists/runs';
+import {CHECKLIST_ROUTES} from '../routes';
+
+function RunSignatureSheet({values, onClosed}) {
+  const {t, i18n} = useTranslation();
+  const dispatch = useDispatch();
+  const {name} = useCurrentUser();
+  const isSignedRef = useRef(false);
+  const sentences = [
+    t('checklists.signStatement', {name}),
+    getRunResult(values) === 'critical' &&
+      t(`checklists.criticalWarnings.${getCheckSubject(values)}`),
+  ];
+  return (
+    <SignatureSheet
+      title={t('checklists.signAndSubmit')}
+      statement={sentences.filter(Boolean).join('\n\n')}
+      confirmLabel={t('checklists.submit')}
+      onSigned={async signatureKey => {
+        await dispatch(submitRun(values, {signatureKey, i18n}));
+        isSignedRef.current = true;
+      }}
+      onClosed={() => onClosed(isSignedRef.current)}
+    />
+  );
+}
+
+/**
+ * `signAndSubmit` is the form's `onSubmit`. It has a reading below `lastHours` confirmed, collects
+ * the signature in `signatureSheet` and leaves the form, or resolves to false if the user cancels.
+ */
+export function useRunSigning(lastHours) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const [request, setRequest] = useState(null);
+
+  const confirmLowerReading = hours =>
+    requestConfirmation({
+      title: t('checklists.lowerReading.title'),
+      message: t('checklists.lowerReading.message', {hours, lastHours}),
+      confirmLabel: t('checklists.lowerReading.confirm'),
+      cancelLabel: t('checklists.lowerReading.cancel'),
+    });
+
+  const leaveForm = run => {
+    if (getRunResult(run) === 'critical') {
+      const subject = getCheckSubject(run);
+      showToast(t(`checklists.submittedCritical.${subject}`), 'danger');
+    } else {
+      showToast(t('checklists.submitted'));
+    }
+    if (run.machineId) {
+      navigation.goBack();
+    } else {
+      navigation.replace(CHECKLIST_ROUTES.run, {runId: run.id});
+    }
+  };
+
+  const signAndSubmit = async values => {
+    Keyboard.dismiss();
+    const isLowerReading = values.hoursMeter < lastHours;
+    if (isLowerReading && !(await confirmLowerReading(values.hoursMeter))) {
+      return false;
+    }
+    const isSigned = await new Promise(resolve =>
+      setRequest({values, resolve}),
+    );
+    setRequest(null);
+    if (isSigned) {
+      leaveForm(values);
+    }
+    return isSigned;
+  };
+
+  const signatureSheet = request && (
+    <RunSignatureSheet values={request.values} onClosed={request.resolve} />
+  );
+  return {signAndSubmit, signatureSheet};
+}

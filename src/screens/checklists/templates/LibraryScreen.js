@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {Button} from '@components/buttons/Button';
+import {Banner} from '@components/feedback/Banner';
+import {QueryBoundary} from '@components/feedback/QueryBoundary';
+import {Screen} from '@components/layout/Screen';
+import {VirtualList} from '@components/lists/VirtualList';
+import {getCheckSubject} from '@domain/checklists/run';
+import {
+  createStarterTemplate,
+  isStarterAdded,
+  STARTER_KEYS,
+} from '@domain/checklists/starterTemplates';
+import {useToast} from '@providers/ToastProvider';
+import {saveChanges, useRecordsQuery} from '@redux/records';
+import {StarterPreviewSheet} from './StarterPreviewSheet';
+import {StarterRow} from './StarterRow';
+
+export function LibraryScreen({navigation}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const query = useRecordsQuery({
+    entity: 'checklistTemplate',
+    status: 'active',
+  });
+  const [starters] = useState(() => STARTER_KEYS.map(createStarterTemplate));
+  const [selectedIds, setSelectedIds] = useState([]);
+  const [previewed, setPreviewed] = useState(null);
+
+  const available = starters.filter(
+    starter => !isStarterAdded(starter, query.data ?? []),
+  );
+  const selected = available.filter(({id}) => selectedIds.includes(id));
+  const toggleStarter = ({id}) =>
+    setSelectedIds(
+      selectedIds.includes(id)
+        ? selectedIds.filter(selectedId => selectedId !== id)
+        : [...selectedIds, id],
+    );
+  const addTemplates = async records => {
+    await dispatch(
+      saveChanges(
+        records.map(record => ({entity: 'checklistTemplate', record})),
+      ),
+    );
+    showToast(t('checklists.library.addedCount', {count: records.length}));
+    navigation.goBack();
+  };
+  const addButton =
+    selected.length > 0 ? (
+      <Button
+        icon="plus"
+        label={t('checklists.library.add', {count: selected.length})}
+        onPress={() => addTemplates(selected)}
+      />
+    ) : (
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('checklists.library.addAll')}
+        onPress={() => addTemplates(available)}
+      />
+    );
+  return (
+    <Screen
+      title={t('checklists.library.title')}
+      footer={query.data && available.length > 0 && addButton}>
+      <QueryBoundary query={query}>
+        {() => (
+          <VirtualList
+            isGrouped
+            items={starters}
+            header={
+              <Banner tone="info" message={t('checklists.library.hint')} />
+            }
+            getSectionTitle={starter =>
+              t(`checklists.subjects.${getCheckSubject(starter)}`)
+            }
+            renderItem={starter => (
+              <StarterRow
+                starter={starter}
+                isAdded={!available.includes(starter)}
+                isSelected={selected.includes(starter)}
+                onToggle={() => toggleStarter(starter)}
+                onPreview={() => setPreviewed(starter)}
+              />
+            )}
+          />
+        )}
+      </QueryBoundary>
+      {previewed && (
+        <StarterPreviewSheet
+          starter={previewed}
+          onClosed={() => setPreviewed(null)}
+        />
+      )}
+    </Screen>
+  );
+}
