@@ -6,19 +6,23 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {matchesSearch} from '@domain/text';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {SheetHeader} from '../bottomSheets/BottomSheet';
+import {Button} from '../buttons/Button';
 import {NoSearchResults} from '../feedback/EmptyState';
+import {Row} from '../layout/Stack';
+import {AppText} from '../text/AppText';
 import {InputButton} from './Input';
 import {OptionRow} from './OptionRow';
 import {SearchInput} from './SearchInput';
 
 /**
- * Picks one option from a modal list.
+ * Picks one option from a modal list, or several.
  *
  * @param {object} props
  * @param {string} props.label
  * @param {{value: string, label: string, description?: string}[]} props.options
- * @param {string} props.value
- * @param {(value: string) => void} props.onChange
+ * @param {string | string[]} props.value
+ * @param {(value: string | string[]) => void} props.onChange
+ * @param {boolean} [props.isMultiple] Makes `value` a list, which the caller displays.
  * @param {string} [props.valueLabel] Shown for a value that is no longer among the options.
  * @param {string} [props.noneLabel] Adds an option that sets the value to the empty string.
  * @param {string} [props.placeholder]
@@ -29,6 +33,7 @@ export function Select({
   options,
   value,
   onChange,
+  isMultiple,
   valueLabel,
   noneLabel,
   placeholder,
@@ -53,9 +58,27 @@ export function Select({
     setQuery('');
     dropdownRef.current.open();
   };
+  const closeList = () => dropdownRef.current.close();
+  const isSelected = option =>
+    isMultiple ? value.includes(option.value) : option.value === value;
+  const toggleOption = option =>
+    onChange(
+      isSelected(option)
+        ? value.filter(selected => selected !== option.value)
+        : [...value, option.value],
+    );
   const renderHeader = () => (
     <>
-      <SheetHeader title={label} onClose={() => dropdownRef.current.close()} />
+      {isMultiple ? (
+        <Row style={styles.header}>
+          <AppText role="heading" variant="title" isFlexible>
+            {`${label} (${value.length})`}
+          </AppText>
+          <Button isCompact label={t('common.done')} onPress={closeList} />
+        </Row>
+      ) : (
+        <SheetHeader title={label} onClose={closeList} />
+      )}
       {searchPlaceholder && (
         <View style={styles.search}>
           <SearchInput
@@ -92,14 +115,16 @@ export function Select({
         valueField="value"
         placeholder=""
         selectedTextProps={{'aria-hidden': true}}
-        onChange={option => onChange(option.value)}
+        closeModalWhenSelectedItem={!isMultiple}
+        onChange={isMultiple ? toggleOption : option => onChange(option.value)}
         renderRightIcon={() => null}
         renderInputSearch={renderHeader}
         renderItem={option => (
           <OptionRow
             title={option.label}
             subtitle={option.description}
-            isSelected={option.value === value}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            isSelected={isSelected(option)}
           />
         )}
         flatListProps={{
@@ -136,6 +161,7 @@ const createStyles = ({colors, radii, spacing}) =>
       paddingBottom: spacing.sm,
     },
     searchableList: {flex: 1},
+    header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
     search: {paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
     item: {paddingHorizontal: spacing.lg},
   });

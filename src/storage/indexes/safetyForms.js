@@ -1,4 +1,5 @@
 import {toIsoString} from '@domain/calendar';
+import {listSearchableTexts} from '@domain/safetyForms/phrases';
 import {toSearchText} from '@domain/text';
 
 export const safetyFormIndexes = {
@@ -8,7 +9,7 @@ export const safetyFormIndexes = {
     projectId: form.projectId,
     status: form.status,
     kind: form.kind,
-    searchText: toSearchText(form.title, form.locationText),
+    searchText: toSearchText(...listSearchableTexts(form)),
   }),
   safetyFormSignature: signature => ({
     sortKey: toIsoString(signature.signedAt),

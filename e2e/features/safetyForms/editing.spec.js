@@ -1,0 +1,170 @@
+import {randomUUID} from 'node:crypto';
+import {expect, test} from '../../support/fixtures';
+import {takePhoto} from '../../support/media';
+import {
+  buildAnalysis,
+  openSection,
+  startAnalysis,
+  startMeeting,
+} from '../../support/safetyForms';
+
+test('a half-filled safety round with photos survives the app being killed', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone(company.supervisor);
+  await phone.setDeviceState({isOnline: false});
+  await startMeeting(phone, 'safetyRound');
+  await phone.tapButton('Add finding');
+  await takePhoto(phone);
+  await takePhoto(phone);
+  await phone.tapButton('Guard rail missing or loose');
+  await phone.openPicker('Project');
+  await expect(phone.getControl('radio', /P-102/)).toBeVisible();
+
+  await phone.restartApp();
+  await openSection(phone, 'meetings');
+  await phone.tapButton(/You have not finished/);
+
+  await expect(phone.page.locator('img[src^="data:image/jpeg"]')).toHaveCount(
+    2,
+  );
+  await phone.pickOption('Project', /P-102/);
+  await phone.tapButton('Save');
+  await phone.setDeviceState({isOnline: true});
+  await expect
+    .poll(() => company.worker.pullRecords('safetyForm'))
+    .toMatchObject([
+      {
+        findings: [
+          {
+            description: 'Guard rail missing or loose',
+            photoKeys: [expect.any(String), expect.any(String)],
+          },
+        ],
+      },
+    ]);
+});
+
+test('a finding becomes a linked deviation with its photo', async ({
+  company,
+  openPhone,
+}) => {
+  const {worker, supervisor} = company;
+  const finding = {
+    id: randomUUID(),
+    description: 'Loose rail',
+    photoKeys: [await supervisor.uploadSampleMedia('scaffold.jpg')],
+  };
+  const form = await supervisor.saveRecord(
+    'safetyForm',
+    buildAnalysis(company, [worker], {
+      kind: 'safetyRound',
+      title: 'Weekly round',
+      steps: [],
+      findings: [finding],
+    }),
+  );
+  const phone = await openPhone(worker);
+  await phone.tapButton(/Weekly round/);
+
+  await phone.tapButton('Create deviation');
+  await phone.tapButton('Send report');
+
+  await expect(
+    phone.getControl('button', /Loose rail.*Linked deviation/),
+  ).toBeVisible();
+  await expect
+    .poll(() => supervisor.pullRecords('deviation'))
+    .toMatchObject([
+      {
+        title: 'Loose rail',
+        photoKeys: finding.photoKeys,
+        projectId: form.projectId,
+        safetyFormId: form.id,
+        sourceItemId: finding.id,
+      },
+    ]);
+});
+
+test('a new SJA copies the steps of an earlier one, but not its participants', async ({
+  company,
+  openPhone,
+}) => {
+  const {worker, supervisor} = company;
+  const earlierForm = await supervisor.saveRecord(
+    'safetyForm',
+    buildAnalysis(company, [supervisor]),
+  );
+  const phone = await openPhone(worker);
+  await startAnalysis(phone);
+
+  await phone.pickOption('Earlier SJAs', /Deep trench/);
+  await phone.pickOption('Project', /100/);
+  await phone.tapButton('Save');
+
+  await expect
+    .poll(() => worker.pullRecords('safetyForm'))
+    .toMatchObject([
+      earlierForm,
+      {
+        title: 'Deep trench',
+        steps: earlierForm.steps,
+        participantIds: [worker.user.id],
+      },
+    ]);
+});
+
+test('going back from a moved step shows the steps in their new order', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone(company.worker);
+  await startAnalysis(phone);
+  for (const task of ['Dig', 'Locate cables']) {
+    await phone.tapButton('Add step');
+    await phone.fillField('Task', task);
+  }
+
+  await phone.tapButton('Move up');
+  await phone.goBack();
+
+  await expect(phone.page.getByRole('button', {name: /Incomplete/})).toHaveText(
+    [/^1Locate cables/, /^2Dig/],
+  );
+});
+
+test('saving from a step without a project shows the project field and its error', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone(company.worker);
+  await startAnalysis(phone);
+  await phone.tapButton('Add step');
+
+  await phone.tapButton('Signatures');
+
+  await expect(phone.getText('Choose a project.')).toBeInViewport();
+});
+
+test('a field worker holds a startup meeting from the default agenda', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone(company.worker);
+  await openSection(phone, 'meetings');
+  await phone.tapButton('New startup meeting');
+  await phone.pickOption('Project', /P-102/);
+
+  await phone.fillField('Minutes', 'Sort the waste on site');
+  await phone.tapButton('Save');
+
+  await expect
+    .poll(async () =>
+      (await company.worker.pullRecords('safetyForm'))[0]?.agenda.at(-1),
+    )
+    .toEqual({
+      topic: 'Waste, chemicals and neighbours',
+      minutes: 'Sort the waste on site',
+    });
+});

@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {Card} from '@components/cards/Card';
+import {ProgressBar} from '@components/feedback/ProgressBar';
+import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
+import {Row, Stack} from '@components/layout/Stack';
+import {AppText} from '@components/text/AppText';
+import {hasSigned, isAwaitingSignature} from '@domain/safetyForms/attendance';
+import {findContentError} from '@domain/safetyForms/finalization';
+import {canEditForm} from '@domain/safetyForms/form';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {FormStatusBadge} from '../badges';
+import {SAFETY_FORM_ROUTES} from '../routes';
+import {FormTitleRow} from '../SafetyFormRow';
+import {FinalizationErrorBanner} from './FinalizationErrorBanner';
+import {LockedBanner} from './LockedBanner';
+import {ParticipantCard} from './ParticipantCard';
+
+export function SignaturesView({form, participants, onSign}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isEditable = canEditForm(form, useCurrentUser());
+  const signedCount = participants.filter(hasSigned).length;
+  const progressText = t('safetyForms.signedCount', {
+    number: signedCount,
+    total: participants.length,
+  });
+  // It is shown before anyone signs, because correcting the content outdates the signatures.
+  const contentError = isEditable && findContentError(form);
+  return (
+    <>
+      <Card>
+        <FormTitleRow isFlush form={form} />
+        <Stack gap="sm">
+          <Row>
+            <AppText variant="heading" isFlexible>
+              {progressText}
+            </AppText>
+            <SyncStateBadge
+              record={form}
+              fallback={<FormStatusBadge form={form} />}
+            />
+          </Row>
+          <ProgressBar
+            label={progressText}
+            fraction={signedCount / Math.max(participants.length, 1)}
+          />
+          {isEditable && participants.some(isAwaitingSignature) && (
+            <AppText variant="caption" color="muted">
+              {t('safetyForms.signingHint')}
+            </AppText>
+          )}
+        </Stack>
+      </Card>
+      <LockedBanner form={form} />
+      {contentError && (
+        <FinalizationErrorBanner formId={form.id} error={contentError} />
+      )}
+      {participants.map(participant => (
+        <ParticipantCard
+          key={participant.id}
+          formId={form.id}
+          participant={participant}
+          isEditable={isEditable}
+          onSign={() => onSign(participant)}
+        />
+      ))}
+      {isEditable && (
+        <Button
+          variant="text"
+          icon="account-multiple-plus-outline"
+          label={t('safetyForms.changeParticipants')}
+          onPress={() =>
+            navigation.navigate(SAFETY_FORM_ROUTES.editor, {formId: form.id})
+          }
+        />
+      )}
+    </>
+  );
+}
