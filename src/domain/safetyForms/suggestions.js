@@ -1,12 +1,12 @@
 import bundle from '@translations/safetyForms';
-import {matchesSearch, toSearchText} from '../text';
+import {listSearchTerms, matchesSearch} from '../text';
 import {findPhraseKey, getPhrases, translateLines} from './phrases';
 
 function isTypicalOfTask(hazardKey, task, language) {
-  const taskText = toSearchText(task);
+  const words = listSearchTerms(task);
   return bundle[language].safetyForms.taskKeywords[hazardKey]
     .split(', ')
-    .some(keyword => taskText.includes(keyword));
+    .some(keyword => words.some(word => word.startsWith(keyword)));
 }
 
 /**
