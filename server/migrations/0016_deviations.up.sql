@@ -34,7 +34,9 @@ CREATE TABLE deviations (
     FOREIGN KEY (company_id, assignee_id) REFERENCES users,
     FOREIGN KEY (company_id, assigned_by_id) REFERENCES users,
     FOREIGN KEY (company_id, project_id) REFERENCES projects,
-    FOREIGN KEY (company_id, machine_id) REFERENCES machines
+    FOREIGN KEY (company_id, machine_id) REFERENCES machines,
+    FOREIGN KEY (company_id, checklist_run_id) REFERENCES checklist_runs,
+    FOREIGN KEY (company_id, safety_form_id) REFERENCES safety_forms
 );
 
 CREATE TABLE deviation_events (
