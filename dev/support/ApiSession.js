@@ -49,14 +49,17 @@ export class ApiSession {
     return response.json();
   }
 
-  /** Pushes records, giving an id to those without one, and returns the server's copies. */
-  async saveRecords(entity, records) {
+  /**
+   * Pushes records, giving an id to those without one, and returns the server's copies.
+   * `modifiedAt` dates the change back, as if it had been made offline.
+   */
+  async saveRecords(entity, records, {modifiedAt} = {}) {
     const sentAt = new Date().toISOString();
     const items = records.map(record => ({
       id: randomUUID(),
       entity,
       op: 'update',
-      modifiedAt: sentAt,
+      modifiedAt: modifiedAt ?? sentAt,
       baseVersion: record.version,
       payload: {id: randomUUID(), ...record},
     }));
@@ -78,8 +81,8 @@ export class ApiSession {
     return saved;
   }
 
-  async saveRecord(entity, record) {
-    const [saved] = await this.saveRecords(entity, [record]);
+  async saveRecord(entity, record, options) {
+    const [saved] = await this.saveRecords(entity, [record], options);
     return saved;
   }
 

@@ -9,8 +9,8 @@ const PLOT_HEIGHT = 88;
  * Stacked bars.
  *
  * @param {object} props
- * @param {{key: string, label: string, description: string, isCurrent?: boolean, segments: {value: number, color: string}[]}[]} props.bars
- *   Segments run bottom to top, and `description` is what a screen reader says.
+ * @param {{key: string, label: string, valueLabel?: string, description: string, isCurrent?: boolean, segments: {value: number, color: string}[]}[]} props.bars
+ *   Segments run bottom to top, `valueLabel` appears above them, and `description` is what a screen reader says.
  * @param {number} [props.minScale] The value of a full-height bar, unless one is higher.
  */
 export function BarChart({bars, minScale = 1}) {
@@ -27,6 +27,14 @@ export function BarChart({bars, minScale = 1}) {
           aria-label={bar.description}
           style={styles.column}>
           <View style={styles.plot}>
+            {bar.valueLabel ? (
+              <AppText
+                variant="badge"
+                align="center"
+                maxFontSizeMultiplier={1.3}>
+                {bar.valueLabel}
+              </AppText>
+            ) : null}
             <View style={styles.bar}>
               {bar.segments.map(({value, color}) => (
                 <View
@@ -56,7 +64,7 @@ const createStyles = ({colors, spacing}) =>
   StyleSheet.create({
     chart: {flexDirection: 'row', gap: spacing.sm},
     column: {flex: 1, gap: spacing.xs},
-    plot: {height: PLOT_HEIGHT, justifyContent: 'flex-end'},
+    plot: {flexGrow: 1, justifyContent: 'flex-end', minHeight: PLOT_HEIGHT},
     bar: {
       backgroundColor: colors.neutralTint,
       borderRadius: 7,

@@ -3,8 +3,14 @@ import {IconButton} from '../buttons/IconButton';
 import {Row} from '../layout/Stack';
 import {AppText} from '../text/AppText';
 
-/** The name of a period between buttons that call `onMove` with -1 or 1. */
-export function PeriodStepper({label, previousLabel, nextLabel, onMove}) {
+/** The name of a period between buttons that call `onMove` with -1 or 1. `isLast` disables the second. */
+export function PeriodStepper({
+  label,
+  previousLabel,
+  nextLabel,
+  isLast,
+  onMove,
+}) {
   return (
     <Row gap="none" style={styles.stepper}>
       <IconButton
@@ -18,6 +24,8 @@ export function PeriodStepper({label, previousLabel, nextLabel, onMove}) {
       <IconButton
         icon="chevron-right"
         label={nextLabel}
+        color={isLast ? 'outline' : 'text'}
+        disabled={isLast}
         onPress={() => onMove(1)}
       />
     </Row>

@@ -9,6 +9,12 @@ export const DEVIATION_STATUSES = ['open', 'inProgress', 'closed'];
 export const UNRESOLVED_STATUSES = ['open', 'inProgress'];
 export const INJURY_LEVELS = ['none', 'minor', 'serious'];
 
+export const STATUS_TONES = {
+  open: 'danger',
+  inProgress: 'info',
+  closed: 'success',
+};
+
 /** The `assigneeId` of a query for deviations that have no assignee. */
 export const UNASSIGNED = 'unassigned';
 
@@ -49,6 +55,23 @@ export function isIncident({type}) {
   return type === 'incident';
 }
 
+export function hasInjury({type, injury}) {
+  return isIncident({type}) && ['minor', 'serious'].includes(injury);
+}
+
+export function hasPosition({lat, lng}) {
+  return lat !== undefined && lng !== undefined;
+}
+
+/** Returns a copy with the earliest due date first. Those without one come last, in their order. */
+export function sortByDueDate(deviations) {
+  const getDueTimestamp = ({dueOn}) =>
+    dueOn ? Date.parse(dueOn) : Number.MAX_SAFE_INTEGER;
+  return [...deviations].sort(
+    (first, second) => getDueTimestamp(first) - getDueTimestamp(second),
+  );
+}
+
 export function isOverdue({status, dueOn}, today) {
   return status !== 'closed' && Boolean(dueOn) && dueOn < today;
 }
@@ -72,6 +95,21 @@ export function canChangeAssignee(deviation, user) {
   );
 }
 
-export function canStartWork(deviation, user) {
-  return deviation.status === 'open' && deviation.assigneeId === user.id;
+/**
+ * Returns the one or two actions that `user` most likely takes next, the primary one first.
+ *
+ * @returns {('start' | 'assign' | 'close' | 'reopen' | 'comment')[]}
+ */
+export function listNextActions({status, assigneeId}, user) {
+  const isSupervisor = hasRole(user, 'supervisor');
+  const canHandle = isSupervisor && status !== 'closed';
+  return [
+    status === 'open' && assigneeId === user.id && 'start',
+    canHandle && !assigneeId && 'assign',
+    canHandle && 'close',
+    'comment',
+    isSupervisor && status === 'closed' && 'reopen',
+  ]
+    .filter(Boolean)
+    .slice(0, 2);
 }

@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StatusBadge} from '@components/feedback/StatusBadge';
-import {STATUS_APPEARANCES} from './appearances';
+import {STATUS_TONES} from '@domain/deviations/deviation';
+import {STATUS_ICONS} from './appearances';
 
 export function DeviationStatusBadge({status}) {
   const {t} = useTranslation();
   return (
     <StatusBadge
-      {...STATUS_APPEARANCES[status]}
+      tone={STATUS_TONES[status]}
+      icon={STATUS_ICONS[status]}
       label={t(`deviations.statuses.${status}`)}
     />
   );

@@ -5,8 +5,8 @@ export const TYPE_APPEARANCES = {
   incident: {icon: 'bandage', accent: 'deviations'},
 };
 
-export const STATUS_APPEARANCES = {
-  open: {tone: 'danger', icon: 'alert-circle-outline'},
-  inProgress: {tone: 'info', icon: 'progress-wrench'},
-  closed: {tone: 'success', icon: 'check'},
+export const STATUS_ICONS = {
+  open: 'alert-circle-outline',
+  inProgress: 'progress-wrench',
+  closed: 'check',
 };

@@ -7,6 +7,7 @@ export const DEVIATION_ROUTES = {
   followUp: 'DeviationFollowUp',
   /** Params: `{deviationId, comment?}`, where `comment` is one that the server refused. */
   comment: 'DeviationComment',
+  /** Params: `{projectId?, periodOffset?}`, where -1 is the previous six months. */
   overview: 'SafetyOverview',
 };
 

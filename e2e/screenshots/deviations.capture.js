@@ -1,0 +1,91 @@
+import {openDeviation, selectStatus} from '../support/deviations';
+import {shareReport, takePhoto} from '../support/media';
+import {captureReport, captureScreen, test} from './fixtures';
+
+function scrollToText(phone, text) {
+  return phone
+    .getText(text)
+    .first()
+    .evaluate(element => element.scrollIntoView());
+}
+
+test('reporting a deviation', async ({seed, openPhone}) => {
+  const phone = await openPhone(seed.people.kari);
+  const {t} = phone;
+  await phone.setDeviceState({isOnline: false});
+  await phone.tapButton(t('deviations.report'));
+  await phone.tapButton(t('deviations.send'));
+  await captureScreen(phone, 'deviations-form-error');
+  await phone.tapOption(t('deviations.typeOptions.incident'));
+  await phone.tapOption(t('deviations.injuryOptions.serious'));
+  await captureScreen(phone, 'deviations-form-injury');
+  await phone.tapOption(t('deviations.typeOptions.nearMiss'));
+  await takePhoto(phone);
+  await takePhoto(phone);
+  await phone.tapButton(t('deviations.titlePresets.nearMiss.fallingObject'));
+  await phone.tapButton(t('deviations.actionPresets.nearMiss.stop'));
+  await captureScreen(phone, 'deviations-form');
+  await scrollToText(phone, t('common.project'));
+  await captureScreen(phone, 'deviations-form-end');
+  await phone.tapButton(t('deviations.send'));
+  await captureScreen(phone, 'deviations-home');
+  await phone.tapTab(t('safety.title'));
+  await captureScreen(phone, 'deviations-list');
+  await phone.tapButton(/^Løst rekkverk/);
+  await captureScreen(phone, 'deviations-detail-assignee-offline');
+  await phone.tapButton(t('deviations.actions.comment'));
+  await captureScreen(phone, 'deviations-comment');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.tapButton(t('deviations.filter'));
+  await phone.tapOption(t('deviations.types.incident'));
+  await captureScreen(phone, 'deviations-filter');
+  await phone.tapButton(t('common.done'));
+  await captureScreen(phone, 'deviations-list-filtered');
+});
+
+test('handling deviations', async ({seed, openPhone}) => {
+  const phone = await openPhone(seed.people.ola);
+  const {t} = phone;
+  await openDeviation(phone, 'Masser lagret', 'inProgress');
+  await captureScreen(phone, 'deviations-detail');
+  await scrollToText(phone, t('deviations.timeline'));
+  await captureScreen(phone, 'deviations-timeline');
+  await phone.tapButton(t('deviations.change'));
+  await captureScreen(phone, 'deviations-follow-up');
+  await phone.goBack();
+  await captureReport(phone, 'deviation', await shareReport(phone));
+  await phone.tapButton(t('deviations.actions.close'));
+  await phone.getControl('textbox', t('deviations.correctiveAction')).waitFor();
+  await phone.tapButton(t('deviations.close'));
+  await captureScreen(phone, 'deviations-close');
+  await phone.goBack();
+  await phone.goBack();
+  await openDeviation(phone, 'Kuttskade');
+  await captureScreen(phone, 'deviations-detail-incident');
+  await captureReport(phone, 'deviation-incident', await shareReport(phone));
+  await phone.goBack();
+  await selectStatus(phone, 'closed');
+  await captureScreen(phone, 'deviations-list-closed');
+  await phone.tapButton(/^Stige uten sikring/);
+  await captureScreen(phone, 'deviations-detail-closed');
+  await phone.goBack();
+  await phone.tapButton(t('safety.overview'));
+  await captureScreen(phone, 'deviations-overview');
+  await scrollToText(phone, t('safetyOverview.byProject'));
+  await captureScreen(phone, 'deviations-overview-projects');
+});
+
+test('deviations in a new company', async ({company, openPhone}) => {
+  const phone = await openPhone(company.supervisor);
+  const {t} = phone;
+  await phone.tapTab(t('safety.title'));
+  await captureScreen(phone, 'deviations-list-empty');
+  await phone.tapButton(t('safety.overview'));
+  await captureScreen(phone, 'deviations-overview-empty');
+  await phone.goBack();
+  await phone.setDeviceState({isLocationAllowed: false});
+  await phone.tapButton(t('deviations.report'));
+  await scrollToText(phone, t('common.project'));
+  await captureScreen(phone, 'deviations-form-location-denied');
+});

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/feedback/Banner';
+import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
+import {
+  DEVIATION_STATUSES,
+  UNRESOLVED_STATUSES,
+} from '@domain/deviations/deviation';
+import {getProjectLabel} from '@domain/projects';
+import {isBlank} from '@domain/text';
+import {useStatusCountsQuery} from '@redux/deviations/queries';
+import {useRecord} from '@redux/records';
+
+/** The counts show where the matches of `query` are. Closed deviations are counted only in a search. */
+export function StatusChoice({query, value, onChange}) {
+  const {t} = useTranslation();
+  const {data: counts = {}} = useStatusCountsQuery({
+    ...query,
+    status: isBlank(query.search) ? UNRESOLVED_STATUSES : DEVIATION_STATUSES,
+  });
+  return (
+    <ChoiceGroup
+      label={t('common.status')}
+      options={DEVIATION_STATUSES.map(status => ({
+        value: status,
+        label: [t(`deviations.statusFilters.${status}`), counts[status]]
+          .filter(Boolean)
+          .join(' '),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+export function ActiveFilterBanner({filter, onClear}) {
+  const {t} = useTranslation();
+  const parts = [
+    filter.scope && t(`deviations.scopes.${filter.scope}`),
+    filter.type && t(`deviations.types.${filter.type}`),
+    getProjectLabel(useRecord('project', filter.projectId)),
+  ];
+  return (
+    <Banner
+      tone="info"
+      icon="filter-variant"
+      message={parts.filter(Boolean).join(' · ')}
+      actionLabel={t('deviations.clearFilter')}
+      onPress={onClear}
+    />
+  );
+}
