@@ -1,12 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {useDispatch} from 'react-redux';
 import {useServices} from '@providers/ServicesProvider';
+import {markNotificationsAsRead} from '@redux/notifications/notifications';
 import {mergeFromFeatures} from './features';
 
 const NOTIFICATION_ROUTES = mergeFromFeatures('notificationRoutes');
 
-/** Opens the screen that a tapped notification is about. */
+/** Opens the screen that a tapped notification is about, and marks the notification as read. */
 export function useNotificationRouting() {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const {push} = useServices();
   useEffect(
@@ -16,8 +19,9 @@ export function useNotificationRouting() {
         const destination = NOTIFICATION_ROUTES[prefix]?.(recordId);
         if (destination) {
           navigation.navigate(...destination);
+          dispatch(markNotificationsAsRead([id]));
         }
       }),
-    [navigation, push],
+    [dispatch, navigation, push],
   );
 }

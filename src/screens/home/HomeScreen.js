@@ -8,6 +8,7 @@ import {useFormat} from '@hooks/useFormat';
 import {useNow, useToday} from '@hooks/useNow';
 import {usePullToRefresh} from '@hooks/usePullToRefresh';
 import {listFromFeatures} from '@navigation/features';
+import {NotificationBell} from '@screens/notifications/NotificationBell';
 import {AccessBanner} from '@screens/sync/AccessBanner';
 import {SyncBadge} from '@screens/sync/SyncBadge';
 import {SyncProblemBanner} from '@screens/sync/SyncProblemBanner';
@@ -39,7 +40,12 @@ export function HomeScreen() {
     <Screen
       overline={capitalizeText(formatDate(today, 'weekdayDayMonth'))}
       title={t(getGreetingKey(time), {name: firstName})}
-      actions={<SyncBadge />}>
+      actions={
+        <>
+          <SyncBadge />
+          <NotificationBell />
+        </>
+      }>
       <ScrollBody refreshControl={refreshControl}>
         <AccessBanner />
         <SyncProblemBanner />

@@ -1,0 +1,82 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {Button} from '@components/buttons/Button';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {PermissionBanner} from '@components/feedback/PermissionBanner';
+import {QueryBoundary} from '@components/feedback/QueryBoundary';
+import {Screen} from '@components/layout/Screen';
+import {VirtualList} from '@components/lists/VirtualList';
+import {getOsloDate} from '@domain/calendar';
+import {useFormat} from '@hooks/useFormat';
+import {useServices} from '@providers/ServicesProvider';
+import {
+  markNotificationsAsRead,
+  useNotificationsQuery,
+} from '@redux/notifications/notifications';
+import {capitalizeText} from '@translations/formatters';
+import {NotificationRow} from './NotificationRow';
+
+/** Asks for permission when the screen opens, unless the user has already decided. */
+function useIsPermissionDenied() {
+  const {push} = useServices();
+  const [isDenied, setIsDenied] = useState(false);
+  useEffect(() => {
+    push.requestPermission().then(isGranted => setIsDenied(!isGranted));
+  }, [push]);
+  return isDenied;
+}
+
+export function NotificationsScreen() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {formatRelativeDate} = useFormat();
+  const isPermissionDenied = useIsPermissionDenied();
+  const query = useNotificationsQuery();
+  const unreadIds = (query.data ?? [])
+    .filter(({isRead}) => !isRead)
+    .map(({id}) => id);
+  return (
+    <Screen
+      title={t('notifications.title')}
+      footer={
+        unreadIds.length > 0 && (
+          <Button
+            variant="secondary"
+            icon="check-all"
+            label={t('notifications.markAllAsRead')}
+            onPress={() => dispatch(markNotificationsAsRead(unreadIds))}
+          />
+        )
+      }>
+      <QueryBoundary query={query}>
+        {notifications => (
+          <VirtualList
+            isGrouped
+            items={notifications}
+            renderItem={item => <NotificationRow notification={item} />}
+            getSectionTitle={({receivedAt}) =>
+              capitalizeText(formatRelativeDate(getOsloDate(receivedAt)))
+            }
+            header={
+              isPermissionDenied && (
+                <PermissionBanner
+                  icon="bell-off-outline"
+                  message={t('notifications.denied')}
+                />
+              )
+            }
+            empty={
+              <EmptyState
+                icon="bell-outline"
+                accent="hours"
+                title={t('notifications.empty')}
+                message={t('notifications.emptyHint')}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
