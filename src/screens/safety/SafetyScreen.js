@@ -6,6 +6,7 @@ import {useHasRole} from '@hooks/useCurrentUser';
 import {ChecklistsSection} from '@screens/checklists/ChecklistsSection';
 import {DeviationsSection} from '@screens/deviations/list/DeviationsSection';
 import {DEVIATION_ROUTES} from '@screens/deviations/routes';
+import {SafetyFormsSection} from '@screens/safetyForms/SafetyFormsSection';
 
 const SECTIONS = ['deviations', 'checklists', 'sja', 'meetings'];
 
@@ -38,6 +39,8 @@ export function SafetyScreen({navigation, route}) {
       }>
       {section === 'deviations' && <DeviationsSection />}
       {section === 'checklists' && <ChecklistsSection />}
+      {section === 'sja' && <SafetyFormsSection section="sja" />}
+      {section === 'meetings' && <SafetyFormsSection section="meetings" />}
     </Screen>
   );
 }
