@@ -1,6 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSyncOverviewQuery} from '@redux/outbox';
 import {FirstSyncScreen} from '@screens/auth/FirstSyncScreen';
+import {ForgotPasswordScreen} from '@screens/auth/ForgotPasswordScreen';
+import {PasswordCodeScreen} from '@screens/auth/PasswordCodeScreen';
+import {AUTH_ROUTES} from '@screens/auth/routes';
 import {SignInScreen} from '@screens/auth/SignInScreen';
 import {AttentionScreen} from '@screens/home/AttentionScreen';
 import {PhotoViewerScreen} from '@screens/media/PhotoViewerScreen';
@@ -11,7 +14,15 @@ import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
-const SIGNED_OUT_SCREENS = {[ROUTES.signIn]: SignInScreen};
+const PASSWORD_RESET_SCREENS = {
+  [AUTH_ROUTES.forgotPassword]: ForgotPasswordScreen,
+  [AUTH_ROUTES.passwordCode]: PasswordCodeScreen,
+};
+
+const SIGNED_OUT_SCREENS = {
+  [ROUTES.signIn]: SignInScreen,
+  ...PASSWORD_RESET_SCREENS,
+};
 
 const FIRST_SYNC_SCREENS = {[ROUTES.firstSync]: FirstSyncScreen};
 
@@ -21,6 +32,7 @@ const SIGNED_IN_SCREENS = {
   [ROUTES.sync]: SyncScreen,
   [ROUTES.photoViewer]: PhotoViewerScreen,
   [ROUTES.reauthenticate]: SignInScreen,
+  ...PASSWORD_RESET_SCREENS,
   ...mergeFromFeatures('screens'),
 };
 

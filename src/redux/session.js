@@ -58,14 +58,14 @@ export const startApp = () => async (dispatch, _getState, runtime) => {
   }
 };
 
-/** Signs in. If the user's session had expired, their workspace carries on with the new tokens. */
-export const signIn =
-  ({email, password}) =>
-  async (dispatch, _getState, runtime) => {
+/**
+ * Signs in by posting `body` to a route that returns a login. If the user's session had expired,
+ * their workspace carries on with the new tokens.
+ */
+export const startSession =
+  (path, body) => async (dispatch, _getState, runtime) => {
     const {services} = runtime;
-    const login = await sendRequest(services, 'POST', '/auth/login', {
-      body: {email, password},
-    });
+    const login = await sendRequest(services, 'POST', path, {body});
     if (!login?.user) {
       throw createUnexpectedResponseError(200);
     }
@@ -85,6 +85,9 @@ export const signIn =
     await openDeviceStore(services).writeValue(USER_ID_KEY, user.id);
     await activateWorkspace(dispatch, runtime, workspace);
   };
+
+export const signIn = ({email, password}) =>
+  startSession('/auth/login', {email, password});
 
 /** Signs out and deletes the user's data from the phone, unsynced items included. */
 export const signOut = () => async (dispatch, _getState, runtime) => {

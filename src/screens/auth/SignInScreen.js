@@ -6,12 +6,14 @@ import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
 import {Form, FormError, SubmitButton} from '@components/forms/Form';
 import {EmailField, PasswordField} from '@components/forms/TextField';
+import {Row} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {requiredText} from '@domain/validation';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {signIn} from '@redux/session';
 import {BrandLayout} from './BrandLayout';
 import {LanguageButton} from './LanguageButton';
+import {AUTH_ROUTES} from './routes';
 
 const schema = yup.object({
   email: requiredText,
@@ -36,7 +38,7 @@ export function SignInScreen({navigation}) {
       initialValues={{email: user?.email ?? '', password: ''}}
       schema={schema}
       onSubmit={submitCredentials}>
-      {({submitForm}) => (
+      {({submitForm, values: {email}}) => (
         <BrandLayout title={t(user ? 'auth.signInAgain' : 'auth.signIn')}>
           {user && <Banner tone="info" message={t('auth.dataKept')} />}
           <EmailField
@@ -57,6 +59,24 @@ export function SignInScreen({navigation}) {
           />
           <FormError />
           <SubmitButton label={t('auth.signIn')} />
+          <Row wraps gap="none">
+            <Button
+              isFlexible
+              variant="text"
+              label={t('auth.forgotPassword')}
+              onPress={() =>
+                navigation.navigate(AUTH_ROUTES.forgotPassword, {email})
+              }
+            />
+            <Button
+              isFlexible
+              variant="text"
+              label={t('auth.haveCode')}
+              onPress={() =>
+                navigation.navigate(AUTH_ROUTES.passwordCode, {email})
+              }
+            />
+          </Row>
           {user ? (
             <Button
               variant="text"

@@ -4,10 +4,12 @@ import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
 import {updateSettings} from '@redux/settingsSlice';
 import {LANGUAGE_NAMES} from '@translations/i18n';
 
-const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
-  value,
-  label,
-}));
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
+  ([value, label]) => ({
+    value,
+    label,
+  }),
+);
 
 export function LanguageChoice({onChosen}) {
   const {t, i18n} = useTranslation();
@@ -19,7 +21,7 @@ export function LanguageChoice({onChosen}) {
   return (
     <ChoiceGroup
       label={t('settings.language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={i18n.language}
       onChange={chooseLanguage}
     />

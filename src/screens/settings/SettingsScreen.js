@@ -1,21 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {Avatar} from '@components/cards/AccentIcon';
-import {Card} from '@components/cards/Card';
+import {Button} from '@components/buttons/Button';
 import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
 import {SectionHeader} from '@components/layout/SectionHeader';
-import {Columns, Row, Stack} from '@components/layout/Stack';
-import {AppText} from '@components/text/AppText';
-import {LabelledText} from '@components/text/LabelledText';
-import {getContractMinutes} from '@domain/time/overtime';
-import {useCompany, useCurrentUser} from '@hooks/useCurrentUser';
-import {useToday} from '@hooks/useNow';
+import {useCurrentUser} from '@hooks/useCurrentUser';
 import {selectSettings, updateSettings} from '@redux/settingsSlice';
+import {AUTH_ROUTES} from '@screens/auth/routes';
 import {LastSyncedText, SyncNowButton} from '@screens/sync/SyncNowButton';
-import {formatDuration} from '@translations/formatters';
 import {LanguageChoice} from './LanguageChoice';
+import {ProfileCard} from './ProfileCard';
 import {SignOutButton} from './SignOutButton';
 
 const THEME_ICONS = {
@@ -24,45 +19,22 @@ const THEME_ICONS = {
   dark: 'weather-night',
 };
 
-function ProfileCard() {
-  const {t} = useTranslation();
-  const user = useCurrentUser();
-  const company = useCompany();
-  const contractMinutes = getContractMinutes(user, useToday());
-  return (
-    <Card>
-      <Row gap="md">
-        <Avatar name={user.name} />
-        <Stack gap="none" isFlexible>
-          <AppText variant="heading">{user.name}</AppText>
-          <AppText variant="caption" color="muted">
-            {t(`roles.${user.role}`)} · {company?.name}
-          </AppText>
-        </Stack>
-      </Row>
-      <LabelledText label={t('auth.email')} value={user.email} />
-      <Columns>
-        <LabelledText
-          label={t('settings.employeeNumber')}
-          value={user.employeeNumber}
-        />
-        <LabelledText
-          label={t('settings.workingDay')}
-          value={formatDuration(contractMinutes)}
-        />
-      </Columns>
-    </Card>
-  );
-}
-
-export function SettingsScreen() {
+export function SettingsScreen({navigation}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const user = useCurrentUser();
   const settings = useSelector(selectSettings);
   return (
     <Screen title={t('settings.title')} footer={<SignOutButton />}>
       <ScrollBody>
-        <ProfileCard />
+        <ProfileCard user={user} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="key-outline"
+          label={t('auth.changePassword')}
+          onPress={() => navigation.navigate(AUTH_ROUTES.changePassword)}
+        />
         <SectionHeader title={t('settings.language')} />
         <LanguageChoice />
         <SectionHeader title={t('settings.theme')} />

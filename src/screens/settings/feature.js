@@ -1,9 +1,14 @@
 import {ROUTES} from '@navigation/routes';
+import {ChangePasswordScreen} from '@screens/auth/ChangePasswordScreen';
+import {AUTH_ROUTES} from '@screens/auth/routes';
 import {SettingsScreen} from './SettingsScreen';
 
 /** @type {import('@navigation/features').Feature} */
 export const settingsFeature = {
-  screens: {[ROUTES.settings]: SettingsScreen},
+  screens: {
+    [ROUTES.settings]: SettingsScreen,
+    [AUTH_ROUTES.changePassword]: ChangePasswordScreen,
+  },
   tiles: [
     {
       labelKey: 'settings.title',

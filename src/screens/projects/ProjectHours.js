@@ -1,0 +1,100 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@components/cards/Card';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {QueryBoundary} from '@components/feedback/QueryBoundary';
+import {PeriodStepper} from '@components/inputs/PeriodStepper';
+import {Row} from '@components/layout/Stack';
+import {VirtualList} from '@components/lists/VirtualList';
+import {Figure} from '@components/text/Figure';
+import {addMonths, getMonth} from '@domain/calendar';
+import {isArchivedDate} from '@domain/retention';
+import {useFormat} from '@hooks/useFormat';
+import {useToday} from '@hooks/useNow';
+import {useArchiveQuery} from '@redux/archive';
+import {useProjectHoursQuery} from '@redux/projects/projectHours';
+import {capitalizeText, formatDuration} from '@translations/formatters';
+import {HoursShareRow} from './HoursShareRow';
+
+function listShares({workedMin, jobTotals, userTotals}) {
+  const toShares = (entity, totals) =>
+    totals.map(total => ({
+      id: `${entity}/${total.id}`,
+      entity,
+      recordId: total.id,
+      workedMin: total.workedMin,
+      fraction: total.workedMin / workedMin,
+    }));
+  const hasJobs = jobTotals.some(total => total.id);
+  return [
+    ...toShares('job', hasJobs ? jobTotals : []),
+    ...toShares('user', userTotals),
+  ];
+}
+
+/** One month's hours on a project, by job and by employee. */
+export function ProjectHours({project}) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const today = useToday();
+  const [month, setMonth] = useState(() => getMonth(today));
+  const isArchived = isArchivedDate(month.firstDate, today);
+  const archiveQuery = useArchiveQuery(
+    {entity: 'timeEntry', ...month},
+    {skip: !isArchived},
+  );
+  const hoursQuery = useProjectHoursQuery({projectId: project.id, ...month});
+  // The phone has only part of an archived month until the server has answered.
+  const isComplete = !isArchived || archiveQuery.currentData !== undefined;
+  const hours = isComplete ? hoursQuery.currentData : undefined;
+
+  return (
+    <VirtualList
+      isGrouped
+      items={hours ? listShares(hours) : []}
+      renderItem={share => <HoursShareRow share={share} />}
+      getSectionTitle={share => t(`projects.hoursBy.${share.entity}`)}
+      header={
+        <Card>
+          <PeriodStepper
+            label={capitalizeText(formatDate(month.firstDate, 'monthYear'))}
+            previousLabel={t('projects.previousMonth')}
+            nextLabel={t('projects.nextMonth')}
+            onMove={monthCount =>
+              setMonth(getMonth(addMonths(month.firstDate, monthCount)))
+            }
+          />
+          {hours && (
+            <Row wraps>
+              <Figure
+                label={t('time.worked')}
+                value={formatDuration(hours.workedMin)}
+              />
+              <Figure
+                label={t('reviewStatuses.approved')}
+                value={formatDuration(hours.approvedMin)}
+              />
+              <Figure
+                label={t('users.title')}
+                value={hours.userTotals.length}
+              />
+            </Row>
+          )}
+        </Card>
+      }
+      empty={
+        <QueryBoundary
+          query={{...(isComplete ? hoursQuery : archiveQuery), data: hours}}>
+          {() => (
+            <EmptyState
+              icon="clock-outline"
+              accent="hours"
+              title={t('projects.noHours')}
+              message={t('projects.noHoursHint')}
+            />
+          )}
+        </QueryBoundary>
+      }
+    />
+  );
+}
