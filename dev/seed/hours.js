@@ -2,6 +2,8 @@ import {
   addDays,
   addMinutes,
   getIsoWeek,
+  getOsloDate,
+  isInPeriod,
   listDates,
   toInstant,
 } from '@domain/calendar';
@@ -54,14 +56,32 @@ function listEntries({today, projects, jobs}, user, personIndex) {
   });
 }
 
+/** Gives last week something to review: Jan has a day that breaks the limits, and Per's hours are sent back. */
+function addExceptions(entries, {people, today}) {
+  const lastWeek = getIsoWeek(addDays(today, -7));
+  const listLastWeek = ({user}) =>
+    entries.filter(
+      ({userId, start}) =>
+        userId === user.id && isInPeriod(getOsloDate(start), lastWeek),
+    );
+  const longDay = listLastWeek(people.jan).at(-2);
+  longDay.end = addMinutes(longDay.start, 15 * 60);
+  longDay.note = 'Vannlekkasje, måtte bli ferdig';
+  for (const entry of listLastWeek(people.per)) {
+    entry.status = 'rejected';
+    entry.rejectReason = 'Tirsdag var du på Hitra kai. Bytt prosjekt.';
+  }
+}
+
 /** @param {import('./index').Seed} seed */
 export async function seedHours(seed) {
   const {people, today} = seed;
   const users = Object.values(people).map(session => session.user);
-  await people.ingrid.saveRecords(
-    'timeEntry',
-    users.flatMap((user, index) => listEntries(seed, user, index)),
+  const entries = users.flatMap((user, index) =>
+    listEntries(seed, user, index),
   );
+  addExceptions(entries, seed);
+  await people.ingrid.saveRecords('timeEntry', entries);
   await people.ingrid.saveRecords(
     'timeBankAdjustment',
     users.map((user, index) => ({

@@ -104,6 +104,10 @@ export function getMonth(date) {
   };
 }
 
+export function isInPeriod(date, {firstDate, lastDate}) {
+  return date >= firstDate && date <= lastDate;
+}
+
 /** Returns the half-open range of instants that covers `firstDate` through `lastDate`. */
 export function getInstantRange(firstDate, lastDate = firstDate) {
   return {from: toInstant(firstDate), before: toInstant(addDays(lastDate, 1))};

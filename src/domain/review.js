@@ -9,6 +9,11 @@ export function isRecordLocked(record) {
   );
 }
 
+/** Reports whether the server refused a write because the record is submitted or approved, so that no edit helps. */
+export function isLockError({code}) {
+  return code === 'record_submitted' || code === 'record_approved';
+}
+
 export function canEditRecord(record, user) {
   return (
     hasRole(user, 'admin') ||

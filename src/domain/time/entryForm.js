@@ -32,6 +32,7 @@ const schema = yup.object({
       'errors.invalid_absence_period',
       (lastDate, {parent}) =>
         !lastDate ||
+        parent.kind === 'work' ||
         (countDaysBetween(parent.date, lastDate) < MAX_ABSENCE_DAY_COUNT &&
           listEntryDates(parent).length > 0),
     ),
@@ -47,13 +48,12 @@ export function createEntryFormSchema({isEndRequired}) {
 }
 
 /** Returns a draft entry that covers the contract hours of `user` on `date`. */
-export function createDefaultEntry({id, user, date, projectId}) {
+export function createDefaultEntry({id, user, date}) {
   const start = toInstant(date, DEFAULT_START_TIME);
   return {
     id,
     userId: user.id,
     kind: 'work',
-    projectId,
     start,
     end: addMinutes(start, getContractMinutes(user, date)),
     breakMin: 0,

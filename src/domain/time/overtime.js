@@ -14,6 +14,20 @@ export function getContractMinutes(user, date) {
   return Math.round((contract?.hoursPerDay ?? user.contractHoursPerDay) * 60);
 }
 
+/** @param {{date: string, workedMin: number}} day */
+export function getDayOvertime(user, {date, workedMin}) {
+  return Math.max(workedMin - getContractMinutes(user, date), 0);
+}
+
+/**
+ * Reports whether `day` has overtime under the contract or under the law.
+ *
+ * @param {import('./statutoryOvertime').StatutoryDay} day
+ */
+export function hasOvertime(user, day) {
+  return getDayOvertime(user, day) > 0 || day.statutoryMin > 0;
+}
+
 /**
  * Returns the overtime of each of a day's entries. The sum is the work beyond `contractMin`,
  * and the latest entries carry it. Approved entries keep their overtime as far as the

@@ -1,9 +1,19 @@
-import {addDays, getInstantRange} from '@domain/calendar';
-import {getBankMinutes, getEntryDate} from '@domain/time/entries';
+import {
+  addDays,
+  addMinutes,
+  getInstantRange,
+  getIsoWeek,
+  toInstant,
+} from '@domain/calendar';
+import {getEntryDate, MAX_ENTRY_MINUTES} from '@domain/time/entries';
 import {calculateOvertime} from '@domain/time/overtime';
-import {listDistinct, sumBy} from '@utils/collections';
+import {listRejectReasons} from '@domain/time/weekStatus';
+import {groupBy} from '@utils/collections';
 
-function listStoredEntries(reader, {userId, firstDate, lastDate}) {
+const RECENT_ENTRY_COUNT = 30;
+const MAX_OPEN_ENTRY_COUNT = 50;
+
+export function listStoredEntries(reader, {userId, firstDate, lastDate}) {
   return reader.listRecords({
     entity: 'timeEntry',
     userId,
@@ -37,51 +47,55 @@ export function findRunningEntry({reader, userId}) {
   });
 }
 
-/** Returns the dates on which unsynced changes add, move or remove an entry of the user. */
-async function listUnsyncedDates({reader, outbox}, userId) {
-  const entries = outbox
-    .listItems()
-    .filter(({entity}) => entity === 'timeEntry')
-    .map(({payload}) => payload)
-    .filter(entry => entry.userId === userId);
-  const serverEntries = await Promise.all(
-    entries.map(({id}) => reader.getServerRecord('timeEntry', id)),
+/** @returns {Promise<{project: object, job: object | null, date: string}[]>} The active projects last worked on, latest first. */
+export async function listRecentProjects({reader, userId, services}) {
+  const entries = await reader.listRecords({
+    entity: 'timeEntry',
+    userId,
+    // A holiday booked ahead would otherwise fill the page.
+    before: addMinutes(services.clock.now(), MAX_ENTRY_MINUTES),
+    isDescending: true,
+    limit: RECENT_ENTRY_COUNT,
+  });
+  const entriesByProject = groupBy(entries, entry => entry.projectId);
+  const usages = await Promise.all(
+    [...entriesByProject.values()].map(async ([entry]) => {
+      const job = await reader.getRecord('job', entry.jobId);
+      return {
+        project: await reader.getRecord('project', entry.projectId),
+        job: job?.status === 'open' ? job : null,
+        date: getEntryDate(entry),
+      };
+    }),
   );
-  return listDistinct(
-    [...entries, ...serverEntries.filter(Boolean)].map(getEntryDate),
-  );
+  return usages.filter(({project}) => project?.status === 'active');
 }
 
 /**
- * Returns the entries of the days with unsynced changes, both as stored and with the overtime
- * that the server will give them.
+ * Returns the weeks that the user has yet to submit: the rejected ones, then past ones with
+ * drafts, each latest first.
+ *
+ * @returns {Promise<{id: string, week: object, reasons: string[]}[]>}
  */
-export async function readUnsyncedDays(workspace, userId) {
-  const {reader} = workspace;
-  const dates = await listUnsyncedDates(workspace, userId);
-  const entriesByDay = await Promise.all(
-    dates.map(firstDate => listStoredEntries(reader, {userId, firstDate})),
-  );
-  const stored = entriesByDay.flat();
-  const user = await reader.getRecord('user', userId);
-  return {stored, recalculated: calculateOvertime(stored, user)};
-}
-
-/**
- * Returns a time bank balance. The user's own is derived on the phone, so that it includes
- * unsynced work. A colleague's is the server's, since the phone lacks their old entries.
- */
-export async function getBankBalance(workspace, userId) {
-  const {reader} = workspace;
-  if (userId !== workspace.userId) {
-    return (await reader.getRecord('timeBank', userId))?.balanceMin ?? 0;
-  }
-  const [entries, adjustments, {stored, recalculated}] = await Promise.all([
-    reader.summarizeRecords({entity: 'timeEntry', userId}),
-    reader.summarizeRecords({entity: 'timeBankAdjustment', userId}),
-    readUnsyncedDays(workspace, userId),
+export async function listOpenWeeks({reader, userId}, {today}) {
+  const query = {
+    entity: 'timeEntry',
+    userId,
+    isDescending: true,
+    limit: MAX_OPEN_ENTRY_COUNT,
+  };
+  const before = toInstant(getIsoWeek(today).firstDate);
+  const entriesByStatus = await Promise.all([
+    reader.listRecords({...query, status: 'rejected'}),
+    reader.listRecords({...query, status: 'draft', before}),
   ]);
-  const correctionMin =
-    sumBy(recalculated, getBankMinutes) - sumBy(stored, getBankMinutes);
-  return entries.totalAmount + adjustments.totalAmount + correctionMin;
+  const entriesByMonday = groupBy(
+    entriesByStatus.flat(),
+    entry => getIsoWeek(getEntryDate(entry)).firstDate,
+  );
+  return [...entriesByMonday].map(([monday, entries]) => ({
+    id: monday,
+    week: getIsoWeek(monday),
+    reasons: listRejectReasons(entries),
+  }));
 }

@@ -5,9 +5,10 @@ import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
 import {Row} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
+import {isLockError} from '@domain/review';
 import {useFormat} from '@hooks/useFormat';
-import {useConfirmation} from '@providers/ConfirmationProvider';
-import {discardItem, retryItem} from '@redux/outbox';
+import {retryItem} from '@redux/outbox';
+import {DiscardItemButton} from './DiscardItemButton';
 import {PRESENTERS} from './presenters';
 import {RecordSummaryRow} from './RecordSummaryRow';
 
@@ -16,7 +17,6 @@ export function FailedItemCard({item}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const {formatError} = useFormat();
   const {getEditDestination, useErrorMessage = () => undefined} =
     PRESENTERS[item.entity];
@@ -24,19 +24,8 @@ export function FailedItemCard({item}) {
     useErrorMessage(item.payload, item.lastError) ??
     formatError(item.lastError);
   const isDelete = item.op === 'delete';
-  const isEditable = Boolean(getEditDestination) && !isDelete;
-
-  const confirmDiscard = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(discardItem(item));
-    }
-  };
+  const isLocked = isLockError(item.lastError);
+  const isEditable = Boolean(getEditDestination) && !isDelete && !isLocked;
   return (
     <Card>
       <RecordSummaryRow
@@ -49,17 +38,16 @@ export function FailedItemCard({item}) {
         {message}
       </AppText>
       <Row wraps>
-        <Button
+        <DiscardItemButton
           isCompact
           isFlexible
-          variant="secondary"
-          label={t('common.discard')}
-          onPress={confirmDiscard}
+          variant={isLocked ? 'primary' : 'secondary'}
+          item={item}
         />
         <Button
           isCompact
           isFlexible
-          variant={isEditable ? 'secondary' : 'primary'}
+          variant={isEditable || isLocked ? 'secondary' : 'primary'}
           label={t('common.retry')}
           onPress={() => dispatch(retryItem(item))}
         />

@@ -6,6 +6,7 @@ import {getOsloTime} from '@domain/calendar';
 import {reference} from '@domain/validation';
 import {useNow} from '@hooks/useNow';
 import {useRecentProjectsQuery} from '@redux/time/queries';
+import {ForecastBanner} from './ForecastBanner';
 import {JobField} from './JobField';
 import {ProjectListField} from './ProjectListField';
 
@@ -39,6 +40,7 @@ export function ClockInSheet({isSwitch, onSubmit, onClosed}) {
           label={t(isSwitch ? 'time.switchAt' : 'time.clockInAt', {time})}
         />
       }>
+      {!isSwitch && <ForecastBanner isClockingIn />}
       <ProjectListField recentProjects={recentProjects} />
       <JobField />
     </FormSheet>

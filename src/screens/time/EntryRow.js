@@ -12,17 +12,22 @@ import {formatDuration} from '@translations/formatters';
 import {TIME_ROUTES} from './routes';
 import {useEntryTitle} from './timeEntryPresenter';
 
-export function EntryRow({entry}) {
+/** With `isDetailed` the row also shows the break and the note. */
+export function EntryRow({entry, isDetailed}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const title = useEntryTitle(entry);
+  const times = entry.end
+    ? formatTimeRange(entry)
+    : t('time.since', {time: getOsloTime(entry.start)});
   const lines = [
-    entry.end
-      ? formatTimeRange(entry)
-      : t('time.since', {time: getOsloTime(entry.start)}),
+    isDetailed && entry.breakMin > 0
+      ? `${times} · ${t('time.breakLength', {minutes: entry.breakMin})}`
+      : times,
     entry.overtimeMin > 0 &&
       t('time.overtimeLength', {duration: formatDuration(entry.overtimeMin)}),
+    isDetailed && entry.note,
   ];
   return (
     <ListRow

@@ -1,51 +1,66 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/buttons/IconButton';
 import {Screen} from '@components/layout/Screen';
 import {UnderlineTabs} from '@components/layout/UnderlineTabs';
-import {addDays, getIsoWeek} from '@domain/calendar';
-import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useToday} from '@hooks/useNow';
+import {useCurrentUser, useHasRole} from '@hooks/useCurrentUser';
+import {ApprovalView} from '@screens/approval/ApprovalView';
+import {OwnWeekView} from './OwnWeekView';
 import {TIME_ROUTES} from './routes';
 import {TimeBankView} from './TimeBankView';
-import {WeekView} from './WeekView';
+import {TimesheetButton} from './TimesheetButton';
+import {useSelectedWeek} from './useSelectedWeek';
 
+/** Params: `{section?: 'week' | 'bank' | 'approval', date?}`. */
 export function HoursScreen({navigation, route}) {
   const {t} = useTranslation();
-  const user = useCurrentUser();
-  const today = useToday();
-  const [weekOffset, setWeekOffset] = useState(0);
-  const week = getIsoWeek(addDays(today, weekOffset * 7));
-  const section = route.params?.section ?? 'week';
-  const addEntry = () =>
-    navigation.navigate(TIME_ROUTES.entry, {
-      date: weekOffset === 0 ? today : week.firstDate,
-    });
+  const userId = useCurrentUser().id;
+  const isReviewer = useHasRole('supervisor');
+  const {week, date, moveWeek} = useSelectedWeek();
+  const tabs = [
+    {value: 'week', label: t('time.myWeek')},
+    {value: 'bank', label: t('time.bank')},
+    isReviewer && {value: 'approval', label: t('approval.title')},
+  ].filter(Boolean);
+  const {value: section} =
+    tabs.find(tab => tab.value === route.params?.section) ?? tabs[0];
+  const addEntry = () => navigation.navigate(TIME_ROUTES.entry, {date});
   return (
     <Screen
       title={t('time.title')}
       actions={
-        <IconButton icon="plus" label={t('time.addEntry')} onPress={addEntry} />
+        section !== 'approval' && (
+          <>
+            <TimesheetButton userId={userId} date={date} />
+            <IconButton
+              icon="plus"
+              label={t('time.addEntry')}
+              onPress={addEntry}
+            />
+          </>
+        )
       }
       tabs={
         <UnderlineTabs
-          tabs={[
-            {value: 'week', label: t('time.myWeek')},
-            {value: 'bank', label: t('time.bank')},
-          ]}
+          tabs={tabs}
           value={section}
           onChange={value => navigation.setParams({section: value})}
         />
       }>
       {section === 'week' && (
-        <WeekView
-          user={user}
-          week={week}
-          onMove={weekCount => setWeekOffset(weekOffset + weekCount)}
-          onAddEntry={addEntry}
+        <OwnWeekView week={week} onMove={moveWeek} onAddEntry={addEntry} />
+      )}
+      {section === 'bank' && (
+        <TimeBankView
+          userId={userId}
+          action={{
+            icon: 'plus',
+            label: t('time.takeTimeOff'),
+            onPress: () =>
+              navigation.navigate(TIME_ROUTES.entry, {kind: 'timeOff'}),
+          }}
         />
       )}
-      {section === 'bank' && <TimeBankView userId={user.id} />}
+      {section === 'approval' && <ApprovalView />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
@@ -7,20 +6,22 @@ import {HeroCard} from '@components/cards/HeroCard';
 import {ListRow} from '@components/cards/ListRow';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
+import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {ScreenFooter} from '@components/layout/ScreenFooter';
 import {Stack} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {AppText} from '@components/text/AppText';
+import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useBankBalanceQuery, useBankLinesQuery} from '@redux/time/queries';
 import {capitalizeText, formatSignedDuration} from '@translations/formatters';
-import {TIME_ROUTES} from './routes';
 
 const PAGE_SIZE = 30;
 
 function BalanceCard({userId}) {
   const {t} = useTranslation();
   const {data: balanceMin = 0} = useBankBalanceQuery(userId);
+  const isOwn = useCurrentUser().id === userId;
   return (
     <HeroCard>
       <AppText variant="strong" color="onPrimary">
@@ -30,7 +31,7 @@ function BalanceCard({userId}) {
         {formatSignedDuration(balanceMin)}
       </AppText>
       <AppText variant="caption" color="onPrimary">
-        {t('time.balanceHint')}
+        {t(isOwn ? 'time.balanceHint' : 'time.colleagueBalanceHint')}
       </AppText>
     </HeroCard>
   );
@@ -45,19 +46,22 @@ function BankLine({line}) {
       title={t(`time.bankLines.${line.kind}`)}
       subtitle={line.reason}
       trailing={
-        <AppText
-          variant="heading"
-          color={line.amountMin > 0 ? 'success' : 'text'}>
-          {formatSignedDuration(line.amountMin)}
-        </AppText>
+        <>
+          <AppText
+            variant="heading"
+            color={line.amountMin > 0 ? 'success' : 'text'}>
+            {formatSignedDuration(line.amountMin)}
+          </AppText>
+          <SyncStateBadge record={line} />
+        </>
       }
     />
   );
 }
 
-export function TimeBankView({userId}) {
+/** `action` holds the props of the `Button` in the footer, if there is one. */
+export function TimeBankView({userId, action}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {formatDate} = useFormat();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useBankLinesQuery({userId, limit});
@@ -89,15 +93,11 @@ export function TimeBankView({userId}) {
           )}
         </QueryBoundary>
       </Stack>
-      <ScreenFooter>
-        <Button
-          icon="plus"
-          label={t('time.takeTimeOff')}
-          onPress={() =>
-            navigation.navigate(TIME_ROUTES.entry, {kind: 'timeOff'})
-          }
-        />
-      </ScreenFooter>
+      {action && (
+        <ScreenFooter>
+          <Button {...action} />
+        </ScreenFooter>
+      )}
     </>
   );
 }

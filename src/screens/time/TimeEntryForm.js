@@ -15,19 +15,24 @@ import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useToast} from '@providers/ToastProvider';
 import {saveEntries} from '@redux/time/entries';
 import {createId} from '@utils/ids';
+import {EntryHistoryButton} from './EntryHistoryButton';
+import {RejectionBanner} from './RejectionBanner';
 import {TimeEntryFields} from './TimeEntryFields';
+import {useColleagueName} from './timeEntryPresenter';
 
 /**
  * @param {object} props
  * @param {import('@domain/time/entries').TimeEntry} props.entry
  * @param {boolean} [props.isNew]
  * @param {string} [props.endTimeReason] Why clocking out needs the end time from the user.
+ * @param {import('react').ReactNode} [props.notice] Shown above the fields.
  */
-export function TimeEntryForm({entry, isNew, endTimeReason}) {
+export function TimeEntryForm({entry, isNew, endTimeReason, notice}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
+  const colleagueName = useColleagueName(entry.userId);
   const confirmDelete = useDeleteRecord('timeEntry', t('time.deleteTitle'));
 
   const saveValues = async values => {
@@ -45,7 +50,8 @@ export function TimeEntryForm({entry, isNew, endTimeReason}) {
   return (
     <FormScreen
       title={t(isNew ? 'time.addEntry' : 'time.editEntry')}
-      draftKey={`timeEntry/${isNew ? `new-${entry.kind}` : entry.id}`}
+      overline={colleagueName}
+      draftKey={`timeEntry/${isNew ? `new-${entry.kind}-${entry.userId}` : entry.id}`}
       initialValues={toEntryFormValues(entry)}
       schema={createEntryFormSchema({
         isEndRequired: Boolean(entry.end || endTimeReason),
@@ -68,14 +74,17 @@ export function TimeEntryForm({entry, isNew, endTimeReason}) {
           message={t(`time.endTimeReasons.${endTimeReason}`)}
         />
       )}
-      {entry.rejectReason && (
+      {notice}
+      {entry.status === 'approved' && (
         <Banner
-          tone="danger"
-          icon="undo-variant"
-          message={t('time.rejected', {reason: entry.rejectReason})}
+          tone="warning"
+          icon="lock-open-variant-outline"
+          message={t('time.correctionHint')}
         />
       )}
+      <RejectionBanner entries={[entry]} />
       <TimeEntryFields entry={entry} isNew={isNew} />
+      <EntryHistoryButton entry={entry} />
     </FormScreen>
   );
 }

@@ -1,43 +1,47 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
-import {canEditRecord} from '@domain/review';
 import {createDefaultEntry} from '@domain/time/entryForm';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDefaultProjectId} from '@hooks/useDefaultProjectId';
 import {useToday} from '@hooks/useNow';
+import {useRecord} from '@redux/records';
 import {createId} from '@utils/ids';
-import {LockedEntry} from './LockedEntry';
+import {StoredEntry} from './StoredEntry';
 import {TimeEntryForm} from './TimeEntryForm';
 
-function NewEntry({date, kind = 'work'}) {
-  const user = useCurrentUser();
+/** Hours that an administrator adds for an employee go straight to approval. */
+function NewEntry({date, kind = 'work', userId}) {
+  const ownId = useCurrentUser().id;
+  const user = useRecord('user', userId ?? ownId);
   const today = useToday();
-  const projectId = useDefaultProjectId();
+  const ownProjectId = useDefaultProjectId();
   const [id] = useState(createId);
-  if (projectId === undefined) {
+  if (!user || ownProjectId === undefined) {
     return null;
   }
-  const entry = createDefaultEntry({id, user, date: date ?? today, projectId});
-  return <TimeEntryForm isNew entry={{...entry, kind}} />;
+  const entry = {...createDefaultEntry({id, user, date: date ?? today}), kind};
+  return (
+    <TimeEntryForm
+      isNew
+      entry={
+        user.id === ownId
+          ? {...entry, projectId: ownProjectId}
+          : {...entry, status: 'submitted'}
+      }
+    />
+  );
 }
 
 export function TimeEntryScreen({route}) {
   const {t} = useTranslation();
-  const user = useCurrentUser();
-  const {entryId, endTimeReason, date, kind} = route.params;
+  const {entryId, ...params} = route.params;
   if (!entryId) {
-    return <NewEntry date={date} kind={kind} />;
+    return <NewEntry {...params} />;
   }
   return (
     <RecordBoundary entity="timeEntry" id={entryId} title={t('time.title')}>
-      {entry =>
-        canEditRecord(entry, user) ? (
-          <TimeEntryForm entry={entry} endTimeReason={endTimeReason} />
-        ) : (
-          <LockedEntry entry={entry} />
-        )
-      }
+      {entry => <StoredEntry entry={entry} {...params} />}
     </RecordBoundary>
   );
 }

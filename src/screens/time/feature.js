@@ -1,12 +1,16 @@
 import {getTabDestination, TAB_ROUTES} from '@navigation/routes';
+import {EntryHistoryScreen} from './EntryHistoryScreen';
 import {HoursScreen} from './HoursScreen';
+import {LimitsScreen} from './LimitsScreen';
 import {
   LONG_SHIFT_NOTIFICATION_ID,
   LongShiftReminder,
 } from './LongShiftReminder';
+import {openWeeksSource} from './openWeeksSource';
 import {TIME_ROUTES} from './routes';
 import {timeEntryPresenter} from './timeEntryPresenter';
 import {TimeEntryScreen} from './TimeEntryScreen';
+import {TimesheetScreen} from './TimesheetScreen';
 
 /** @type {import('@navigation/features').Feature} */
 export const timeFeature = {
@@ -17,7 +21,12 @@ export const timeFeature = {
     activeIcon: 'clock',
     Component: HoursScreen,
   },
-  screens: {[TIME_ROUTES.entry]: TimeEntryScreen},
+  screens: {
+    [TIME_ROUTES.entry]: TimeEntryScreen,
+    [TIME_ROUTES.entryHistory]: EntryHistoryScreen,
+    [TIME_ROUTES.timesheet]: TimesheetScreen,
+    [TIME_ROUTES.limits]: LimitsScreen,
+  },
   tiles: [
     {
       labelKey: 'time.bank',
@@ -27,6 +36,7 @@ export const timeFeature = {
       section: 'modules',
     },
   ],
+  attentionSources: [openWeeksSource],
   recordPresenters: {timeEntry: timeEntryPresenter},
   backgroundTasks: [LongShiftReminder],
   notificationRoutes: {

@@ -1,4 +1,12 @@
 export const TIME_ROUTES = {
-  /** Params: `{entryId, endTimeReason?}` for a stored entry, `{date?, kind?}` for a new one. */
+  /**
+   * Params: `{entryId, endTimeReason?, isCorrection?}` for a stored entry,
+   * `{date?, kind?, userId?}` for a new one.
+   */
   entry: 'TimeEntry',
+  /** Params: `{entryId}`. */
+  entryHistory: 'TimeEntryHistory',
+  /** Params: `{userId, date}`, a date in the month to show. */
+  timesheet: 'Timesheet',
+  limits: 'WorkingTimeLimits',
 };

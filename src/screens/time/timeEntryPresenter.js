@@ -6,8 +6,10 @@ import {
   formatTimeRange,
   getEntryDate,
 } from '@domain/time/entries';
+import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord, useRecordsQuery} from '@redux/records';
+import {useServerEntryQuery} from '@redux/time/queries';
 import {TIME_ROUTES} from './routes';
 
 /** Returns the project of a work entry, or the kind of an absence. */
@@ -19,15 +21,26 @@ export function useEntryTitle(entry) {
     : getProjectLabel(project);
 }
 
+/** Returns a user's name, or undefined for the signed-in user. */
+export function useColleagueName(userId) {
+  const isOwn = useCurrentUser().id === userId;
+  return useRecord('user', isOwn ? '' : userId)?.name;
+}
+
 function useDescription(entry) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const job = useRecord('job', entry.jobId);
+  const subtitleParts = [
+    useColleagueName(entry.userId),
+    formatTimeRange(entry),
+    useEntryTitle(entry),
+  ];
   return {
     title: t('time.entryOn', {
       date: formatDate(getEntryDate(entry), 'weekdayDayMonth'),
     }),
-    subtitle: `${formatTimeRange(entry)} · ${useEntryTitle(entry)}`,
+    subtitle: subtitleParts.filter(Boolean).join(' · '),
     details: [
       job?.title,
       t('time.breakLength', {minutes: entry.breakMin}),
@@ -36,14 +49,19 @@ function useDescription(entry) {
   };
 }
 
-function useErrorMessage(entry, error) {
+/** Explains why the server refused `entry`, or returns undefined if the error's own text says enough. */
+export function useEntryErrorMessage(entry, error) {
   const {t} = useTranslation();
   const date = getEntryDate(entry);
+  const {data: serverEntry} = useServerEntryQuery(entry.id);
   const {data: entries = []} = useRecordsQuery({
     entity: 'timeEntry',
     userId: entry.userId,
     ...getInstantRange(addDays(date, -1), addDays(date, 1)),
   });
+  if (error.code === 'record_approved' && serverEntry) {
+    return t('time.approvedMeanwhile', {range: formatTimeRange(serverEntry)});
+  }
   const overlapping =
     error.code === 'entry_overlap' && findOverlappingEntry(entry, entries);
   return overlapping
@@ -56,6 +74,6 @@ export const timeEntryPresenter = {
   icon: 'clock-outline',
   accent: 'hours',
   useDescription,
-  useErrorMessage,
+  useErrorMessage: useEntryErrorMessage,
   getEditDestination: entry => [TIME_ROUTES.entry, {entryId: entry.id}],
 };

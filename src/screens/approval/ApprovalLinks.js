@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {AccentIcon} from '@components/cards/AccentIcon';
+import {ListRow} from '@components/cards/ListRow';
+import {RowGroup} from '@components/cards/RowGroup';
+import {addDays, getIsoWeek} from '@domain/calendar';
+import {useToday} from '@hooks/useNow';
+import {
+  useEmployeeWeeksQuery,
+  useReviewableTripCountQuery,
+} from '@redux/approval/queries';
+import {TRIP_ROUTES} from '@screens/trips/routes';
+import {APPROVAL_ROUTES} from './routes';
+
+/** Leads to who has not submitted last week, and to the trips that wait for review. */
+export function ApprovalLinks() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const lastWeek = getIsoWeek(addDays(useToday(), -7));
+  const {data: employees} = useEmployeeWeeksQuery(lastWeek);
+  const {data: tripCount} = useReviewableTripCountQuery();
+  const missingCount = employees?.filter(({isMissing}) => isMissing).length;
+  const missingText = t(
+    missingCount ? 'approval.missingCount' : 'approval.noneMissing',
+    {number: lastWeek.number, count: missingCount},
+  );
+  return (
+    <RowGroup>
+      <ListRow
+        leading={
+          <AccentIcon icon="account-group-outline" accent="administration" />
+        }
+        title={t('approval.employees')}
+        subtitle={employees ? missingText : t('common.loading')}
+        onPress={() =>
+          navigation.navigate(APPROVAL_ROUTES.employees, {
+            date: lastWeek.firstDate,
+            section: missingCount ? 'missing' : 'all',
+          })
+        }
+      />
+      {tripCount > 0 && (
+        <ListRow
+          leading={<AccentIcon icon="car-outline" accent="trips" />}
+          title={t('approval.trips')}
+          subtitle={t('approval.tripCount', {count: tripCount})}
+          onPress={() => navigation.navigate(TRIP_ROUTES.approval)}
+        />
+      )}
+    </RowGroup>
+  );
+}

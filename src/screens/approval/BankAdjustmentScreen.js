@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {RecordBoundary} from '@components/feedback/QueryBoundary';
+import {SubmitButton} from '@components/forms/Form';
+import {FormScreen} from '@components/forms/FormScreen';
+import {
+  adjustmentFormSchema,
+  toAdjustment,
+  toAdjustmentFormValues,
+} from '@domain/time/adjustmentForm';
+import {useToday} from '@hooks/useNow';
+import {useToast} from '@providers/ToastProvider';
+import {saveRecord, useRecord} from '@redux/records';
+import {createId} from '@utils/ids';
+import {BankAdjustmentFields} from './BankAdjustmentFields';
+
+function BankAdjustmentForm({adjustment, draftKey}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const user = useRecord('user', adjustment.userId);
+  const saveValues = async values => {
+    await dispatch(saveRecord('timeBankAdjustment', toAdjustment(values)));
+    showToast(t('adjustment.saved'));
+    navigation.goBack();
+  };
+  return (
+    <FormScreen
+      overline={user?.name}
+      title={t('adjustment.title')}
+      draftKey={`timeBankAdjustment/${draftKey}`}
+      initialValues={toAdjustmentFormValues(adjustment)}
+      schema={adjustmentFormSchema}
+      onSubmit={saveValues}
+      footer={<SubmitButton icon="check" label={t('common.save')} />}>
+      <BankAdjustmentFields adjustment={adjustment} />
+    </FormScreen>
+  );
+}
+
+export function BankAdjustmentScreen({route}) {
+  const {t} = useTranslation();
+  const date = useToday();
+  const [id] = useState(createId);
+  const {userId, adjustmentId} = route.params;
+  if (!adjustmentId) {
+    return (
+      <BankAdjustmentForm
+        draftKey={`new-${userId}`}
+        adjustment={{
+          id,
+          userId,
+          date,
+          kind: 'payout',
+          amountMin: 0,
+          reason: '',
+        }}
+      />
+    );
+  }
+  return (
+    <RecordBoundary
+      entity="timeBankAdjustment"
+      id={adjustmentId}
+      title={t('adjustment.title')}>
+      {adjustment => (
+        <BankAdjustmentForm draftKey={adjustmentId} adjustment={adjustment} />
+      )}
+    </RecordBoundary>
+  );
+}

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {ShareReportButton} from '@components/buttons/ShareReportButton';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {PeriodStepper} from '@components/inputs/PeriodStepper';
+import {Screen} from '@components/layout/Screen';
+import {addMonths, getMonth} from '@domain/calendar';
+import {useFormat} from '@hooks/useFormat';
+import {useRecord} from '@redux/records';
+import {buildTimesheetReport} from '@reports/time/timesheetReport';
+import {capitalizeText} from '@translations/formatters';
+import {EntryTotals} from './EntryTotals';
+import {TimesheetList} from './TimesheetList';
+import {useTimesheet} from './useTimesheet';
+
+function MonthSummary({timesheet}) {
+  return <EntryTotals entries={timesheet.entries} />;
+}
+
+export function TimesheetScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const {userId, date} = route.params;
+  const user = useRecord('user', userId);
+  const query = useTimesheet(userId, getMonth(date));
+  const timesheet = query.data;
+  return (
+    <Screen
+      overline={user?.name}
+      title={t('timesheet.title')}
+      footer={
+        timesheet?.entries.length > 0 && (
+          <ShareReportButton
+            variant="primary"
+            buildReport={context => buildTimesheetReport(context, timesheet)}
+          />
+        )
+      }>
+      <TimesheetList
+        isDetailed
+        query={query}
+        stepper={
+          <PeriodStepper
+            label={capitalizeText(formatDate(date, 'monthYear'))}
+            previousLabel={t('timesheet.previousMonth')}
+            nextLabel={t('timesheet.nextMonth')}
+            onMove={monthCount =>
+              navigation.setParams({date: addMonths(date, monthCount)})
+            }
+          />
+        }
+        Summary={MonthSummary}
+        dayStyle="dayMonth"
+        empty={
+          <EmptyState
+            icon="calendar-month-outline"
+            accent="hours"
+            title={t('timesheet.empty')}
+            message={t('timesheet.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
+import {isArchivedDate} from '@domain/retention';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useToday} from '@hooks/useNow';
+import {useArchiveQuery} from '@redux/archive';
+import {useTimesheetQuery} from '@redux/time/queries';
+import {getArchivedHistory} from '@redux/time/timesheetReads';
+
+/**
+ * Queries a `Timesheet`, and fetches the part of a colleague's hours that the phone does not keep.
+ * It waits for that only if the period itself is archived: history alone adds to the 52-week total.
+ */
+export function useTimesheet(userId, {firstDate, lastDate}) {
+  const today = useToday();
+  const isOwn = useCurrentUser().id === userId;
+  const request = {userId, firstDate, lastDate};
+  const archivedHistory = isOwn ? null : getArchivedHistory(request, today);
+  const archiveQuery = useArchiveQuery(archivedHistory ?? skipToken);
+  const isWaiting =
+    !isOwn &&
+    isArchivedDate(firstDate, today) &&
+    archiveQuery.currentData === undefined;
+  const query = useTimesheetQuery(isWaiting ? skipToken : request);
+  return isWaiting ? {...archiveQuery, data: undefined} : query;
+}
