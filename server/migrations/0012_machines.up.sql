@@ -15,7 +15,10 @@ CREATE TABLE machines (
     monthly_template_id uuid,
     created_at timestamptz NOT NULL,
     FOREIGN KEY (company_id) REFERENCES companies (id),
-    FOREIGN KEY (company_id, responsible_user_id) REFERENCES users
+    FOREIGN KEY (company_id, responsible_user_id) REFERENCES users,
+    FOREIGN KEY (company_id, daily_template_id) REFERENCES checklist_templates,
+    FOREIGN KEY (company_id, weekly_template_id) REFERENCES checklist_templates,
+    FOREIGN KEY (company_id, monthly_template_id) REFERENCES checklist_templates
 );
 
 CREATE TABLE maintenances (

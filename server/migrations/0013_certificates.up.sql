@@ -12,6 +12,7 @@ CREATE TABLE certificates (
     is_inspection boolean NOT NULL,
     CONSTRAINT certificates_one_holder CHECK (num_nonnulls(user_id, machine_id) = 1),
     CONSTRAINT certificates_expiry CHECK (expires_on >= issued_on),
+    CONSTRAINT certificates_inspection_expiry CHECK (NOT is_inspection OR expires_on IS NOT NULL),
     FOREIGN KEY (company_id, user_id) REFERENCES users,
     FOREIGN KEY (company_id, machine_id) REFERENCES machines
 );

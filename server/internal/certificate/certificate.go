@@ -45,8 +45,9 @@ func newCertificateEntity() recordsync.Entity {
 		Authorize: authorizeCertificate,
 		Apply:     applyCertificate,
 		ConstraintErrors: map[string]*apperror.Error{
-			"certificates_one_holder": apperror.NewInvalid("invalid_value", "userId", "userId and machineId are both set, expected one"),
-			"certificates_expiry":     apperror.NewInvalid("expiry_before_issue", "expiresOn", "expiresOn is before issuedOn"),
+			"certificates_one_holder":        apperror.NewInvalid("invalid_value", "userId", "userId and machineId are both set, expected one"),
+			"certificates_expiry":            apperror.NewInvalid("expiry_before_issue", "expiresOn", "expiresOn is before issuedOn"),
+			"certificates_inspection_expiry": apperror.NewInvalid("required", "expiresOn", "expiresOn is required when isInspection is true"),
 		},
 	})
 }

@@ -70,7 +70,7 @@ func applyMachine(tx *recordsync.Tx, write *machineWrite) error {
 	next.DailyTemplateID, next.WeeklyTemplateID = payload.DailyTemplateID, payload.WeeklyTemplateID
 	next.MonthlyTemplateID = payload.MonthlyTemplateID
 	next.HoursMeter, next.HoursMeterAt = payload.HoursMeter, getReadingTime(write)
-	return nil
+	return validateTemplateKinds(tx, next)
 }
 
 // getReadingTime never returns a time after the write: such a reading would hide those of later checks.

@@ -1,12 +1,18 @@
 import {Select} from '../inputs/Select';
 import {FieldFrame, useFormField} from './FieldFrame';
 
-/** Other props go to `Select`. */
-export function SelectField({name, label, hint, ...selectProps}) {
+/** Other props go to `Control`, which takes the props of `Select`. */
+export function SelectField({
+  name,
+  label,
+  hint,
+  Control = Select,
+  ...selectProps
+}) {
   const field = useFormField(name);
   return (
     <FieldFrame field={field} label={label} hint={hint}>
-      <Select
+      <Control
         label={label}
         value={field.value ?? ''}
         onChange={field.setValue}

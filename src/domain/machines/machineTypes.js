@@ -1,3 +1,6 @@
+import {listTypeNames} from '@translations/machines/typeNames';
+import {toSearchText} from '../text';
+
 /** The types that the app translates. A machine's `type` is one of these keys, or any text. */
 const TYPES = new Map(
   Object.entries({
@@ -39,4 +42,12 @@ export function translateMachineType(t, type) {
 /** Returns the type and serial number, which tell machines of the same name apart. */
 export function describeMachine(t, {type, serial}) {
   return [translateMachineType(t, type), serial].filter(Boolean).join(' · ');
+}
+
+/** Returns the key of the type that `text` names in any language, or else `text` itself. */
+export function parseMachineType(text) {
+  const searchText = toSearchText(text.trim());
+  const isNamed = type =>
+    listTypeNames(type).some(name => toSearchText(name) === searchText);
+  return MACHINE_TYPES.find(isNamed) ?? text;
 }

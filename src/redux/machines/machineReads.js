@@ -119,3 +119,28 @@ export async function readTraining(reader, {machine, userId, today}) {
   const query = {entity: 'certificate', userId};
   return assessTraining(machine, await reader.listRecords(query), today);
 }
+
+/** Lists the machines that `user` is alerted about and that are out of service. */
+export async function listMachinesOutOfService(reader, user) {
+  const machines = await listWatchedMachines(reader, user);
+  const failures = await listUnreleasedFailures(
+    reader.database,
+    machines.map(machine => machine.id),
+  );
+  return machines.filter(({id}) =>
+    failures.some(({machineId}) => machineId === id),
+  );
+}
+
+/** Lists the user's machines whose service is due soon or overdue, each with its `nextService`. */
+export async function listMachinesWithDueService(reader, {userId, today}) {
+  const machines = await Promise.all(
+    (await listActiveMachines(reader, userId)).map(async machine => {
+      const {nextService} = await readServiceState(reader, {machine, today});
+      return {...machine, nextService};
+    }),
+  );
+  return machines.filter(
+    ({nextService}) => nextService && nextService.status !== 'planned',
+  );
+}

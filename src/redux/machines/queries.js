@@ -1,6 +1,9 @@
+import {CHECK_KINDS} from '@domain/machines/checks';
 import {defineLocalQuery} from '../queries';
+import {useRecordsQuery} from '../records';
 import {
   listActiveMachines,
+  readHoursMeter,
   readInspection,
   readMachineStates,
   readServiceState,
@@ -44,3 +47,19 @@ export const useMachineOverviewQuery = defineLocalQuery(
     };
   },
 );
+
+/** Takes a machine. Its data is the last reading of its hours meter, or 0. */
+export const useMachineHoursQuery = defineLocalQuery(
+  'machineHours',
+  MACHINE_STATE_ENTITIES,
+  ({reader}, machine) => readHoursMeter(reader, machine),
+);
+
+/** Its data is the active templates for machine checks. */
+export function useCheckTemplatesQuery() {
+  return useRecordsQuery({
+    entity: 'checklistTemplate',
+    status: 'active',
+    kind: CHECK_KINDS,
+  });
+}

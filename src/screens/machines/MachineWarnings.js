@@ -20,7 +20,7 @@ export function MachineWarnings({machine}) {
         <Banner
           tone="danger"
           icon="alert-octagon"
-          message={t('machines.outOfServiceWarning')}
+          message={`${t('machines.outOfService')}. ${t('machines.outOfServiceHint')}`}
         />
       )}
       <RequirementBanners overview={overview} />

@@ -1,13 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/feedback/Banner';
 import {useFormat} from '@hooks/useFormat';
-
-const APPEARANCES = {
-  valid: {tone: 'success', icon: 'check-decagram-outline'},
-  expiring: {tone: 'warning', icon: 'clock-alert-outline'},
-  expired: {tone: 'danger', icon: 'alert-decagram-outline'},
-  missing: {tone: 'danger', icon: 'alert-decagram-outline'},
-};
+import {VALIDITY_APPEARANCES} from '@screens/certificates/ValidityBadge';
 
 /**
  * Says whether the user may operate the machine, and whether its expert inspection is valid.
@@ -24,7 +18,7 @@ export function RequirementBanners({overview}) {
       return (
         <Banner
           key={requirement}
-          {...APPEARANCES[status]}
+          {...VALIDITY_APPEARANCES[status]}
           message={t(`machines.${requirement}.${status}`, {
             operatorClass: overview.machine.operatorClass,
             date: expiresOn && formatRelativeDate(expiresOn),

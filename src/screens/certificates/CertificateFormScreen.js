@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {RecordBoundary} from '@components/feedback/QueryBoundary';
+import {EmployeeField} from '@components/forms/EmployeeField';
+import {SubmitButton} from '@components/forms/Form';
+import {FormScreen} from '@components/forms/FormScreen';
+import {
+  certificateFormSchema,
+  toCertificateFormValues,
+  toRenewalFormValues,
+} from '@domain/certificates/certificateForm';
+import {useToday} from '@hooks/useNow';
+import {useToast} from '@providers/ToastProvider';
+import {saveRecord} from '@redux/records';
+import {createId} from '@utils/ids';
+import {CertificateFields} from './CertificateFields';
+import {useHolder} from './certificatePresenter';
+
+/** Props go to `FormScreen`. */
+function CertificateForm(props) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const holder = useHolder(props.initialValues);
+  const saveValues = async ({validMonthCount, ...certificate}) => {
+    await dispatch(saveRecord('certificate', certificate));
+    showToast(t('certificates.saved'));
+    navigation.goBack();
+  };
+  return (
+    <FormScreen
+      overline={holder?.name}
+      schema={certificateFormSchema}
+      onSubmit={saveValues}
+      footer={<SubmitButton icon="check" label={t('common.save')} />}
+      {...props}
+    />
+  );
+}
+
+export function CertificateFormScreen({route}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [id] = useState(createId);
+  const {certificateId, isRenewal, userId, machineId} = route.params;
+  if (!certificateId) {
+    const holderId = userId ?? machineId;
+    return (
+      <CertificateForm
+        title={t('certificates.new')}
+        draftKey={`certificate/new-${holderId ?? 'employee'}`}
+        initialValues={toCertificateFormValues({
+          id,
+          userId,
+          machineId,
+          issuedOn: today,
+        })}>
+        {!holderId && (
+          <EmployeeField name="userId" label={t('common.employee')} />
+        )}
+        <CertificateFields />
+      </CertificateForm>
+    );
+  }
+  const title = t(isRenewal ? 'certificates.renewTitle' : 'certificates.edit');
+  return (
+    <RecordBoundary entity="certificate" id={certificateId} title={title}>
+      {certificate => (
+        <CertificateForm
+          title={title}
+          draftKey={`certificate/${certificateId}`}
+          initialValues={
+            isRenewal
+              ? toRenewalFormValues(certificate, today)
+              : toCertificateFormValues(certificate)
+          }>
+          <CertificateFields isRenewal={isRenewal} />
+        </CertificateForm>
+      )}
+    </RecordBoundary>
+  );
+}

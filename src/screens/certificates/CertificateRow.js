@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {AccentIcon, Avatar} from '@components/cards/AccentIcon';
+import {ListRow} from '@components/cards/ListRow';
+import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
+import {getValidity} from '@domain/certificates/validity';
+import {useToday} from '@hooks/useNow';
+import {useValidityText} from './certificatePresenter';
+import {CERTIFICATE_ROUTES} from './routes';
+import {ValidityBadge} from './ValidityBadge';
+
+/** Pass `holderName` where the list has more than one holder. */
+export function CertificateRow({certificate, holderName}) {
+  const navigation = useNavigation();
+  const isExpired = getValidity(certificate, useToday()) === 'expired';
+  const lines = [
+    [holderName, certificate.operatorClasses.join(', ')]
+      .filter(Boolean)
+      .join(' · '),
+    useValidityText(certificate),
+  ];
+  return (
+    <ListRow
+      leading={
+        holderName && certificate.userId ? (
+          <Avatar name={holderName} />
+        ) : (
+          <AccentIcon
+            icon="certificate-outline"
+            accent={isExpired ? 'deviations' : 'certificates'}
+          />
+        )
+      }
+      title={certificate.name}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={
+        <>
+          <ValidityBadge certificate={certificate} />
+          <SyncStateBadge record={certificate} />
+        </>
+      }
+      onPress={() =>
+        navigation.navigate(CERTIFICATE_ROUTES.detail, {
+          certificateId: certificate.id,
+        })
+      }
+    />
+  );
+}

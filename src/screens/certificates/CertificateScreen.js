@@ -1,0 +1,109 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {IconButton} from '@components/buttons/IconButton';
+import {Card} from '@components/cards/Card';
+import {ListRow} from '@components/cards/ListRow';
+import {RecordBoundary} from '@components/feedback/QueryBoundary';
+import {Screen} from '@components/layout/Screen';
+import {ScrollBody} from '@components/layout/ScrollBody';
+import {Row} from '@components/layout/Stack';
+import {PhotoGrid} from '@components/media/PhotoGrid';
+import {canEditCertificate} from '@domain/certificates/validity';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useDeleteRecord} from '@hooks/useDeleteRecord';
+import {useHasMediaQuery} from '@redux/media';
+import {AlertPermissionBanner} from './AlertPermissionBanner';
+import {CertificateCard} from './CertificateCard';
+import {CertificateFacts} from './CertificateFacts';
+import {CERTIFICATE_ROUTES} from './routes';
+
+function PhotoCard({photoKey}) {
+  const {t} = useTranslation();
+  const {data: isOnPhone} = useHasMediaQuery(photoKey);
+  return (
+    <Card>
+      <ListRow
+        isFlush
+        leading={<PhotoGrid photoKeys={[photoKey]} />}
+        title={t('certificates.photo')}
+        subtitle={isOnPhone && t('certificates.photoOnPhone')}
+      />
+    </Card>
+  );
+}
+
+function CertificateDetail({certificate}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isEditable = canEditCertificate(certificate, useCurrentUser());
+  const confirmDelete = useDeleteRecord(
+    'certificate',
+    t('certificates.deleteTitle'),
+  );
+  const openScreen = (routeName, params) =>
+    navigation.navigate(routeName, {certificateId: certificate.id, ...params});
+  return (
+    <Screen
+      title={t('certificates.certificate')}
+      actions={
+        isEditable && (
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={t('common.edit')}
+              onPress={() => openScreen(CERTIFICATE_ROUTES.form)}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              color="danger"
+              label={t('common.delete')}
+              onPress={() => confirmDelete(certificate)}
+            />
+          </>
+        )
+      }
+      footer={
+        <Row wraps>
+          {isEditable && certificate.expiresOn && (
+            <Button
+              isFlexible
+              variant="secondary"
+              icon="autorenew"
+              label={t('certificates.renew')}
+              onPress={() =>
+                openScreen(CERTIFICATE_ROUTES.form, {isRenewal: true})
+              }
+            />
+          )}
+          <Button
+            isFlexible
+            icon="fullscreen"
+            label={t('certificates.present')}
+            onPress={() => openScreen(CERTIFICATE_ROUTES.presentation)}
+          />
+        </Row>
+      }>
+      <ScrollBody>
+        <CertificateCard certificate={certificate} />
+        {certificate.expiresOn && <AlertPermissionBanner />}
+        {certificate.photoKey && <PhotoCard photoKey={certificate.photoKey} />}
+        <Card>
+          <CertificateFacts certificate={certificate} />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function CertificateScreen({route}) {
+  const {t} = useTranslation();
+  return (
+    <RecordBoundary
+      entity="certificate"
+      id={route.params.certificateId}
+      title={t('certificates.certificate')}>
+      {certificate => <CertificateDetail certificate={certificate} />}
+    </RecordBoundary>
+  );
+}

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {IconButton} from '@components/buttons/IconButton';
+import {SubmitButton} from '@components/forms/Form';
+import {FormScreen} from '@components/forms/FormScreen';
+import {maintenanceFormSchema} from '@domain/machines/maintenance';
+import {useDeleteRecord} from '@hooks/useDeleteRecord';
+import {useFormat} from '@hooks/useFormat';
+import {useToday} from '@hooks/useNow';
+import {useToast} from '@providers/ToastProvider';
+import {useMachineHoursQuery} from '@redux/machines/queries';
+import {saveRecord} from '@redux/records';
+import {MaintenanceFields} from './MaintenanceFields';
+import {useReadingConfirmation} from './useReadingConfirmation';
+
+export function MaintenanceForm({machine, maintenance, isNew}) {
+  const {t} = useTranslation();
+  const {formatNumberInput} = useFormat();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const today = useToday();
+  const confirmReading = useReadingConfirmation();
+  const showToast = useToast();
+  const confirmDelete = useDeleteRecord(
+    'maintenance',
+    t('machines.maintenance.deleteTitle'),
+  );
+  const {data: lastReading, isLoading} = useMachineHoursQuery(machine);
+  if (isLoading) {
+    return null;
+  }
+
+  const saveValues = async values => {
+    const {date, hoursAt} = values;
+    const isNewReading = date >= today && hoursAt !== maintenance.hoursAt;
+    if (isNewReading && !(await confirmReading(hoursAt, lastReading))) {
+      return false;
+    }
+    await dispatch(saveRecord('maintenance', values));
+    showToast(t('machines.maintenance.saved'));
+    navigation.goBack();
+  };
+  return (
+    <FormScreen
+      overline={machine.name}
+      title={t('machines.maintenance.title')}
+      draftKey={`maintenance/${isNew ? `new-${machine.id}` : maintenance.id}`}
+      initialValues={{
+        nextServiceOn: '',
+        ...maintenance,
+        hoursAt: formatNumberInput(
+          isNew && lastReading ? lastReading : maintenance.hoursAt,
+        ),
+        cost: formatNumberInput(maintenance.cost),
+        nextServiceHours: formatNumberInput(maintenance.nextServiceHours),
+      }}
+      schema={maintenanceFormSchema}
+      onSubmit={saveValues}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t('common.delete')}
+            onPress={() => confirmDelete(maintenance)}
+          />
+        )
+      }
+      footer={<SubmitButton icon="check" label={t('common.save')} />}>
+      <MaintenanceFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import {AccentIcon} from '@components/cards/AccentIcon';
+import {ListRow} from '@components/cards/ListRow';
+import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
+import {maintenancePresenter, useMaintenanceTexts} from './presenters';
+
+export const MAINTENANCE_APPEARANCES = {
+  service: {icon: 'oil', accent: 'machines'},
+  repair: {icon: 'wrench-outline', accent: 'safetyForms'},
+  release: {icon: 'lock-open-check-outline', accent: 'checklists'},
+};
+
+export function MaintenanceRow({maintenance}) {
+  const navigation = useNavigation();
+  const {kind, date, hoursAt, cost} = useMaintenanceTexts(maintenance);
+  const lines = [
+    `${kind} · ${date}`,
+    [hoursAt, cost].filter(Boolean).join(' · '),
+  ];
+  return (
+    <ListRow
+      leading={<AccentIcon {...MAINTENANCE_APPEARANCES[maintenance.kind]} />}
+      title={maintenance.description}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={
+        maintenance.syncState === 'synced' ? undefined : (
+          <SyncStateBadge record={maintenance} />
+        )
+      }
+      onPress={() =>
+        navigation.navigate(
+          ...maintenancePresenter.getEditDestination(maintenance),
+        )
+      }
+    />
+  );
+}
