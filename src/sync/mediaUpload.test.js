@@ -48,7 +48,12 @@ test.each([
   [
     'a record that refers to its record',
     'certificate',
-    {id: 'certificate-1', machineId: MACHINE.id, name: 'Inspection'},
+    {
+      id: 'certificate-1',
+      machineId: MACHINE.id,
+      name: 'Inspection',
+      operatorClasses: [],
+    },
   ],
 ])('an unsent photo delays %s', async (_name, entity, record) => {
   await phone.dispatch(saveRecord(entity, record));
