@@ -21,9 +21,14 @@ export function SignaturesView({form, participants, onSign}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isEditable = canEditForm(form, useCurrentUser());
-  const signedCount = participants.filter(hasSigned).length;
+  const signers = participants.filter(hasSigned);
+  const others = participants.filter(participant => !hasSigned(participant));
+  // On a phone that is passed round, the next person to sign stays at the top.
+  const orderedParticipants = isEditable
+    ? [...others, ...signers]
+    : [...signers, ...others];
   const progressText = t('safetyForms.signedCount', {
-    number: signedCount,
+    number: signers.length,
     total: participants.length,
   });
   // It is shown before anyone signs, because correcting the content outdates the signatures.
@@ -44,7 +49,7 @@ export function SignaturesView({form, participants, onSign}) {
           </Row>
           <ProgressBar
             label={progressText}
-            fraction={signedCount / Math.max(participants.length, 1)}
+            fraction={signers.length / Math.max(participants.length, 1)}
           />
           {isEditable && participants.some(isAwaitingSignature) && (
             <AppText variant="caption" color="muted">
@@ -57,7 +62,7 @@ export function SignaturesView({form, participants, onSign}) {
       {contentError && (
         <FinalizationErrorBanner formId={form.id} error={contentError} />
       )}
-      {participants.map(participant => (
+      {orderedParticipants.map(participant => (
         <ParticipantCard
           key={participant.id}
           formId={form.id}
