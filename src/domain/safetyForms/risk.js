@@ -39,3 +39,8 @@ export function findStepErrorCode(step) {
     isBlank(step.task) || isBlank(step.hazard) || getRiskScore(step) === 0;
   return isIncomplete ? 'step_incomplete' : null;
 }
+
+/** Each line of a step's `measures` is one measure. */
+export function listMeasures(step) {
+  return step.measures.split('\n').filter(line => !isBlank(line));
+}

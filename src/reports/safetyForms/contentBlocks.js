@@ -2,6 +2,7 @@ import {
   getRiskLevel,
   getRiskScore,
   isMeasureMissing,
+  listMeasures,
   RATINGS,
   RISK_TONES,
 } from '@domain/safetyForms/risk';
@@ -26,8 +27,8 @@ export function createRiskCell(t, score) {
 
 function describeScale(t, scaleName) {
   return RATINGS.map(
-    rating => `${rating} ${t(`safetyForms.${scaleName}.${rating}`)}`,
-  ).join('\n');
+    rating => `${rating}\u00a0${t(`safetyForms.${scaleName}.${rating}`)}`,
+  ).join(', ');
 }
 
 export function listStepBlocks({t}, form) {
@@ -43,7 +44,9 @@ export function listStepBlocks({t}, form) {
       },
       isMeasureMissing(step)
         ? {text: t('errors.measure_required'), tone: 'danger'}
-        : step.measures,
+        : listMeasures(step)
+            .map(measure => `• ${measure}`)
+            .join('\n'),
     ];
   });
   return [

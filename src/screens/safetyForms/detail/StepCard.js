@@ -5,8 +5,11 @@ import {FieldError} from '@components/forms/FieldFrame';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
-import {findStepErrorCode, getRiskScore} from '@domain/safetyForms/risk';
-import {isBlank} from '@domain/text';
+import {
+  findStepErrorCode,
+  getRiskScore,
+  listMeasures,
+} from '@domain/safetyForms/risk';
 import {useStyles} from '@providers/ThemeProvider';
 import {RiskBadge} from '../badges';
 import {describeRating} from '../describeRating';
@@ -17,7 +20,7 @@ export function StepCard({step, number}) {
   const styles = useStyles(createStyles);
   const score = getRiskScore(step);
   const errorCode = findStepErrorCode(step);
-  const measures = step.measures.split('\n').filter(line => !isBlank(line));
+  const measures = listMeasures(step);
   return (
     <Card style={errorCode && styles.invalid}>
       <NumberedHeading

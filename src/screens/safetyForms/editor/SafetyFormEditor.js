@@ -56,7 +56,8 @@ export function SafetyFormEditor({
     showToast(t('common.saved'));
     navigation.popTo(SAFETY_FORM_ROUTES.detail, {
       formId: values.id,
-      section: 'signatures',
+      // The findings of a round become deviations before it is signed.
+      section: values.kind === 'safetyRound' ? 'content' : 'signatures',
     });
   };
   return (
