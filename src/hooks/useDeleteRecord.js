@@ -8,9 +8,9 @@ import {deleteRecord} from '@redux/records';
 
 /**
  * Returns a function that asks `title`, deletes a record and its draft `<entity>/<id>`,
- * and leaves the screen.
+ * and closes the top `screenCount` screens.
  */
-export function useDeleteRecord(entity, title) {
+export function useDeleteRecord(entity, title, screenCount = 1) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function useDeleteRecord(entity, title) {
     });
     if (isConfirmed) {
       await dispatch(deleteRecord(entity, record));
-      navigation.goBack();
+      navigation.pop(screenCount);
       showToast(t('common.deleted'));
       await dispatch(deleteDraft(`${entity}/${record.id}`));
     }

@@ -3,6 +3,8 @@ import {createSlice} from '@reduxjs/toolkit';
 const initialState = {
   isOnline: true,
   isSyncing: false,
+  /** Whether the server's change signals are arriving. */
+  isLive: false,
   /** The error of the last run, or null if it succeeded. */
   error: null,
   pulledCount: 0,

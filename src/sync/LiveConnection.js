@@ -12,11 +12,13 @@ export class LiveConnection {
    * @param {import('../services').Services} services
    * @param {import('@api/ApiClient').ApiClient} api
    * @param {() => void} onChanges Called when the server has changes, and after each connect.
+   * @param {(status: {isLive: boolean}) => void} [onStatus] Reports whether changes arrive at once.
    */
-  constructor(services, api, onChanges) {
+  constructor(services, api, onChanges, onStatus = () => {}) {
     this.services = services;
     this.api = api;
     this.onChanges = onChanges;
+    this.onStatus = onStatus;
     this.conditions = {isStarted: false, isOnline: true, isActive: true};
     this.failureCount = 0;
     this.controller = null;
@@ -46,6 +48,7 @@ export class LiveConnection {
     Object.assign(this.conditions, changes);
     clearTimeout(this.reconnectTimer);
     this.controller?.abort();
+    this.onStatus({isLive: false});
     if (Object.values(this.conditions).every(Boolean)) {
       this.controller = new AbortController();
       this.connectWithRetry(this.controller.signal);
@@ -58,6 +61,7 @@ export class LiveConnection {
       .runAuthorized(headers => this.receiveMessages(headers, signal))
       .catch(() => {});
     if (!signal.aborted) {
+      this.onStatus({isLive: false});
       this.reconnectTimer = setTimeout(
         () => this.updateConditions({}),
         Math.min(getRetryDelayMs(++this.failureCount), MAX_RECONNECT_DELAY_MS),
@@ -88,6 +92,7 @@ export class LiveConnection {
         clearTimeout(idleTimer);
         idleTimer = setTimeout(closeSocket, IDLE_TIMEOUT_MS);
         if (data === 'changes') {
+          this.onStatus({isLive: true});
           this.onChanges();
         }
       };

@@ -80,8 +80,11 @@ export class Workspace {
       uploads: new SyncScheduler(services, () => uploadPendingMedia(this)),
       downloads: new SyncScheduler(services, () => this.refreshMediaCache()),
     };
-    this.liveConnection = new LiveConnection(services, this.api, () =>
-      this.schedulers.records.requestRun(),
+    this.liveConnection = new LiveConnection(
+      services,
+      this.api,
+      () => this.schedulers.records.requestRun(),
+      status => this.events.emit('statusChanged', status),
     );
     this.events.on('itemsQueued', () => this.requestSync());
     this.events.on('mediaUploaded', () => this.schedulers.records.requestRun());

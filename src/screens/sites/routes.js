@@ -14,7 +14,7 @@ export const SITE_ROUTES = {
   code: 'SiteCode',
   /** Params: `{siteId}`. */
   addPerson: 'SiteAddPerson',
-  /** Params: `{guestId}` to edit, or `{siteId}` to check in a new guest. */
+  /** Params: `{guestId}` to edit, or `{siteId, name?}` to check in a new guest. */
   guestForm: 'GuestForm',
   /** Params: `{siteId}`. */
   rollCall: 'RollCall',

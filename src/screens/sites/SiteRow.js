@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {AccentIcon} from '@components/cards/AccentIcon';
+import {ListRow} from '@components/cards/ListRow';
+import {useRecord} from '@redux/records';
+import {SITE_ROUTES} from './routes';
+
+/** Opens the supervisor's site screen, unless `onPress` is given. Other props go to `ListRow`. */
+export function SiteRow({site, ...rowProps}) {
+  const navigation = useNavigation();
+  const project = useRecord('project', site.projectId);
+  return (
+    <ListRow
+      leading={<AccentIcon icon="map-marker-outline" accent="sites" />}
+      title={site.name}
+      subtitle={[project?.number, site.address || project?.name]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={() => navigation.navigate(SITE_ROUTES.detail, {siteId: site.id})}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {VirtualList} from '@components/lists/VirtualList';
+import {listAccountedPeople} from '@domain/sites/rollCall';
+import {RollCallRow} from './RollCallRow';
+
+const REORDER_DELAY_MS = 1500;
+
+/** Returns `value` once it has been unchanged for `delayMs`. */
+function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs, value]);
+  return debouncedValue;
+}
+
+/**
+ * The people to tick off, with the missing on top. A row moves only after a pause in the ticking:
+ * otherwise a double tap would tick off whoever slides under the finger.
+ */
+export function RollCallChecklist({rollCall, header, onTick}) {
+  const {t} = useTranslation();
+  const movedIds = useDebouncedValue(
+    listAccountedPeople(rollCall)
+      .map(person => person.id)
+      .join(),
+    REORDER_DELAY_MS,
+  ).split(',');
+  const isMoved = person => movedIds.includes(person.id);
+  return (
+    <VirtualList
+      isGrouped
+      header={header}
+      items={[
+        ...rollCall.people.filter(person => !isMoved(person)),
+        ...rollCall.people.filter(isMoved),
+      ]}
+      getSectionTitle={person =>
+        t(
+          isMoved(person)
+            ? 'sites.rollCall.accounted'
+            : 'sites.rollCall.missing',
+        )
+      }
+      renderItem={person => (
+        <RollCallRow
+          person={person}
+          role="checkbox"
+          aria-checked={Boolean(person.accountedAt)}
+          onPress={() => onTick(person)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="account-group-outline"
+          accent="sites"
+          title={t('sites.now.emptyTitle')}
+          message={t('sites.rollCall.nobodyHint')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '@components/cards/ListRow';
+import {Icon} from '@components/text/Icon';
+import {getOsloTime} from '@domain/calendar';
+import {CallableRow} from '../presence/CallableRow';
+import {useArrivalText} from '../presence/stayTexts';
+
+/** A person in a roll call. Other props go to `ListRow`. */
+export function RollCallRow({person, ...rowProps}) {
+  const {t} = useTranslation();
+  const {name, employer, inAt, accountedAt} = person;
+  const arrivalText = useArrivalText(inAt);
+  const statusText = accountedAt
+    ? t('sites.rollCall.accountedAt', {time: getOsloTime(accountedAt)})
+    : arrivalText;
+  const missingIcon = rowProps.onPress ? 'circle-outline' : 'alert-circle';
+  return (
+    <CallableRow person={person}>
+      <ListRow
+        leading={
+          <Icon
+            name={accountedAt ? 'check-circle' : missingIcon}
+            color={accountedAt ? 'success' : 'danger'}
+            size={38}
+          />
+        }
+        title={name}
+        subtitle={[statusText, employer].filter(Boolean).join(' · ')}
+        trailing={null}
+        {...rowProps}
+      />
+    </CallableRow>
+  );
+}
