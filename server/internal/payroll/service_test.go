@@ -1,11 +1,14 @@
 package payroll_test
 
 import (
+	"io"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 var payrollPaths = []string{"/payroll/export", "/payroll/summary"}
@@ -60,6 +63,23 @@ func TestExportRequestChangesNothing(t *testing.T) {
 
 	assert.Equal(t, firstFile, company.exportFile(march.With(unexported)))
 	assert.Empty(t, company.Admin.Pull(cursor).Changes)
+}
+
+func TestShortFileReachesAClientThatAcceptsGzip(t *testing.T) {
+	company := newFixture(t)
+	server := httptest.NewServer(company.Handler)
+	defer server.Close()
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+"/payroll/export"+encodeQuery(march), nil)
+	require.NoError(t, err)
+	request.Header.Set("Authorization", "Bearer "+company.Admin.AccessToken)
+
+	response, err := server.Client().Do(request)
+
+	require.NoError(t, err)
+	defer response.Body.Close()
+	content, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	assert.Equal(t, "employeeId,date,projectNumber,hours,overtimeHours\n", string(content))
 }
 
 func TestSummaryHasTheTotalsOfTheFile(t *testing.T) {
