@@ -4,6 +4,7 @@ import {
   getElapsedMinutes,
   toInstant,
 } from '../calendar';
+import {isRecordLocked} from '../review';
 
 /** @typedef {import('@api/types').Schemas['Trip']} Trip */
 
@@ -16,6 +17,22 @@ export function getYear(date) {
 
 export function formatRoute(trip) {
   return `${trip.from} – ${trip.to}`;
+}
+
+export function canSubmitTrip(trip, user) {
+  return (
+    trip.userId === user.id &&
+    trip.status !== 'approved' &&
+    !isRecordLocked(trip)
+  );
+}
+
+/** Returns which of the details that the tax rules ask for on a claim are absent. */
+export function listMissingClaimDetails(trip) {
+  return [
+    !trip.purpose && 'purpose',
+    trip.passengers > 0 && !trip.passengerNames && 'passengers',
+  ].filter(Boolean);
 }
 
 /** A day trip with an end time before its start time ends the next day. */

@@ -1,0 +1,127 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '@components/buttons/Button';
+import {Card} from '@components/cards/Card';
+import {Banner} from '@components/feedback/Banner';
+import {Row, Stack} from '@components/layout/Stack';
+import {AppText} from '@components/text/AppText';
+import {sumTotalNok} from '@domain/trips/allowance';
+import {getPerDiemBasis, getYear} from '@domain/trips/trips';
+import {useHasRole} from '@hooks/useCurrentUser';
+import {useStyles} from '@providers/ThemeProvider';
+import {TRIP_ROUTES} from './routes';
+import {useTripFormat} from './useTripFormat';
+
+function MissingRates({year}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useHasRole('admin');
+  return (
+    <>
+      <Banner tone="warning" message={t('errors.rates_not_set')} />
+      {isAdmin ? (
+        <Button
+          variant="text"
+          icon="plus"
+          label={t('rates.addForYear', {year})}
+          onPress={() => navigation.navigate(TRIP_ROUTES.rateTable, {year})}
+        />
+      ) : (
+        <AppText variant="caption" color="muted">
+          {t('trips.missingRatesHint', {year})}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function LineRow({label, calculation, amount}) {
+  return (
+    <Row accessible>
+      <Stack isFlexible gap="none">
+        <AppText variant="option">{label}</AppText>
+        <AppText variant="caption" color="muted">
+          {calculation}
+        </AppText>
+      </Stack>
+      <AppText variant="strong">{amount}</AppText>
+    </Row>
+  );
+}
+
+function Calculation({trip}) {
+  const {t} = useTranslation();
+  const {describeLine, formatAmount, formatKroner} = useTripFormat();
+  const styles = useStyles(createStyles);
+  if (!trip) {
+    return <AppText color="muted">{t('trips.calculationHint')}</AppText>;
+  }
+  if (!trip.rates) {
+    return <MissingRates year={getYear(trip.date)} />;
+  }
+  return (
+    <>
+      {trip.allowanceLines.map(line => (
+        <LineRow
+          key={`${line.kind}/${line.mealDeductionPercent}`}
+          amount={formatAmount(line.amountNok)}
+          {...describeLine(line, trip)}
+        />
+      ))}
+      {getPerDiemBasis(trip).dayCount === 0 && (
+        <LineRow
+          label={t('trips.perDiem')}
+          calculation={t('trips.tooShortForPerDiem')}
+          amount={formatAmount(0)}
+        />
+      )}
+      <Stack gap="xs" style={styles.totals}>
+        {[
+          [t('trips.mileageTotal'), trip.mileageNok],
+          [t('trips.perDiemTotal'), trip.perDiemNok],
+        ].map(([label, kroner]) => (
+          <Row key={label} accessible>
+            <AppText variant="caption" color="muted" isFlexible>
+              {label}
+            </AppText>
+            <AppText variant="captionStrong">{formatAmount(kroner)}</AppText>
+          </Row>
+        ))}
+        <Row accessible wraps style={styles.total}>
+          <AppText variant="heading">{t('common.total')}</AppText>
+          <AppText variant="figure">
+            {formatKroner(sumTotalNok([trip]))}
+          </AppText>
+        </Row>
+      </Stack>
+    </>
+  );
+}
+
+/**
+ * The itemized allowance of a trip.
+ *
+ * @param {{trip: import('@domain/trips/trips').Trip | null, isInForm?: boolean}} props
+ *   `trip` is null while a form lacks what the calculation needs.
+ */
+export function AllowanceCard({trip, isInForm}) {
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={[styles.card, isInForm && styles.tinted]}>
+      <Calculation trip={trip} />
+    </Card>
+  );
+}
+
+const createStyles = ({colors, spacing}) =>
+  StyleSheet.create({
+    card: {gap: spacing.sm},
+    tinted: {backgroundColor: colors.input},
+    totals: {
+      borderTopColor: colors.border,
+      borderTopWidth: 1,
+      paddingTop: spacing.sm,
+    },
+    total: {justifyContent: 'space-between'},
+  });

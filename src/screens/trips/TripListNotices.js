@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/feedback/Banner';
+import {isArchivedDate} from '@domain/retention';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useToday} from '@hooks/useNow';
+import {useArchiveQuery} from '@redux/archive';
+import {useRecordsQuery} from '@redux/records';
+import {useReviewableTripCountQuery} from '@redux/trips/queries';
+import {TRIP_ROUTES} from './routes';
+
+/** Points to the trips that the month's list does not show. */
+export function TripListNotices({period}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const today = useToday();
+  const {data: reviewableCount} = useReviewableTripCountQuery(user);
+  const {data: [earlierDraft] = []} = useRecordsQuery({
+    entity: 'trip',
+    userId: user.id,
+    status: ['draft', 'rejected'],
+    before: period.firstDate,
+    isDescending: true,
+    limit: 1,
+  });
+  const archiveQuery = useArchiveQuery(
+    {entity: 'trip', ...period},
+    {skip: Boolean(period.userId) || !isArchivedDate(period.firstDate, today)},
+  );
+  return (
+    <>
+      {archiveQuery.isError && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message={t('trips.archiveUnavailable')}
+          actionLabel={t('common.retry')}
+          onPress={archiveQuery.refetch}
+        />
+      )}
+      {reviewableCount > 0 && (
+        <Banner
+          tone="info"
+          icon="check-decagram-outline"
+          message={t('trips.awaitingApproval', {count: reviewableCount})}
+          actionLabel={t('trips.approvalTitle')}
+          onPress={() => navigation.navigate(TRIP_ROUTES.approval)}
+        />
+      )}
+      {earlierDraft && (
+        <Banner
+          tone="warning"
+          icon="pencil-outline"
+          message={t('trips.earlierDraft')}
+          actionLabel={t('trips.showTrip')}
+          onPress={() =>
+            navigation.navigate(TRIP_ROUTES.detail, {tripId: earlierDraft.id})
+          }
+        />
+      )}
+    </>
+  );
+}

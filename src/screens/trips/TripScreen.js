@@ -1,0 +1,119 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {IconButton} from '@components/buttons/IconButton';
+import {ReviewButtons} from '@components/buttons/ReviewButtons';
+import {ShareReportButton} from '@components/buttons/ShareReportButton';
+import {Banner} from '@components/feedback/Banner';
+import {RecordBoundary} from '@components/feedback/QueryBoundary';
+import {Screen} from '@components/layout/Screen';
+import {ScrollBody} from '@components/layout/ScrollBody';
+import {canEditRecord, canReviewRecord} from '@domain/review';
+import {canSubmitTrip} from '@domain/trips/trips';
+import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useDeleteRecord} from '@hooks/useDeleteRecord';
+import {useRecord} from '@redux/records';
+import {buildTravelClaimReport} from '@reports/trips/travelClaimReport';
+import {AllowanceCard} from './AllowanceCard';
+import {RejectionBanner} from './RejectionBanner';
+import {RouteCard} from './RouteCard';
+import {TRIP_ROUTES} from './routes';
+import {useSubmitTrip} from './useSubmitTrip';
+import {useTripReview} from './useTripReview';
+
+function EditActions({trip}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirmDelete = useDeleteRecord('trip', t('trips.deleteTitle'));
+  return (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate(TRIP_ROUTES.form, {tripId: trip.id})}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        color="danger"
+        label={t('common.delete')}
+        onPress={() => confirmDelete(trip)}
+      />
+    </>
+  );
+}
+
+function OwnerAction({trip, user}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const submitTrip = useSubmitTrip();
+  return canSubmitTrip(trip, user) ? (
+    <Button
+      icon="send-outline"
+      label={t('trips.submit')}
+      onPress={() => submitTrip(trip)}
+    />
+  ) : (
+    <Button
+      icon="repeat"
+      label={t('trips.repeat')}
+      onPress={() =>
+        navigation.navigate(TRIP_ROUTES.form, {repeatedTripId: trip.id})
+      }
+    />
+  );
+}
+
+function TripDetails({trip}) {
+  const {t} = useTranslation();
+  const user = useCurrentUser();
+  const owner = useRecord('user', trip.userId);
+  const {approveTrip, openRejection, sheet} = useTripReview();
+  const isOwn = trip.userId === user.id;
+  const canEdit = canEditRecord(trip, user);
+  const footer = canReviewRecord(trip, user) ? (
+    <ReviewButtons
+      onReject={() => openRejection(trip)}
+      onApprove={() => approveTrip(trip)}
+    />
+  ) : (
+    isOwn && <OwnerAction trip={trip} user={user} />
+  );
+  const claimButton = trip.rates && (
+    <ShareReportButton
+      label={t('trips.shareClaim')}
+      buildReport={context => buildTravelClaimReport(context, [trip])}
+    />
+  );
+  return (
+    <Screen
+      overline={isOwn ? '' : owner?.name}
+      title={t(trip.overnight ? 'trips.overnightTrip' : 'trips.dayTrip')}
+      actions={canEdit && <EditActions trip={trip} />}
+      footer={footer || claimButton}>
+      <ScrollBody>
+        <RejectionBanner trip={trip} />
+        {isOwn && !canEdit && (
+          <Banner
+            tone={trip.status === 'approved' ? 'success' : 'info'}
+            icon="lock-outline"
+            message={t(`errors.record_${trip.status}`)}
+          />
+        )}
+        <RouteCard trip={trip} />
+        <AllowanceCard trip={trip} />
+        {footer && claimButton}
+      </ScrollBody>
+      {sheet}
+    </Screen>
+  );
+}
+
+export function TripScreen({route}) {
+  const {t} = useTranslation();
+  const {tripId} = route.params;
+  return (
+    <RecordBoundary entity="trip" id={tripId} title={t('trips.title')}>
+      {trip => <TripDetails trip={trip} />}
+    </RecordBoundary>
+  );
+}

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {Card} from '@components/cards/Card';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {PeriodStepper} from '@components/inputs/PeriodStepper';
+import {Screen} from '@components/layout/Screen';
+import {UnderlineTabs} from '@components/layout/UnderlineTabs';
+import {RecordList} from '@components/lists/RecordList';
+import {addMonths, getMonth} from '@domain/calendar';
+import {useCurrentUser, useHasRole} from '@hooks/useCurrentUser';
+import {useFormat} from '@hooks/useFormat';
+import {useToday} from '@hooks/useNow';
+import {buildPeriodQuery} from '@redux/trips/tripReads';
+import {capitalizeText} from '@translations/formatters';
+import {MonthTotals} from './MonthTotals';
+import {TRIP_ROUTES} from './routes';
+import {TripListNotices} from './TripListNotices';
+import {TripRow} from './TripRow';
+
+export function TripsScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormat();
+  const user = useCurrentUser();
+  const today = useToday();
+  const isSupervisor = useHasRole('supervisor');
+  const {section = 'mine', date = today} = route.params ?? {};
+  const month = getMonth(date);
+  const period = {...month, userId: section === 'mine' ? user.id : undefined};
+  const tabs = [
+    {value: 'mine', label: t('trips.mine')},
+    {value: 'everyone', label: t('trips.everyone')},
+  ];
+  const moveMonth = monthCount =>
+    navigation.setParams({date: addMonths(month.firstDate, monthCount)});
+  return (
+    <Screen
+      title={t('trips.title')}
+      tabs={
+        isSupervisor && (
+          <UnderlineTabs
+            tabs={tabs}
+            value={section}
+            onChange={value => navigation.setParams({section: value})}
+          />
+        )
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t('trips.newTrip')}
+          onPress={() => navigation.navigate(TRIP_ROUTES.form, {})}
+        />
+      }>
+      <RecordList
+        isGrouped
+        query={{...buildPeriodQuery(period), isDescending: true}}
+        renderItem={trip => <TripRow trip={trip} showsOwner={!period.userId} />}
+        header={
+          <>
+            <Card>
+              <PeriodStepper
+                label={capitalizeText(formatDate(month.firstDate, 'monthYear'))}
+                previousLabel={t('trips.previousMonth')}
+                nextLabel={t('trips.nextMonth')}
+                onMove={moveMonth}
+              />
+            </Card>
+            <TripListNotices period={period} />
+            <MonthTotals period={period} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="car-outline"
+            accent="trips"
+            title={t('trips.empty')}
+            message={t('trips.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
