@@ -4,5 +4,6 @@ export const payrollIndexes = {
   wageType: wageType => ({kind: wageType.kind}),
   payrollExport: payrollExport => ({
     sortKey: toIsoString(payrollExport.exportedAt),
+    kind: payrollExport.scope,
   }),
 };

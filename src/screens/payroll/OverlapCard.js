@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '@components/cards/Card';
+import {Banner} from '@components/feedback/Banner';
+import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
+import {AppText} from '@components/text/AppText';
+import {areComparable} from '@domain/payroll/exports';
+import {usePayrollFormat} from './usePayrollFormat';
+
+const MAX_LISTED_EXPORT_COUNT = 3;
+
+/** Names the earlier exports of the selected dates, and chooses whether the file repeats them. */
+export function OverlapCard({selection, overlappingExports, onChange}) {
+  const {t} = useTranslation();
+  const {formatPayrollPeriod, formatRelativeDateTime} = usePayrollFormat();
+  const descriptions = overlappingExports
+    .slice(-MAX_LISTED_EXPORT_COUNT)
+    .map(earlier =>
+      [
+        formatPayrollPeriod(earlier),
+        t(`payroll.formats.${earlier.format}`),
+        formatRelativeDateTime(earlier.exportedAt),
+      ].join(' · '),
+    );
+  const hasChoice = overlappingExports.some(earlier =>
+    areComparable(earlier, selection),
+  );
+  return (
+    <Card>
+      <Banner
+        tone="warning"
+        icon="history"
+        message={t('payroll.overlap', {count: overlappingExports.length})}
+      />
+      <AppText variant="caption">{descriptions.join('\n')}</AppText>
+      {hasChoice && (
+        <ChoiceGroup
+          label={t('payroll.scope')}
+          options={['unexported', 'all'].map(value => ({
+            value,
+            label: t(`payroll.scopes.${value}`),
+          }))}
+          value={selection.scope}
+          onChange={scope => onChange({scope})}
+        />
+      )}
+      <AppText variant="caption" color="muted">
+        {t(`payroll.scopeHints.${hasChoice ? selection.scope : 'all'}`)}
+      </AppText>
+    </Card>
+  );
+}
