@@ -68,6 +68,32 @@ export function listWatchedMachines(reader, user) {
     : listActiveMachines(reader, user.id);
 }
 
+/**
+ * Resolves to the status of each active machine, by id. A machine in service that lacks its
+ * required expert inspection has the status `uninspected`, whatever its checks.
+ */
+export async function readMachineStatuses(reader, today) {
+  const machines = await listActiveMachines(reader);
+  const unexpiredCertificates = groupBy(
+    await reader.listRecords({
+      entity: 'certificate',
+      parentId: machines.map(machine => machine.id),
+      from: today,
+    }),
+    certificate => certificate.machineId,
+  );
+  const states = await readMachineStates(reader, machines, today);
+  return Object.fromEntries(
+    states.map(({machine, status}) => {
+      const certificates = unexpiredCertificates.get(machine.id) ?? [];
+      const isUninspected =
+        status !== 'outOfService' &&
+        assessInspection(machine, certificates, today)?.status === 'missing';
+      return [machine.id, isUninspected ? 'uninspected' : status];
+    }),
+  );
+}
+
 /** Lists the machines in service that the user is responsible for and must check, each with its `dueCheck`. */
 export async function listMachinesWithDueChecks(reader, {userId, today}) {
   const machines = await listActiveMachines(reader, userId);

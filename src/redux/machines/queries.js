@@ -2,10 +2,10 @@ import {CHECK_KINDS} from '@domain/machines/checks';
 import {defineLocalQuery} from '../queries';
 import {useRecordsQuery} from '../records';
 import {
-  listActiveMachines,
   readHoursMeter,
   readInspection,
   readMachineStates,
+  readMachineStatuses,
   readServiceState,
   readTraining,
 } from './machineReads';
@@ -20,14 +20,8 @@ export const MACHINE_STATE_ENTITIES = [
 /** Takes today's date. Its data is the status of each active machine, by id. */
 export const useMachineStatusesQuery = defineLocalQuery(
   'machineStatuses',
-  MACHINE_STATE_ENTITIES,
-  async ({reader}, today) => {
-    const machines = await listActiveMachines(reader);
-    const states = await readMachineStates(reader, machines, today);
-    return Object.fromEntries(
-      states.map(({machine, status}) => [machine.id, status]),
-    );
-  },
+  [...MACHINE_STATE_ENTITIES, 'certificate'],
+  ({reader}, today) => readMachineStatuses(reader, today),
 );
 
 /**

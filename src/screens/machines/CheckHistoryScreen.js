@@ -10,7 +10,7 @@ import {MachineBoundary} from './MachineBoundary';
 
 export function CheckHistoryScreen() {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
+  const {formatRelativeDate} = useFormat();
   return (
     <MachineBoundary>
       {machine => (
@@ -24,11 +24,11 @@ export function CheckHistoryScreen() {
               isDescending: true,
             }}
             getSectionTitle={run =>
-              capitalizeText(
-                formatDate(getOsloDate(run.submittedAt), 'monthYear'),
-              )
+              capitalizeText(formatRelativeDate(getOsloDate(run.submittedAt)))
             }
-            renderItem={run => <ChecklistRunRow isTargetHidden run={run} />}
+            renderItem={run => (
+              <ChecklistRunRow isDateHidden isTargetHidden run={run} />
+            )}
             empty={
               <EmptyState
                 icon="clipboard-check-outline"

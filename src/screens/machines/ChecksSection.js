@@ -7,6 +7,7 @@ import {Banner} from '@components/feedback/Banner';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {getOsloDate} from '@domain/calendar';
 import {translateStarterText} from '@domain/checklists/starterTexts';
+import {CHECK_KINDS} from '@domain/machines/checks';
 import {useFormat} from '@hooks/useFormat';
 import {useCheckTemplatesQuery} from '@redux/machines/queries';
 import {CheckStatusBadge} from './MachineStatusBadge';
@@ -58,11 +59,14 @@ function ScheduledChecks({checks, onStart}) {
 function UnscheduledChecks({onStart}) {
   const {t, i18n} = useTranslation();
   const {data: templates = []} = useCheckTemplatesQuery();
+  const orderedTemplates = CHECK_KINDS.flatMap(kind =>
+    templates.filter(template => template.kind === kind),
+  );
   return (
     <>
       <Banner tone="info" message={t('machines.checks.unscheduled')} />
       <RowGroup>
-        {templates.map(({id, kind, name}) => (
+        {orderedTemplates.map(({id, kind, name}) => (
           <ListRow
             key={id}
             leading={
@@ -82,18 +86,30 @@ export function ChecksSection({machine, checks}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const startCheck = useStartCheck(machine);
-  const Checks = checks.length > 0 ? ScheduledChecks : UnscheduledChecks;
+  const openHistory = () =>
+    navigation.navigate(MACHINE_ROUTES.history, {machineId: machine.id});
+  if (machine.status === 'archived') {
+    return (
+      <RowGroup>
+        <ListRow
+          leading={<AccentIcon icon="history" accent="administration" />}
+          title={t('machines.history.title')}
+          onPress={openHistory}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <>
       <SectionHeader
         title={t('machines.checks.title')}
         actionLabel={t('machines.history.open')}
-        onAction={() =>
-          navigation.navigate(MACHINE_ROUTES.history, {machineId: machine.id})
-        }
+        onAction={openHistory}
       />
-      {machine.status === 'active' && (
-        <Checks checks={checks} onStart={startCheck} />
+      {checks.length > 0 ? (
+        <ScheduledChecks checks={checks} onStart={startCheck} />
+      ) : (
+        <UnscheduledChecks onStart={startCheck} />
       )}
     </>
   );

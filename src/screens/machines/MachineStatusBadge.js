@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 
-export const STATUS_APPEARANCES = {
+const STATUS_APPEARANCES = {
   outOfService: {tone: 'danger', icon: 'alert-octagon'},
+  uninspected: {tone: 'danger', icon: 'alert-decagram-outline'},
   overdue: {tone: 'danger', icon: 'alert-circle-outline'},
   due: {tone: 'warning', icon: 'clock-outline'},
   done: {tone: 'success', icon: 'check'},

@@ -13,7 +13,11 @@ import {useMachineStatusesQuery} from '@redux/machines/queries';
 import {MachineRow} from './MachineRow';
 import {MACHINE_ROUTES} from './routes';
 
-const STATUS_FILTERS = ['outOfService', 'overdue', 'due'];
+const STATUSES_BY_FILTER = {
+  outOfService: ['outOfService'],
+  overdue: ['overdue', 'uninspected'],
+  due: ['due', 'overdue'],
+};
 
 /** Returns `{value, query, count?}` for each filter that the user has. */
 function useFilters(statusesById) {
@@ -22,9 +26,9 @@ function useFilters(statusesById) {
   return [
     {value: 'all', query: {status: 'active'}},
     {value: 'mine', query: {status: 'active', assigneeId: user.id}},
-    ...STATUS_FILTERS.map(value => {
-      const ids = Object.keys(statusesById).filter(
-        id => statusesById[id] === value,
+    ...Object.entries(STATUSES_BY_FILTER).map(([value, statuses]) => {
+      const ids = Object.keys(statusesById).filter(id =>
+        statuses.includes(statusesById[id]),
       );
       return {value, query: {id: ids}, count: ids.length};
     }),

@@ -10,7 +10,7 @@ export const certificateIndexes = {
     searchText: toSearchText(
       certificate.name,
       certificate.issuer,
-      ...certificate.operatorClasses.map(toClassSearchTerm),
+      ...(certificate.operatorClasses ?? []).map(toClassSearchTerm),
     ),
     offlineKey: certificate.photoKey,
   }),
