@@ -38,6 +38,13 @@ export const decimal = yup
   })
   .typeError('errors.not_number');
 
+/** A `decimal` that often runs to thousands, where `4.218` or `4,218` must not be read as 4. */
+export const largeDecimal = decimal.test(
+  'separator',
+  'errors.thousands_separator',
+  (_value, {originalValue}) => !/[.,]\d{3}/.test(originalValue),
+);
+
 /** A time of day as people type it, cast to HH:mm. */
 export const timeOfDay = yup
   .string()

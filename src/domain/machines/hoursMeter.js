@@ -1,10 +1,10 @@
 import {toInstant, toTimestamp} from '../calendar';
-import {decimal} from '../validation';
+import {largeDecimal} from '../validation';
 
 const MAX_METER_HOURS = 1_000_000;
 
 /** The form schema of a reading. */
-export const meterHours = decimal.min(0).max(MAX_METER_HOURS);
+export const meterHours = largeDecimal.min(0).max(MAX_METER_HOURS);
 
 /** Maintenance that is entered afterwards counts from the end of its own date. */
 function getMaintenanceTimestamp({date, createdAt}) {

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import {createId} from '@utils/ids';
 import {getOsloDate, toIsoString} from '../calendar';
-import {decimal, reference, requiredText} from '../validation';
+import {largeDecimal, reference, requiredText} from '../validation';
 import {meterHours} from './hoursMeter';
 
 /** @typedef {import('@api/types').Schemas['Maintenance']} Maintenance */
@@ -30,7 +30,7 @@ export const maintenanceFormSchema = yup.object({
   date: yup.string().required(),
   description: requiredText,
   hoursAt: meterHours,
-  cost: decimal.min(0).max(MAX_COST_KRONER),
+  cost: largeDecimal.min(0).max(MAX_COST_KRONER),
   nextServiceHours: createServiceLimitSchema(meterHours, 'hoursAt'),
   nextServiceOn: createServiceLimitSchema(reference, 'date'),
 });
