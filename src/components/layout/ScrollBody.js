@@ -17,19 +17,22 @@ export function ScrollBody({refreshControl, style, children}) {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const offsetsRef = useRef([]);
+  const pendingOffsetsRef = useRef([]);
 
   const revealView = useCallback(
     view => {
-      const scrollToTopmost = () => {
-        const y = Math.min(...offsetsRef.current.splice(0)) - REVEAL_MARGIN;
+      const scrollToTopmost = async () => {
+        const offsets = await Promise.all(pendingOffsetsRef.current.splice(0));
+        const y = Math.min(...offsets) - REVEAL_MARGIN;
         scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
       };
-      view.measureLayout(contentRef.current, (_x, y) => {
-        if (offsetsRef.current.push(y) === 1) {
-          requestAnimationFrame(scrollToTopmost);
-        }
-      });
+      // Measurements that start in one frame can finish in different ones.
+      const pendingOffset = new Promise(resolve =>
+        view.measureLayout(contentRef.current, (_x, y) => resolve(y)),
+      );
+      if (pendingOffsetsRef.current.push(pendingOffset) === 1) {
+        requestAnimationFrame(scrollToTopmost);
+      }
     },
     [isMotionReduced],
   );
