@@ -4,8 +4,10 @@ import {
   getAnswerOption,
   getItemCard,
   openChecklists,
+  saveMachineCheckDraft,
   saveTemplate,
   signAndSubmit,
+  signRun,
   startChecklist,
 } from '../support/checklists';
 import {expect, test} from '../support/fixtures';
@@ -93,6 +95,47 @@ test('cancelling the signature keeps the draft', async ({
 
   await phone.goBack();
   await expect(phone.getControl('button', /^Roofing.*3 of 3/)).toBeVisible();
+});
+
+test('a blocked submission scrolls to the first of many errors', async ({
+  company,
+  openPhone,
+}) => {
+  const items = Array.from({length: 60}, (_, index) => ({
+    id: String(index),
+    text: 'Anchor',
+  }));
+  await saveTemplate(company, {items});
+  const phone = await openPhone(company.worker);
+  await startChecklist(phone, 'Roofing');
+  await getAnswerOption(phone, 60, 'ok').click();
+
+  await phone.tapButton('Sign and submit');
+
+  await expect(getItemCard(phone, 1)).toBeInViewport({ratio: 1});
+});
+
+test('a reading below the prefilled hours meter is saved only after confirmation', async ({
+  company,
+  openPhone,
+}) => {
+  await saveMachineCheckDraft(company);
+  const phone = await openPhone(company.worker);
+  await phone.tapButton(/Not signed/);
+  await expect(phone.getControl('textbox', 'Hours meter')).toHaveValue('4120');
+  await answerItems(phone, Array(10).fill('ok'));
+
+  await phone.fillField('Hours meter', '412,5');
+  await phone.tapButton('Sign and submit');
+
+  await expect(
+    phone.getText(/412.5 h.*last reading was 4,120 h/),
+  ).toBeVisible();
+  await phone.tapButton('The reading is right');
+  await signRun(phone);
+  await expect
+    .poll(() => company.worker.pullRecords('checklistRun'))
+    .toMatchObject([{status: 'submitted', hoursMeter: 412.5}]);
 });
 
 test('editing a template leaves a signed run unchanged', async ({

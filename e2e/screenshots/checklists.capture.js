@@ -3,6 +3,7 @@ import {
   answerItems,
   getItemCard,
   openChecklists,
+  saveMachineCheckDraft,
   signRun,
   startChecklist,
 } from '../support/checklists';
@@ -13,8 +14,9 @@ test('checklist run', async ({seed, openPhone}) => {
   const phone = await openPhone(seed.people.kari);
   const {t} = phone;
   await startChecklist(phone, t('starterTemplates.trenching.name'));
-  await answerItems(phone, ['ok', 'notOk', 'na']);
+  await answerItems(phone, ['ok']);
   await captureScreen(phone, 'checklists-form');
+  await answerItems(phone, ['ok', 'notOk', 'na']);
   await phone.tapButton(t('checklists.signAndSubmit'));
   await captureScreen(phone, 'checklists-form-blocked');
   await phone.fillField(t('checklists.whatIsWrong'), 'To nye på laget i dag.');
@@ -36,6 +38,28 @@ test('checklist run', async ({seed, openPhone}) => {
   await signRun(phone);
   await captureScreen(phone, 'checklists-run');
   await captureReport(phone, 'checklists-run', await shareReport(phone));
+});
+
+test('machine check', async ({company, openPhone}) => {
+  await saveMachineCheckDraft(company);
+  const phone = await openPhone(company.worker);
+  const {t} = phone;
+  await phone.tapButton(new RegExp(t('checklists.notSigned')));
+  await answerItems(phone, ['ok']);
+  await captureScreen(phone, 'checklists-machine');
+  await answerItems(phone, ['ok', 'notOk', ...Array(8).fill('ok')]);
+  await phone.tapButton(t('checklists.signAndSubmit'));
+  await captureScreen(phone, 'checklists-machine-critical');
+  await phone.fillField(t('checklists.whatIsWrong'), 'Lekker ved stikka.');
+  await phone.fillField(t('checklists.hoursMeter'), '412');
+  await phone.tapButton(t('checklists.signAndSubmit'));
+  await captureScreen(phone, 'checklists-machine-lower-reading');
+  await phone.tapButton(t('checklists.lowerReading.confirm'));
+  await signRun(phone);
+  await openChecklists(phone);
+  await phone.tapButton(new RegExp(t('starterTemplates.machineDaily.name')));
+  await captureScreen(phone, 'checklists-machine-run');
+  await captureReport(phone, 'checklists-machine', await shareReport(phone));
 });
 
 test('long checklist run', async ({seed, openPhone}) => {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
+import {createStarterTemplate} from '@domain/checklists/starterTemplates';
 import {drawSignature} from './media';
 
 /** Saves the template "Roofing" with three items, of which the first is critical. */
@@ -13,6 +14,23 @@ export function saveTemplate(company, fields) {
       isCritical: index === 0,
     })),
     ...fields,
+  });
+}
+
+/** Saves the worker's unanswered daily check of a machine whose meter reads 4120 hours. */
+export async function saveMachineCheckDraft({supervisor, worker, projects}) {
+  const [template, machine] = await Promise.all([
+    supervisor.saveRecord(
+      'checklistTemplate',
+      createStarterTemplate('machineDaily'),
+    ),
+    supervisor.saveRecord('machine', {name: 'Volvo EC220', hoursMeter: 4120}),
+  ]);
+  return worker.saveRecord('checklistRun', {
+    templateId: template.id,
+    machineId: machine.id,
+    projectId: projects['P-102'].id,
+    status: 'draft',
   });
 }
 

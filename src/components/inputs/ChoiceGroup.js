@@ -13,8 +13,16 @@ import {Icon} from '../text/Icon';
  * @param {(value: any) => void} props.onChange
  * @param {string} props.label What a screen reader calls the group.
  * @param {boolean} [props.hasIconsOnTop]
+ * @param {boolean} [props.isDense] Less padding, so that three options fit across a `Card`.
  */
-export function ChoiceGroup({options, value, onChange, label, hasIconsOnTop}) {
+export function ChoiceGroup({
+  options,
+  value,
+  onChange,
+  label,
+  hasIconsOnTop,
+  isDense,
+}) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   return (
@@ -32,6 +40,7 @@ export function ChoiceGroup({options, value, onChange, label, hasIconsOnTop}) {
               styles.option,
               options.length % 2 === 0 ? styles.half : styles.third,
               hasIconsOnTop && styles.stacked,
+              isDense && styles.dense,
               isSelected && {
                 backgroundColor: colors[`${tone}Tint`],
                 borderColor: colors[tone],
@@ -68,5 +77,6 @@ const createStyles = ({colors, radii, sizes, spacing}) =>
     },
     half: {minWidth: '46%'},
     third: {minWidth: '28%'},
+    dense: {minWidth: '24%', paddingHorizontal: spacing.xs},
     stacked: {flexDirection: 'column', minHeight: 76},
   });

@@ -1,9 +1,5 @@
 import {getOsloDate} from '@domain/calendar';
-import {
-  ANSWER_TONES,
-  ANSWER_VALUES,
-  countAnswersWithValue,
-} from '@domain/checklists/answers';
+import {ANSWER_VALUES, countAnswersWithValue} from '@domain/checklists/answers';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
 import {translateStarterText} from '@domain/checklists/starterTexts';
 import {getProjectLabel} from '@domain/projects';
@@ -11,49 +7,14 @@ import {
   createFieldList,
   createHeading,
   createNotice,
-  createPhotoList,
   createSignatureList,
   createTable,
 } from '../blocks';
-
-const NO_BREAK_SPACE = '\u00a0';
-
-function createAnswerTable({t}, answers) {
-  return createTable({
-    columns: [
-      {label: t('checklists.report.number'), isNumeric: true},
-      t('checklists.report.item'),
-      t('checklists.report.result'),
-      t('checklists.comment'),
-    ],
-    rows: answers.map((answer, index) => [
-      index + 1,
-      {
-        text: answer.text,
-        note: answer.isCritical ? t('checklists.critical') : '',
-      },
-      {
-        text: t(`checklists.values.${answer.value}`).replaceAll(
-          ' ',
-          NO_BREAK_SPACE,
-        ),
-        tone: ANSWER_TONES[answer.value],
-      },
-      answer.comment,
-    ]),
-  });
-}
-
-function listPhotoBlocks({t}, answers) {
-  const photoLists = answers
-    .map((answer, index) =>
-      createPhotoList(answer.photoKeys, `${index + 1}. ${answer.text}`),
-    )
-    .filter(Boolean);
-  return photoLists.length > 0
-    ? [createHeading(t('checklists.report.photos')), ...photoLists]
-    : [];
-}
+import {
+  listCommentBlocks,
+  listItemBlocks,
+  listPhotoBlocks,
+} from './answerBlocks';
 
 async function listDeviationBlocks({reader, t}, run) {
   const deviations = await reader.listRecords({
@@ -95,8 +56,9 @@ export async function buildChecklistRunReport(context, run) {
     reader.getRecord('machine', run.machineId),
     reader.getRecord('user', run.userId),
   ]);
-  const answers = run.answers.map(answer => ({
+  const answers = run.answers.map((answer, index) => ({
     ...answer,
+    number: index + 1,
     text: translateStarterText(answer.text, language),
   }));
   const signedAt = format.formatDateTime(run.submittedAt);
@@ -124,7 +86,7 @@ export async function buildChecklistRunReport(context, run) {
           run.hoursMeter && t('checklists.hours', {hours: run.hoursMeter}),
         ],
         [t('checklists.signedBy'), author?.name],
-        [t('checklists.signedAt'), signedAt],
+        [t('checklists.signed'), signedAt],
         [t('checklists.report.result'), counts.join(' · ')],
       ]),
       getRunResult(run) === 'critical' &&
@@ -132,8 +94,9 @@ export async function buildChecklistRunReport(context, run) {
           t(`checklists.criticalFound.${getCheckSubject(run)}`),
           'danger',
         ),
-      createAnswerTable(context, answers),
+      ...listCommentBlocks(context, answers),
       ...(await listDeviationBlocks(context, run)),
+      ...listItemBlocks(context, answers),
       createHeading(t('media.signature')),
       createSignatureList([
         {key: run.signatureKey, name: author?.name, caption: signedAt},

@@ -20,7 +20,7 @@ export function DraftRow({draft}) {
     <ListRow
       leading={<ChecklistIcon kind={draft.kind} name={draft.templateName} />}
       title={translateText(draft.templateName)}
-      subtitle={[t('checklists.notSigned'), target].filter(Boolean).join(' · ')}
+      subtitle={[target, t('checklists.notSigned')].filter(Boolean).join('\n')}
       trailing={
         <StatusBadge
           tone="info"

@@ -20,6 +20,8 @@ export function RunFilters({filters, onChange}) {
     entity: 'project',
     status: 'active',
   });
+  const hasRuns =
+    useRecordsQuery({entity: 'checklistRun', limit: 1}).data?.length !== 0;
   return (
     <>
       <Row gap="xs">
@@ -39,30 +41,32 @@ export function RunFilters({filters, onChange}) {
           />
         )}
       </Row>
-      <Columns gap="sm">
-        <Select
-          label={t('checklists.show')}
-          options={SCOPES.map(value => ({
-            value,
-            label: t(`checklists.scopes.${value}`),
-          }))}
-          value={filters.scope}
-          onChange={scope => onChange({...filters, scope})}
-        />
-        <Select
-          label={t('common.project')}
-          options={[
-            {value: '', label: t('checklists.allProjects')},
-            ...projects.map(project => ({
-              value: project.id,
-              label: getProjectLabel(project),
-            })),
-          ]}
-          searchPlaceholder={t('common.searchProjects')}
-          value={filters.projectId}
-          onChange={projectId => onChange({...filters, projectId})}
-        />
-      </Columns>
+      {hasRuns && (
+        <Columns gap="sm">
+          <Select
+            label={t('checklists.show')}
+            options={SCOPES.map(value => ({
+              value,
+              label: t(`checklists.scopes.${value}`),
+            }))}
+            value={filters.scope}
+            onChange={scope => onChange({...filters, scope})}
+          />
+          <Select
+            label={t('common.project')}
+            options={[
+              {value: '', label: t('checklists.allProjects')},
+              ...projects.map(project => ({
+                value: project.id,
+                label: getProjectLabel(project),
+              })),
+            ]}
+            searchPlaceholder={t('common.searchProjects')}
+            value={filters.projectId}
+            onChange={projectId => onChange({...filters, projectId})}
+          />
+        </Columns>
+      )}
     </>
   );
 }

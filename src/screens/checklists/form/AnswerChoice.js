@@ -56,6 +56,7 @@ export const AnswerChoice = memo(
           )}
         </Stack>
         <ChoiceGroup
+          isDense
           label={title}
           options={ANSWER_VALUES.map(option => ({
             value: option,

@@ -7,7 +7,7 @@ import {EmployeeField} from '@components/forms/EmployeeField';
 import {useFormField} from '@components/forms/FieldFrame';
 import {PhotoListField} from '@components/forms/PhotoField';
 import {TextField} from '@components/forms/TextField';
-import {Columns} from '@components/layout/Stack';
+import {Row} from '@components/layout/Stack';
 import {isFailed} from '@domain/checklists/answers';
 import {MAX_PHOTO_COUNT} from '@domain/media';
 import {usePhotoPicker} from '@hooks/usePhotoPicker';
@@ -46,10 +46,11 @@ export function AnswerDetails({name, answer, onCommentChange}) {
         />
       )}
       {(!showsPhotos || offersDeviation) && (
-        <Columns gap="sm">
+        <Row wraps>
           {!showsPhotos && (
             <Button
               isCompact
+              isFlexible
               variant="secondary"
               icon="camera-outline"
               label={t('checklists.photo')}
@@ -59,13 +60,14 @@ export function AnswerDetails({name, answer, onCommentChange}) {
           {offersDeviation && (
             <Button
               isCompact
+              isFlexible
               variant="secondary"
               icon="alert-outline"
               label={t('checklists.deviation')}
               onPress={() => deviationField.setValue(true)}
             />
           )}
-        </Columns>
+        </Row>
       )}
       {isFailed(answer) && answer.hasDeviation && (
         <>

@@ -2,9 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
+import {ListRow} from '@components/cards/ListRow';
+import {RowGroup} from '@components/cards/RowGroup';
+import {Icon} from '@components/text/Icon';
 import {toDeviationFields} from '@domain/checklists/run';
-import {DeviationRow} from '@screens/deviations/DeviationRow';
-import {DEVIATION_ROUTES} from '@screens/deviations/routes';
+import {useRecord} from '@redux/records';
+import {DeviationStatusBadge} from '@screens/deviations/DeviationStatusBadge';
+import {
+  DEVIATION_ROUTES,
+  getDeviationDestination,
+} from '@screens/deviations/routes';
 import {AnswerRow} from './AnswerRow';
 
 /** A failed answer with its deviation, or a button that reports one. `deviations` are the run's, once loaded. */
@@ -14,6 +21,7 @@ export function FailedAnswerCard({run, answer, deviations}) {
   const deviation = deviations?.find(
     ({sourceItemId}) => sourceItemId === answer.itemId,
   );
+  const assignee = useRecord('user', deviation?.assigneeId);
   const reportDeviation = () =>
     navigation.navigate(DEVIATION_ROUTES.form, {
       prefill: toDeviationFields(run, answer, i18n),
@@ -21,7 +29,19 @@ export function FailedAnswerCard({run, answer, deviations}) {
   return (
     <Card>
       <AnswerRow isFlush answer={answer} />
-      {deviation && <DeviationRow deviation={deviation} />}
+      {deviation && (
+        <RowGroup>
+          <ListRow
+            title={t('checklists.deviation')}
+            subtitle={assignee?.name}
+            leading={<Icon name="alert-outline" color="link" />}
+            trailing={<DeviationStatusBadge status={deviation.status} />}
+            onPress={() =>
+              navigation.navigate(...getDeviationDestination(deviation.id))
+            }
+          />
+        </RowGroup>
+      )}
       {deviations && !deviation && (
         <Button
           isCompact

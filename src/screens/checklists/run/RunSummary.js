@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {AccentIcon} from '@components/cards/AccentIcon';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {Banner} from '@components/feedback/Banner';
@@ -13,7 +12,8 @@ import {
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
 import {getProjectLabel} from '@domain/projects';
 import {useRecord} from '@redux/records';
-import {CRITICAL_ICON, KIND_APPEARANCES} from '../appearances';
+import {CRITICAL_ICON} from '../appearances';
+import {ChecklistIcon} from '../ChecklistIcon';
 import {RunResultBadge} from '../RunResultBadge';
 import {useRunTarget} from '../useRunTarget';
 import {SignatureCard} from './SignatureCard';
@@ -38,14 +38,14 @@ export function RunSummary({run}) {
       <Card>
         <ListRow
           isFlush
-          leading={<AccentIcon {...KIND_APPEARANCES[run.kind]} />}
+          leading={<ChecklistIcon kind={run.kind} name={run.templateName} />}
           title={target || t('common.noProject')}
           subtitle={
             run.machineId
               ? machineDetails.filter(Boolean).join(' · ')
               : project?.address
           }
-          trailing={<RunResultBadge run={run} />}
+          trailing={run.status === 'draft' && <RunResultBadge run={run} />}
         />
         <Row wraps>
           {ANSWER_VALUES.map(value => {

@@ -32,7 +32,7 @@ export function SignatureCard({run}) {
                 <StatusBadge
                   tone="neutral"
                   icon="lock-outline"
-                  label={t('checklists.locked')}
+                  label={t('checklists.signed')}
                 />
               }
             />

@@ -7,7 +7,7 @@ import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
-import {Columns, Row} from '@components/layout/Stack';
+import {Row} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useToast} from '@providers/ToastProvider';
@@ -42,6 +42,7 @@ function ArchiveButton({template}) {
   return (
     <Button
       isCompact
+      isFlexible
       variant="secondary"
       icon={isArchived ? 'archive-arrow-up-outline' : 'archive-outline'}
       label={t(`checklists.templates.${isArchived ? 'restore' : 'archive'}`)}
@@ -78,16 +79,17 @@ function TemplateView({template}) {
             message={t('checklists.templates.archivedHint')}
           />
         )}
-        <Columns gap="sm">
+        <Row wraps>
           <Button
             isCompact
+            isFlexible
             variant="secondary"
             icon="content-copy"
             label={t('checklists.templates.duplicate')}
             onPress={() => openEditor({isDuplicate: true})}
           />
           <ArchiveButton template={template} />
-        </Columns>
+        </Row>
         <Row>
           <AppText role="heading" variant="heading" isFlexible>
             {t('checklists.itemCount', {count: template.items.length})}
