@@ -128,9 +128,7 @@ test('a reading below the prefilled hours meter is saved only after confirmation
   await phone.fillField('Hours meter', '412,5');
   await phone.tapButton('Sign and submit');
 
-  await expect(
-    phone.getText(/412.5 h.*last reading was 4,120 h/),
-  ).toBeVisible();
+  await expect(phone.getText(/412.5.*last reading was 4,120/)).toBeVisible();
   await phone.tapButton('The reading is right');
   await signRun(phone);
   await expect

@@ -2,6 +2,7 @@ import {getOsloDate} from '@domain/calendar';
 import {ANSWER_VALUES, countAnswersWithValue} from '@domain/checklists/answers';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
 import {translateStarterText} from '@domain/checklists/starterTexts';
+import {isIncident} from '@domain/deviations/deviation';
 import {getProjectLabel} from '@domain/projects';
 import {
   createFieldList,
@@ -16,24 +17,27 @@ import {
   listPhotoBlocks,
 } from './answerBlocks';
 
+/** Incidents are confidential, so they stay out of a PDF that any reader of the run may be given. */
 async function listDeviationBlocks({reader, t}, run) {
-  const deviations = await reader.listRecords({
-    entity: 'deviation',
-    sourceId: run.id,
-  });
+  const deviations = (
+    await reader.listRecords({entity: 'deviation', sourceId: run.id})
+  ).filter(deviation => !isIncident(deviation));
   if (deviations.length === 0) {
     return [];
   }
   const rows = await Promise.all(
     deviations.map(async deviation => [
-      deviation.number,
-      {text: deviation.title, note: deviation.correctiveAction},
+      {
+        text: deviation.number
+          ? `#${deviation.number} ${deviation.title}`
+          : deviation.title,
+        note: deviation.correctiveAction,
+      },
       (await reader.getRecord('user', deviation.assigneeId))?.name,
       t(`deviations.statuses.${deviation.status}`),
     ]),
   );
   const columns = [
-    {label: t('checklists.report.number'), isNumeric: true},
     t('checklists.deviation'),
     t('checklists.assignee'),
     t('common.status'),
