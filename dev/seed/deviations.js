@@ -9,10 +9,21 @@ function uploadPhotos(session, fileNames = []) {
   return Promise.all(fileNames.map(name => session.uploadSampleMedia(name)));
 }
 
+/** Links a report to the finding of a safety round that has its title, if there is one. */
+function findSource({safetyForms}, title) {
+  const [source] = safetyForms.flatMap(form =>
+    form.findings
+      .filter(finding => finding.description === title)
+      .map(finding => ({safetyFormId: form.id, sourceItemId: finding.id})),
+  );
+  return source;
+}
+
 async function reportCase(seed, {by, daysAgo, time, project, photos, report}) {
   const session = seed.people[by];
   return session.saveRecord('deviation', {
     ...report,
+    ...findSource(seed, report.title),
     projectId: seed.projects[project].id,
     photoKeys: await uploadPhotos(session, photos),
     createdAt: getSeedInstant(seed, daysAgo, time),

@@ -85,6 +85,22 @@ export const CURRENT_CASES = [
     ],
   },
   {
+    by: 'ola',
+    daysAgo: 2,
+    time: '08:05',
+    project: 'P-102',
+    photos: ['scaffold.jpg'],
+    report: {
+      type: 'hazard',
+      title: 'Fotlist mangler på stillaset mot skolegården',
+      immediateAction: 'Området under er sperret av.',
+    },
+    steps: [
+      {by: 'ola', daysAgo: 2, time: '08:06', assignee: 'tor', dueInDays: 0},
+      {by: 'tor', daysAgo: 1, time: '07:30', status: 'inProgress'},
+    ],
+  },
+  {
     by: 'kari',
     daysAgo: 1,
     time: '09:14',

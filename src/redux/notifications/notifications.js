@@ -95,6 +95,6 @@ export async function listNotifications(workspace) {
 
 export const useNotificationsQuery = defineLocalQuery(
   'notifications',
-  [INBOX_KEY],
+  [INBOX_KEY, 'deviation', 'safetyForm', 'trip'],
   listNotifications,
 );

@@ -3,6 +3,7 @@ import {isIncident} from '@domain/deviations/deviation';
 import {getEntryDate} from '@domain/time/entries';
 import {groupBy} from '@utils/collections';
 import {listAssignedDeviations} from '../deviations/deviationReads';
+import {listFormsAwaitingSignature} from '../safetyForms/formReads';
 
 const MAX_REJECTED_COUNT = 200;
 
@@ -31,6 +32,29 @@ async function listDeviationTriggers({reader, userId}) {
     body: isIncident(deviation) ? '' : deviation.title,
     isOwnAction: isUnsynced(deviation) || deviation.assignedById === userId,
   }));
+}
+
+/** The author is notified only when a colleague's edit has made their signature outdated. */
+async function listSjaTriggers({reader, userId}) {
+  const forms = await listFormsAwaitingSignature(reader, userId);
+  const signatures = await reader.listRecords({
+    entity: 'safetyFormSignature',
+    parentId: forms.map(form => form.id),
+  });
+  const signedFormIds = signatures
+    .filter(signature => signature.userId === userId)
+    .map(signature => signature.safetyFormId);
+  return forms
+    .filter(form => form.kind === 'sja')
+    .map(form => ({
+      kind: 'sjaToSign',
+      entity: 'safetyForm',
+      recordId: form.id,
+      body: form.title,
+      isOwnAction:
+        isUnsynced(form) ||
+        (form.userId === userId && !signedFormIds.includes(form.id)),
+    }));
 }
 
 async function listWeekTriggers(workspace) {
@@ -66,6 +90,7 @@ async function listTripTriggers(workspace) {
 export async function listTriggers(workspace) {
   const triggersByKind = await Promise.all([
     listDeviationTriggers(workspace),
+    listSjaTriggers(workspace),
     listWeekTriggers(workspace),
     listTripTriggers(workspace),
   ]);

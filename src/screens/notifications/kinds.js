@@ -6,7 +6,7 @@ import {TRIP_ROUTES} from '@screens/trips/routes';
 /** The props of `AccentIcon` for each kind of notification. */
 export const KIND_APPEARANCES = {
   deviationAssigned: {icon: 'alert-outline', accent: 'deviations'},
-  formToSign: {icon: 'draw-pen', accent: 'safetyForms'},
+  sjaToSign: {icon: 'draw-pen', accent: 'safetyForms'},
   weekRejected: {icon: 'clock-alert-outline', accent: 'hours'},
   tripRejected: {icon: 'car-outline', accent: 'trips'},
 };
@@ -14,7 +14,7 @@ export const KIND_APPEARANCES = {
 /** @type {import('@navigation/features').Feature['notificationRoutes']} */
 export const KIND_ROUTES = {
   deviationAssigned: getDeviationDestination,
-  formToSign: formId => [SAFETY_FORM_ROUTES.detail, {formId}],
+  sjaToSign: formId => [SAFETY_FORM_ROUTES.detail, {formId}],
   weekRejected: date =>
     getTabDestination(TAB_ROUTES.hours, {section: 'week', date}),
   tripRejected: tripId => [TRIP_ROUTES.detail, {tripId}],
