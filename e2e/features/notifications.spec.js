@@ -46,8 +46,8 @@ test('a rejected week appears once under the bell, and opens that week', async (
     })),
   );
 
-  await waitForNotification(phone, 'Week 45 was rejected: No break');
+  await waitForNotification(phone, 'Week 45 was sent back: No break');
   await phone.tapButton('Notifications, 1 unread');
-  await phone.tapButton(/^Week 45 was rejected.*New/);
+  await phone.tapButton(/^Week 45 was sent back.*New/);
   await expect(phone.getControl('button', /P-102.*Rejected/)).toBeVisible();
 });

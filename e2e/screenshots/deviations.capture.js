@@ -1,4 +1,8 @@
-import {openDeviation, selectStatus} from '../support/deviations';
+import {
+  openDeviation,
+  saveDeviation,
+  selectStatus,
+} from '../support/deviations';
 import {shareReport, takePhoto} from '../support/media';
 import {captureReport, captureScreen, test} from './fixtures';
 
@@ -42,6 +46,8 @@ test('reporting a deviation', async ({seed, openPhone}) => {
   await captureScreen(phone, 'deviations-filter');
   await phone.tapButton(t('common.done'));
   await captureScreen(phone, 'deviations-list-filtered');
+  await phone.openTile(t('sync.title'));
+  await captureScreen(phone, 'deviations-sync');
 });
 
 test('handling deviations', async ({seed, openPhone}) => {
@@ -64,6 +70,12 @@ test('handling deviations', async ({seed, openPhone}) => {
   await openDeviation(phone, 'Kuttskade');
   await captureScreen(phone, 'deviations-detail-incident');
   await captureReport(phone, 'deviation-incident', await shareReport(phone));
+  await phone.tapButton(t('deviations.change'));
+  await phone.tapOption(t('deviations.typeOptions.hazard'));
+  await phone.tapButton(t('common.save'));
+  await captureScreen(phone, 'deviations-disclosure');
+  await phone.tapButton(t('common.cancel'));
+  await phone.goBack();
   await phone.goBack();
   await selectStatus(phone, 'closed');
   await captureScreen(phone, 'deviations-list-closed');
@@ -74,6 +86,30 @@ test('handling deviations', async ({seed, openPhone}) => {
   await captureScreen(phone, 'deviations-overview');
   await scrollToText(phone, t('safetyOverview.byProject'));
   await captureScreen(phone, 'deviations-overview-projects');
+});
+
+test('a long deviation', async ({company, openPhone}) => {
+  const {supervisor} = company;
+  const sentence = 'Rekkverket på østveggen løsnet da stillaset ble flyttet. ';
+  const deviation = await saveDeviation(supervisor, {
+    type: 'incident',
+    injury: 'serious',
+    title: `Fall fra stillas. ${sentence.repeat(2)}`,
+    description: sentence.repeat(30),
+    photoKeys: await Promise.all(
+      Array.from({length: 10}, () =>
+        supervisor.uploadSampleMedia('scaffold.jpg'),
+      ),
+    ),
+  });
+  await supervisor.saveRecords(
+    'deviationEvent',
+    Array(20).fill({deviationId: deviation.id, text: sentence.repeat(3)}),
+  );
+  const phone = await openPhone(supervisor);
+  await openDeviation(phone, 'Fall fra stillas');
+  await captureScreen(phone, 'deviations-detail-serious-injury');
+  await captureReport(phone, 'deviation-long', await shareReport(phone));
 });
 
 test('deviations in a new company', async ({company, openPhone}) => {

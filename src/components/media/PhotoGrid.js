@@ -10,10 +10,11 @@ import {MediaImage} from './MediaImage';
 
 /**
  * Thumbnails that open the full-screen viewer. `children` come before them.
+ * With `isLarge` they fill the width, at most two in a row.
  *
- * @param {{photoKeys: string[], onRemove?: (key: string) => void}} props
+ * @param {{photoKeys: string[], isLarge?: boolean, onRemove?: (key: string) => void}} props
  */
-export function PhotoGrid({photoKeys, onRemove, children}) {
+export function PhotoGrid({photoKeys, isLarge, onRemove, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -21,7 +22,7 @@ export function PhotoGrid({photoKeys, onRemove, children}) {
     <Row wraps>
       {children}
       {photoKeys.map((key, index) => (
-        <View key={key}>
+        <View key={key} style={isLarge && styles.largeCell}>
           <Touchable
             aria-label={t('media.photoPosition', {
               number: index + 1,
@@ -30,7 +31,10 @@ export function PhotoGrid({photoKeys, onRemove, children}) {
             onPress={() =>
               navigation.navigate(ROUTES.photoViewer, {photoKeys, index})
             }>
-            <MediaImage mediaKey={key} style={styles.thumbnail} />
+            <MediaImage
+              mediaKey={key}
+              style={isLarge ? styles.large : styles.thumbnail}
+            />
           </Touchable>
           {onRemove && (
             <Touchable
@@ -55,6 +59,8 @@ const createStyles = ({colors, radii, sizes, spacing}) =>
       height: sizes.thumbnail,
       width: sizes.thumbnail,
     },
+    largeCell: {flexBasis: '40%', flexGrow: 1},
+    large: {borderRadius: radii.input, height: 2 * sizes.thumbnail},
     removeTarget: {
       alignItems: 'center',
       height: sizes.touchTarget,

@@ -49,12 +49,11 @@ export function formatPosition(deviation) {
  * @param {DeviationDetails} details
  * @returns {[label: string, value: string | undefined][]}
  */
-export function listReportFacts({t, format}, {deviation, project, userNames}) {
+export function listReportFacts(t, {deviation, project, userNames}) {
   return [
-    [t('deviations.occurredAt'), format.formatDateTime(deviation.occurredAt)],
-    [t('deviations.reportedBy'), userNames[deviation.userId]],
     [t('common.project'), getProjectLabel(project)],
     [t('deviations.location'), deviation.locationText],
+    [t('deviations.reportedBy'), userNames[deviation.userId]],
   ];
 }
 

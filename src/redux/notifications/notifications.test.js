@@ -91,8 +91,8 @@ describe('after the first sync', () => {
   test.each([
     ['Deviation #7 is assigned to you: Ice', 'deviation', DEVIATION],
     ['An SJA needs your signature: Lifting', 'safetyForm', SJA],
-    ['Week 18 was rejected: Why?', 'timeEntry', buildEntry('2026-04-27')],
-    ['The trip Orkanger – Hitra was rejected: Why?', 'trip', TRIP],
+    ['Week 18 was sent back: Why?', 'timeEntry', buildEntry('2026-04-27')],
+    ['The trip Orkanger – Hitra was sent back: Why?', 'trip', TRIP],
   ])(
     '"%s" is shown once for a %s that changes',
     async (text, entity, record) => {
@@ -116,8 +116,8 @@ describe('after the first sync', () => {
     await receiveRecords('timeEntry', buildEntry('2026-05-03'));
 
     expect(listShownTexts()).toEqual([
-      'Week 18 was rejected: Why?',
-      'Week 17 was rejected: Why?',
+      'Week 18 was sent back: Why?',
+      'Week 17 was sent back: Why?',
     ]);
   });
 

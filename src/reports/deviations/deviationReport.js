@@ -22,14 +22,15 @@ import {
 } from '../blocks';
 
 function listReportBlocks(context, details) {
-  const {t} = context;
+  const {t, format} = context;
   const {deviation, machine} = details;
   return [
     isIncident(deviation) &&
       createNotice(t('deviations.confidentialReport'), 'warning'),
     createFieldList([
       [t('deviations.type'), t(`deviations.types.${deviation.type}`)],
-      ...listReportFacts(context, details),
+      [t('deviations.occurredAt'), format.formatDateTime(deviation.occurredAt)],
+      ...listReportFacts(t, details),
       [t('deviations.position'), formatPosition(deviation)],
       [
         t('deviations.machine'),

@@ -10,8 +10,8 @@ import {TYPE_APPEARANCES} from './appearances';
 import {DeviationStatusBadge, OverdueBadge} from './DeviationStatusBadge';
 import {getDeviationDestination} from './routes';
 
-/** `subtitle` defaults to the type, location and date. */
-export function DeviationRow({deviation, subtitle}) {
+/** Other props go to `ListRow`. */
+export function DeviationRow({deviation, ...rowProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatRelativeDate} = useFormat();
@@ -25,7 +25,7 @@ export function DeviationRow({deviation, subtitle}) {
     <ListRow
       leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
       title={deviation.title}
-      subtitle={subtitle ?? details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         isOverdue(deviation, today) ? (
           <OverdueBadge />
@@ -36,6 +36,7 @@ export function DeviationRow({deviation, subtitle}) {
       onPress={() =>
         navigation.navigate(...getDeviationDestination(deviation.id))
       }
+      {...rowProps}
     />
   );
 }

@@ -14,13 +14,13 @@ export function DeviationStatusBadge({status}) {
   );
 }
 
-export function OverdueBadge() {
+export function OverdueBadge({label}) {
   const {t} = useTranslation();
   return (
     <StatusBadge
       tone="danger"
       icon="clock-alert-outline"
-      label={t('deviations.overdue')}
+      label={label ?? t('deviations.overdue')}
     />
   );
 }

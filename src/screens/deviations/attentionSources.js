@@ -9,11 +9,15 @@ const MAX_UNASSIGNED_COUNT = 20;
 
 function AssignedRow({item}) {
   const {t} = useTranslation();
-  const details = [t('deviations.assignedToYou'), useDueText(item)];
+  const dueText = useDueText(item);
   return (
     <DeviationRow
       deviation={item}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={
+        dueText
+          ? `${t('deviations.you')} · ${dueText}`
+          : t('deviations.assignedToYou')
+      }
     />
   );
 }

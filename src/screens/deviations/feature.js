@@ -1,4 +1,5 @@
 import {getTabDestination, TAB_ROUTES} from '@navigation/routes';
+import {AssignedPhotoDownloader} from './AssignedPhotoDownloader';
 import {assignedSource, unassignedSource} from './attentionSources';
 import {DeviationScreen} from './detail/DeviationScreen';
 import {CommentScreen} from './forms/CommentScreen';
@@ -38,6 +39,7 @@ export const deviationsFeature = {
       minimumRole: 'supervisor',
     },
   ],
+  backgroundTasks: [AssignedPhotoDownloader],
   homeActions: [ReportAction],
   attentionSources: [assignedSource, unassignedSource],
   recordPresenters: {

@@ -6,7 +6,6 @@ import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {RowGroup} from '@components/cards/RowGroup';
 import {SectionHeader} from '@components/layout/SectionHeader';
-import {Columns} from '@components/layout/Stack';
 import {Icon} from '@components/text/Icon';
 import {LabelledText} from '@components/text/LabelledText';
 import {
@@ -15,7 +14,6 @@ import {
   listReportFacts,
 } from '@domain/deviations/descriptions';
 import {hasPosition} from '@domain/deviations/deviation';
-import {useFormat} from '@hooks/useFormat';
 import {CHECKLIST_ROUTES} from '@screens/checklists/routes';
 import {MachineRow} from '@screens/machines/MachineRow';
 import {SAFETY_FORM_ROUTES} from '@screens/safetyForms/routes';
@@ -66,20 +64,15 @@ function SourceRow({details}) {
 /** @param {{details: import('@domain/deviations/descriptions').DeviationDetails}} props */
 export function FactsSection({details}) {
   const {t} = useTranslation();
-  const format = useFormat();
   const {deviation, machine, checklistRun, safetyForm} = details;
   const hasSource = Boolean(checklistRun ?? safetyForm);
   return (
     <>
       <SectionHeader title={t('deviations.details')} />
       <Card>
-        <Columns>
-          {listReportFacts({t, format}, details)
-            .filter(([, value]) => value)
-            .map(([label, value]) => (
-              <LabelledText key={label} label={label} value={value} />
-            ))}
-        </Columns>
+        {listReportFacts(t, details).map(([label, value]) => (
+          <LabelledText key={label} label={label} value={value} />
+        ))}
       </Card>
       {(hasPosition(deviation) || machine || hasSource) && (
         <RowGroup>

@@ -14,6 +14,8 @@ import {useToday} from '@hooks/useNow';
 import {TYPE_APPEARANCES} from '../appearances';
 import {DeviationStatusBadge, OverdueBadge} from '../DeviationStatusBadge';
 
+const MAX_LARGE_PHOTO_COUNT = 2;
+
 export function ReportCard({deviation}) {
   const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormat();
@@ -37,7 +39,12 @@ export function ReportCard({deviation}) {
         {isOverdue(deviation, today) && <OverdueBadge />}
         <SyncStateBadge record={deviation} />
       </Row>
-      {photoKeys.length > 0 && <PhotoGrid photoKeys={photoKeys} />}
+      {photoKeys.length > 0 && (
+        <PhotoGrid
+          photoKeys={photoKeys}
+          isLarge={photoKeys.length <= MAX_LARGE_PHOTO_COUNT}
+        />
+      )}
       {listReportTexts(t, deviation).map(([label, text]) => (
         <LabelledText key={label} label={label} value={text} />
       ))}

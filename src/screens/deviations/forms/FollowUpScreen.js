@@ -43,6 +43,7 @@ function DueDateField() {
         placeholder={t('deviations.noDueDate')}
       />
       <SuggestionChips
+        isFullBleed
         suggestions={[...datesByLabel.keys()]}
         onSelect={label => setValue(datesByLabel.get(label))}
       />

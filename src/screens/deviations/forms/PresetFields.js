@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {IconButton} from '@components/buttons/IconButton';
 import {useFormField} from '@components/forms/FieldFrame';
 import {TextField} from '@components/forms/TextField';
 import {SuggestionChips} from '@components/inputs/SuggestionChips';
 import {Stack} from '@components/layout/Stack';
-import {DEVIATION_TYPES} from '@domain/deviations/deviation';
 import {appendSentence} from '@domain/deviations/forms';
 import {isBlank} from '@domain/text';
 
@@ -11,33 +11,44 @@ function listPresets(t, presetsKey) {
   return Object.values(t(presetsKey, {returnObjects: true}));
 }
 
-/** A preset replaces the title, so the presets are hidden once the user has typed their own. */
+/** An empty title offers the presets of the chosen type in two lines, the most common ones first. */
 export function TitleField() {
   const {t} = useTranslation();
   const {value, setValue} = useFormField('title');
-  const selectedType = useFormField('type').value;
-  const listTitles = type => listPresets(t, `deviations.titlePresets.${type}`);
-  const isPreset = DEVIATION_TYPES.flatMap(listTitles).includes(value);
+  const type = useFormField('type').value;
+  const label = t(
+    type === 'hazard'
+      ? 'deviations.hazardQuestion'
+      : 'deviations.eventQuestion',
+  );
+  const presets = listPresets(t, `deviations.titlePresets.${type}`);
   return (
     <Stack gap="sm">
       <TextField
         name="title"
-        label={t(
-          selectedType === 'hazard'
-            ? 'deviations.hazardQuestion'
-            : 'deviations.eventQuestion',
-        )}
+        label={label}
         placeholder={t('deviations.typeOrChoose')}
+        trailing={
+          !isBlank(value) && (
+            <IconButton
+              icon="close-circle"
+              size={20}
+              color="muted"
+              label={t('deviations.clearTitle')}
+              onPress={() => setValue('')}
+            />
+          )
+        }
       />
-      {(isBlank(value) || isPreset) && (
-        <SuggestionChips
-          key={selectedType}
-          suggestions={listTitles(selectedType).filter(
-            title => title !== value,
-          )}
-          onSelect={setValue}
-        />
-      )}
+      {isBlank(value) &&
+        [0, 1].map(lineIndex => (
+          <SuggestionChips
+            key={`${type}/${lineIndex}`}
+            isFullBleed
+            suggestions={presets.filter((_, index) => index % 2 === lineIndex)}
+            onSelect={setValue}
+          />
+        ))}
     </Stack>
   );
 }
@@ -56,6 +67,7 @@ export function SentenceField({name, presetsKey, ...fieldProps}) {
       />
       <SuggestionChips
         key={presetsKey}
+        isFullBleed
         suggestions={listPresets(t, presetsKey).filter(
           sentence => !value.includes(sentence),
         )}

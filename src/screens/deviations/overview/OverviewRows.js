@@ -2,20 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/cards/ListRow';
 import {StatusBadge} from '@components/feedback/StatusBadge';
+import {countDaysBetween} from '@domain/calendar';
 import {getProjectLabel} from '@domain/projects';
+import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
 import {DeviationRow} from '../DeviationRow';
+import {OverdueBadge} from '../DeviationStatusBadge';
 import {DEVIATION_ROUTES} from '../routes';
-import {useDueText} from '../useDueText';
 
 export function OverdueRow({deviation}) {
   const {t} = useTranslation();
   const assignee = useRecord('user', deviation.assigneeId);
-  const name = assignee?.name ?? t('deviations.unassigned');
+  const count = countDaysBetween(deviation.dueOn, useToday());
   return (
     <DeviationRow
       deviation={deviation}
-      subtitle={`${name} · ${useDueText(deviation)}`}
+      subtitle={assignee?.name ?? t('deviations.unassigned')}
+      trailing={<OverdueBadge label={t('safetyOverview.dayCount', {count})} />}
     />
   );
 }
@@ -24,9 +27,7 @@ function BacklogBadge({overdueCount, unresolvedCount}) {
   const {t} = useTranslation();
   if (overdueCount > 0) {
     return (
-      <StatusBadge
-        tone="danger"
-        icon="clock-alert-outline"
+      <OverdueBadge
         label={t('safetyOverview.overdueCount', {number: overdueCount})}
       />
     );

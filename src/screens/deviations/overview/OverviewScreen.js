@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '@components/feedback/EmptyState';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {VirtualList} from '@components/lists/VirtualList';
@@ -72,16 +71,6 @@ export function OverviewScreen({route}) {
                   onMove={step => setPeriodOffset(periodOffset + step)}
                 />
               </>
-            }
-            empty={
-              overview.reportedCount === 0 && (
-                <EmptyState
-                  icon="chart-bar"
-                  accent="deviations"
-                  title={t('safetyOverview.empty')}
-                  message={t('safetyOverview.emptyHint')}
-                />
-              )
             }
           />
         )}
