@@ -1,29 +1,19 @@
 import {addDays, getIsoWeek} from '@domain/calendar';
 import {expect} from '../support/fixtures';
 import {shareReport} from '../support/media';
+import {openApproval, openEmployeeHours} from '../support/time';
 import {captureReport, captureScreen, test} from './fixtures';
-
-async function openApproval(phone) {
-  await phone.tapTab(phone.t('time.title'));
-  await phone.tapTab(phone.t('approval.title'));
-  await phone.getControl('button', phone.t('review.approve')).waitFor();
-}
-
-async function openEmployee(phone, name) {
-  await phone.tapButton(new RegExp(phone.t('approval.employees')));
-  await phone.tapTab(phone.t('approval.everyone'));
-  await phone.tapButton(name);
-}
 
 test('reviewing weeks', async ({seed, openPhone}) => {
   const phone = await openPhone(seed.people.ola);
   const {t} = phone;
   await openApproval(phone);
+  await phone.getControl('button', t('review.approve')).waitFor();
   await captureScreen(phone, 'approval-list');
   await phone.tapButton(t('approval.approveUnflagged'));
   await phone.page.getByRole('dialog').waitFor();
   await captureScreen(phone, 'approval-bulk');
-  await phone.tapButton(t('review.approve'));
+  await phone.tapButton(t('approval.approveAll'));
   await phone
     .getControl('button', t('approval.approveUnflagged'))
     .waitFor({state: 'hidden'});
@@ -44,8 +34,7 @@ test('reviewing weeks', async ({seed, openPhone}) => {
 test('corrections', async ({seed, openPhone}) => {
   const phone = await openPhone(seed.people.ingrid);
   const {t} = phone;
-  await openApproval(phone);
-  await openEmployee(phone, /Jan Kowalski/);
+  await openEmployeeHours(phone, /Jan Kowalski/);
   await phone.tapButton(t('review.approve'));
   await phone.tapButton(/07:00–22:00/);
   await captureScreen(phone, 'approval-entry');
@@ -100,6 +89,32 @@ test('a rejected week', async ({seed, openPhone}) => {
   await phone.tapButton(t('time.submitConfirm'));
   await phone.tapButton(new RegExp(`07:00.*${t('reviewStatuses.submitted')}`));
   await captureScreen(phone, 'approval-locked-entry');
+});
+
+test('an edit of hours that were approved meanwhile', async ({
+  seed,
+  openPhone,
+}) => {
+  const {per, ingrid} = seed.people;
+  const phone = await openPhone(per);
+  const {t} = phone;
+  await phone.setDeviceState({isOnline: false});
+  await phone.tapTab(t('time.title'));
+  await phone.tapButton(t('time.previousWeek'));
+  await phone.tapButton(new RegExp(`07:00.*${t('reviewStatuses.rejected')}`));
+  await phone.fillField(t('time.end'), '18');
+  await phone.tapButton(t('common.save'));
+  const entries = await per.pullRecords('timeEntry');
+  await ingrid.saveRecords(
+    'timeEntry',
+    entries.map(entry => ({...entry, status: 'approved'})),
+  );
+  await phone.setDeviceState({isOnline: true});
+  await phone.tapButton(new RegExp(t('syncStates.failed')));
+  await captureScreen(phone, 'approval-refused-edit');
+  await phone.goBack();
+  await phone.openTile(t('sync.title'));
+  await captureScreen(phone, 'approval-refused-edit-sync');
 });
 
 test('working-time warnings', async ({seed, openPhone}) => {

@@ -1,4 +1,4 @@
-import {toInstant} from '@domain/calendar';
+import {toInstant, toTimestamp} from '@domain/calendar';
 import {expect} from './fixtures';
 
 /** A Monday. Tests set the phone's clock to it, so that they do not depend on when they run. */
@@ -35,4 +35,26 @@ export async function addEntry(phone, {start, end}) {
   await phone.fillField(t('time.end'), end);
   await phone.pickOption(t('common.project'), /P-102/);
   await phone.tapButton(t('common.save'));
+}
+
+/** Polls the entries that `session` pulls from the server, in order of start. Follow it with a matcher. */
+export function pollEntries(session) {
+  return expect.poll(async () =>
+    (await session.pullRecords('timeEntry')).sort(
+      (first, second) => toTimestamp(first.start) - toTimestamp(second.start),
+    ),
+  );
+}
+
+export async function openApproval(phone) {
+  await phone.tapTab(phone.t('time.title'));
+  await phone.tapTab(phone.t('approval.title'));
+}
+
+/** Opens last week of the employee whose row matches `name`, from any tab. */
+export async function openEmployeeHours(phone, name) {
+  await openApproval(phone);
+  await phone.tapButton(new RegExp(phone.t('approval.employees')));
+  await phone.tapTab(phone.t('approval.everyone'));
+  await phone.tapButton(name);
 }

@@ -49,6 +49,18 @@ func TestApprovedEntryIsLocked(t *testing.T) {
 	}
 }
 
+func TestOfflineEditOfEntryApprovedMeanwhileNamesTheLock(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+	draft := saveEntry(company, "2026-05-04 07:00", 8*time.Hour)
+	company.Admin.MustSave("timeEntry", draft.With(approved))
+
+	result := company.Worker.Save("timeEntry", draft.With(object{"breakMin": 30}))
+
+	assert.Equal(t, http.StatusConflict, result.Status)
+	assert.Equal(t, "record_approved", result.Error.Code)
+}
+
 func TestSupervisorsReviewDoesNotChangeTheContent(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)

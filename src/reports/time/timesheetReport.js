@@ -10,12 +10,7 @@ import {getContractMinutes} from '@domain/time/overtime';
 import {capitalizeText, formatDuration} from '@translations/formatters';
 import {describeFlags} from '@translations/time/flagTexts';
 import {listDistinct, sumBy} from '@utils/collections';
-import {
-  createFieldList,
-  createNotice,
-  createSignatureList,
-  createTable,
-} from '../blocks';
+import {createFieldList, createNotice, createTable} from '../blocks';
 
 const STATUS_TONES = {approved: 'success', rejected: 'danger'};
 
@@ -61,18 +56,13 @@ function createSummary({t}, {user, period, entries, days}) {
     formatDuration(getContractMinutes(user, date)),
   );
   return createFieldList([
-    [t('common.employee'), user.name],
     [t('timesheet.employeeNumber'), user.employeeNumber],
     [t('overtime.contract'), listDistinct(contractTexts).join(' → ')],
-    [
-      t('time.overtime'),
-      formatDuration(sumBy(entries, entry => entry.overtimeMin)),
-    ],
     [
       t('overtime.statutory'),
       formatDuration(sumBy(days, day => day.statutoryMin)),
     ],
-    ...ENTRY_KINDS.map(kind => [
+    ...ENTRY_KINDS.filter(kind => kind !== 'work').map(kind => [
       t(`time.kinds.${kind}`),
       formatSum(
         entries.filter(entry => entry.kind === kind),
@@ -124,10 +114,6 @@ export async function buildTimesheetReport(context, timesheet) {
         ],
       }),
       flagTexts.length > 0 && createNotice(flagTexts.join('\n'), 'warning'),
-      createSignatureList([
-        {name: user.name, caption: t('common.employee')},
-        {name: t('timesheet.employer')},
-      ]),
     ],
   };
 }

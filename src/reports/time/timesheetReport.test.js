@@ -54,7 +54,5 @@ test("the table has the start, end and break of each of the month's entries, and
 });
 
 test('flags name their dates', () => {
-  expect(findBlock('notice').text).toBe(
-    'Over 13 hours of work in 24 hours on 4 May.',
-  );
+  expect(findBlock('notice').text).toBe('4 May: over 13 h of work in 24 h.');
 });

@@ -43,7 +43,7 @@ export function ApprovalLinks() {
         <ListRow
           leading={<AccentIcon icon="car-outline" accent="trips" />}
           title={t('approval.trips')}
-          subtitle={t('approval.tripCount', {count: tripCount})}
+          subtitle={t('approval.waitingCount', {count: tripCount})}
           onPress={() => navigation.navigate(TRIP_ROUTES.approval)}
         />
       )}

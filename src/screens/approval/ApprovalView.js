@@ -6,6 +6,7 @@ import {VirtualList} from '@components/lists/VirtualList';
 import {useSubmissionsQuery} from '@redux/approval/queries';
 import {ApprovalLinks} from './ApprovalLinks';
 import {SubmissionCard} from './SubmissionCard';
+import {TapGuard} from './TapGuard';
 import {useWeekReview} from './useWeekReview';
 import {WaitingWeekHeader} from './WaitingWeekHeader';
 
@@ -17,6 +18,11 @@ export function ApprovalView() {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useSubmissionsQuery({limit});
   const {sheet, approveWeek, openRejection} = useWeekReview();
+  const [approvalCount, setApprovalCount] = useState(0);
+  const approveSubmission = async submission => {
+    await approveWeek(submission);
+    setApprovalCount(count => count + 1);
+  };
   const renderSubmission = ({user, week, waitingCount, isFirstOfWeek}) => (
     <>
       {isFirstOfWeek && (
@@ -25,13 +31,13 @@ export function ApprovalView() {
       <SubmissionCard
         user={user}
         week={week}
-        onApprove={approveWeek}
+        onApprove={approveSubmission}
         onReject={openRejection}
       />
     </>
   );
   return (
-    <>
+    <TapGuard contentKey={approvalCount}>
       <QueryBoundary query={query}>
         {submissions => (
           <VirtualList
@@ -53,6 +59,6 @@ export function ApprovalView() {
         )}
       </QueryBoundary>
       {sheet}
-    </>
+    </TapGuard>
   );
 }

@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {SectionHeader} from '@components/layout/SectionHeader';
+import {Button} from '@components/buttons/Button';
+import {Row, Stack} from '@components/layout/Stack';
+import {AppText} from '@components/text/AppText';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useToast} from '@providers/ToastProvider';
 import {planBulkApproval} from '@redux/approval/bulkApproval';
@@ -27,7 +30,7 @@ export function WaitingWeekHeader({week, waitingCount}) {
     const isConfirmed = await requestConfirmation({
       title: t('approval.bulkTitle', {number, count}),
       message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t('review.approve'),
+      confirmLabel: t('approval.approveAll'),
     });
     if (isConfirmed) {
       await dispatch(approveRecords('timeEntry', entries));
@@ -35,10 +38,29 @@ export function WaitingWeekHeader({week, waitingCount}) {
     }
   };
   return (
-    <SectionHeader
-      title={t('approval.waiting', {number, count: waitingCount})}
-      actionLabel={waitingCount > 1 && t('approval.approveUnflagged')}
-      onAction={approveUnflagged}
-    />
+    <Row>
+      <Stack gap="none" style={styles.titles}>
+        <AppText role="heading" variant="heading">
+          {t('time.week', {number})}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t('approval.waitingCount', {count: waitingCount})}
+        </AppText>
+      </Stack>
+      {waitingCount > 1 && (
+        <Button
+          variant="text"
+          icon="check-all"
+          label={t('approval.approveUnflagged')}
+          onPress={approveUnflagged}
+          style={styles.action}
+        />
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: {flexGrow: 1},
+  action: {flexShrink: 1, paddingHorizontal: 0},
+});

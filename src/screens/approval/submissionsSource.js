@@ -13,10 +13,7 @@ function OldestWeekRow({item: {week, waitingCount}}) {
     <ListRow
       leading={<AccentIcon icon="clock-check-outline" accent="hours" />}
       title={t('approval.hoursToApprove')}
-      subtitle={t('approval.waiting', {
-        number: week.number,
-        count: waitingCount,
-      })}
+      subtitle={`${t('time.week', {number: week.number})} · ${t('approval.waitingCount', {count: waitingCount})}`}
       onPress={() => navigation.navigate(...APPROVAL_DESTINATION)}
     />
   );

@@ -9,7 +9,7 @@ export function TimesheetButton({userId, date}) {
   const navigation = useNavigation();
   return (
     <IconButton
-      icon="calendar-month-outline"
+      icon="file-clock-outline"
       label={t('timesheet.title')}
       onPress={() => navigation.navigate(TIME_ROUTES.timesheet, {userId, date})}
     />

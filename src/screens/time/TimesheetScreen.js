@@ -4,7 +4,9 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {PeriodStepper} from '@components/inputs/PeriodStepper';
 import {Screen} from '@components/layout/Screen';
 import {addMonths, getMonth} from '@domain/calendar';
+import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
+import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
 import {buildTimesheetReport} from '@reports/time/timesheetReport';
 import {capitalizeText} from '@translations/formatters';
@@ -19,7 +21,9 @@ function MonthSummary({timesheet}) {
 export function TimesheetScreen({navigation, route}) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
-  const {userId, date} = route.params;
+  const ownId = useCurrentUser().id;
+  const today = useToday();
+  const {userId = ownId, date = today} = route.params ?? {};
   const user = useRecord('user', userId);
   const query = useTimesheet(userId, getMonth(date));
   const timesheet = query.data;
@@ -52,7 +56,7 @@ export function TimesheetScreen({navigation, route}) {
         dayStyle="dayMonth"
         empty={
           <EmptyState
-            icon="calendar-month-outline"
+            icon="file-clock-outline"
             accent="hours"
             title={t('timesheet.empty')}
             message={t('timesheet.emptyHint')}

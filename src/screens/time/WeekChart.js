@@ -23,6 +23,7 @@ export function WeekChart({timesheet: {user, period, entries}}) {
       key: date,
       label: formatDate(date, 'weekdayInitial').toUpperCase(),
       description: `${formatDate(date, 'weekday')}: ${formatDuration(workedMin)}`,
+      valueLabel: workedMin > 0 ? formatDuration(workedMin) : undefined,
       isCurrent: date === today,
       segments: [
         {value: absenceMin, color: colors.outline},

@@ -35,6 +35,13 @@ export const timeFeature = {
       destination: getTabDestination(TAB_ROUTES.hours, {section: 'bank'}),
       section: 'modules',
     },
+    {
+      labelKey: 'timesheet.title',
+      icon: 'file-clock-outline',
+      accent: 'hours',
+      destination: [TIME_ROUTES.timesheet],
+      section: 'modules',
+    },
   ],
   attentionSources: [openWeeksSource],
   recordPresenters: {timeEntry: timeEntryPresenter},

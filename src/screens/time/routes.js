@@ -6,7 +6,7 @@ export const TIME_ROUTES = {
   entry: 'TimeEntry',
   /** Params: `{entryId}`. */
   entryHistory: 'TimeEntryHistory',
-  /** Params: `{userId, date}`, a date in the month to show. */
+  /** Params: `{userId?, date?}`, with a date in the month to show. */
   timesheet: 'Timesheet',
   limits: 'WorkingTimeLimits',
 };

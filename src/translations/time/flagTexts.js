@@ -1,5 +1,5 @@
 import {groupBy, listDistinct} from '@utils/collections';
-import {formatDuration} from '../formatters';
+import {capitalizeText, formatDuration} from '../formatters';
 
 /**
  * Returns sentences for working-time flags. Flags that differ only in date share one.
@@ -15,7 +15,9 @@ export function describeFlags(flags, t, formatDay) {
   return [...groups.values()].map(group => {
     const [{kind, dayCount, limitMin, actualMin = 0}] = group;
     return t(`limits.flags.${kind}`, {
-      days: listDistinct(group.map(({date}) => formatDay(date))).join(', '),
+      days: capitalizeText(
+        listDistinct(group.map(({date}) => formatDay(date))).join(', '),
+      ),
       hours: limitMin / 60,
       duration: formatDuration(actualMin),
       window: dayCount && t(`limits.windows.${dayCount}`),
