@@ -2,6 +2,7 @@ import {createContext, useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '@providers/ThemeProvider';
 
 // The footer's height plus room for an error message under the focused field.
@@ -14,6 +15,7 @@ export const RevealContext = createContext(() => {});
 /** A screen's scrolling content, with the standard padding and gaps unless `style` replaces them. */
 export function ScrollBody({refreshControl, style, children}) {
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
@@ -47,7 +49,7 @@ export function ScrollBody({refreshControl, style, children}) {
       <View
         ref={contentRef}
         collapsable={false}
-        style={style ?? styles.content}>
+        style={style ?? [styles.content, {marginBottom: insets.bottom}]}>
         <RevealContext value={revealView}>{children}</RevealContext>
       </View>
     </KeyboardAwareScrollView>
