@@ -58,6 +58,28 @@ test('a field worker signs a run offline and assigns the deviation of a failed i
   ]);
 });
 
+test('a failed item of a signed run can be reported afterwards', async ({
+  company,
+  openPhone,
+}) => {
+  const {worker} = company;
+  await worker.saveRecord(
+    'checklistRun',
+    buildSignedRun(await saveTemplate(company), {
+      signatureKey: await worker.uploadSampleMedia('signature.png'),
+      answersByIndex: {1: {value: 'notOk', comment: 'Broken rung'}},
+    }),
+  );
+  const phone = await openPhone(company.supervisor);
+  await openChecklists(phone);
+  await phone.tapButton(/^Roofing/);
+
+  await phone.tapButton('Report as a deviation');
+  await phone.tapButton('Send report');
+
+  await expect(phone.getControl('button', 'Deviation Open')).toBeVisible();
+});
+
 test('a half-filled run with photos survives a restart', async ({
   company,
   openPhone,

@@ -1,6 +1,6 @@
 import bundle from '@translations/starterTemplates';
 import {createId} from '@utils/ids';
-import {translateStarterText} from './starterTexts';
+import {findStarterKey} from './starterTexts';
 
 /** The items and their order are those of the translation bundle. */
 const STARTERS = {
@@ -50,14 +50,6 @@ export function createStarterTemplate(key) {
     })),
     isArchived: false,
   };
-}
-
-/** Returns the key of the starter template that has `name` in any language, if there is one. */
-export function findStarterKey(name) {
-  const norwegianName = translateStarterText(name, 'nb');
-  return STARTER_KEYS.find(
-    key => bundle.nb.starterTemplates[key].name === norwegianName,
-  );
 }
 
 export function isStarterAdded(starter, templates) {

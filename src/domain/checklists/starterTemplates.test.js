@@ -1,9 +1,11 @@
+import {listStrings} from '@sync/references';
+import bundle from '@translations/starterTemplates';
 import {
   createStarterTemplate,
   isStarterAdded,
   STARTER_KEYS,
 } from './starterTemplates';
-import {listStarterTranslations, translateStarterText} from './starterTexts';
+import {translateStarterText} from './starterTexts';
 import {TEMPLATE_SCHEMA, translateTemplate} from './template';
 
 test.each(STARTER_KEYS)('starter %s is valid and has a critical item', key => {
@@ -17,17 +19,20 @@ test('the daily machine check has ten items', () => {
   expect(createStarterTemplate('machineDaily').items).toHaveLength(10);
 });
 
-test('no starter text has two different translations', () => {
-  for (const translations of listStarterTranslations()) {
-    for (const text of Object.values(translations)) {
-      expect({
-        en: translateStarterText(text, 'en'),
-        nb: translateStarterText(text, 'nb'),
-        pl: translateStarterText(text, 'pl'),
-      }).toEqual(translations);
-    }
-  }
-});
+test.each([
+  ['nb', 'en'],
+  ['en', 'pl'],
+  ['pl', 'nb'],
+])(
+  'every starter text in %s translates to its own counterpart in %s',
+  (source, target) => {
+    const listTexts = language => listStrings(bundle[language]);
+
+    expect(
+      listTexts(source).map(text => translateStarterText(text, target)),
+    ).toEqual(listTexts(target));
+  },
+);
 
 test('an edited item is shown as written, and the others are translated', () => {
   const template = createStarterTemplate('machineDaily');

@@ -1,5 +1,5 @@
 import {AccentIcon} from '@components/cards/AccentIcon';
-import {findStarterKey} from '@domain/checklists/starterTemplates';
+import {findStarterKey} from '@domain/checklists/starterTexts';
 import {KIND_APPEARANCES} from './appearances';
 
 const STARTER_ICONS = {

@@ -6,9 +6,9 @@ import {useDispatch} from 'react-redux';
 import {SignatureSheet} from '@components/media/SignatureSheet';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
 import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useToast} from '@providers/ToastProvider';
 import {submitRun} from '@redux/checklists/runs';
+import {useReadingConfirmation} from '@screens/machines/useReadingConfirmation';
 import {CHECKLIST_ROUTES} from '../routes';
 
 function RunSignatureSheet({values, onClosed}) {
@@ -42,17 +42,9 @@ function RunSignatureSheet({values, onClosed}) {
 export function useRunSigning(lastHours) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmReading = useReadingConfirmation();
   const showToast = useToast();
   const [request, setRequest] = useState(null);
-
-  const confirmLowerReading = hours =>
-    requestConfirmation({
-      title: t('checklists.lowerReading.title'),
-      message: t('checklists.lowerReading.message', {hours, lastHours}),
-      confirmLabel: t('checklists.lowerReading.confirm'),
-      cancelLabel: t('checklists.lowerReading.cancel'),
-    });
 
   const leaveForm = run => {
     if (getRunResult(run) === 'critical') {
@@ -70,8 +62,7 @@ export function useRunSigning(lastHours) {
 
   const signAndSubmit = async values => {
     Keyboard.dismiss();
-    const isLowerReading = values.hoursMeter < lastHours;
-    if (isLowerReading && !(await confirmLowerReading(values.hoursMeter))) {
+    if (!(await confirmReading(values.hoursMeter, lastHours))) {
       return false;
     }
     const isSigned = await new Promise(resolve =>
