@@ -16,7 +16,7 @@ test('acceptance 1: an offline day of 8 hours is stored with 30 minutes of overt
   await expect(phone.getControl('button', /^1 change not sent/)).toBeVisible();
   await phone.tapTab('Hours');
   await expect(
-    phone.getControl('button', /P-102.*0:30 overtime.*8:00.*Pending sync/),
+    phone.getControl('button', /P-102.*8:00.*0:30 overtime.*Pending sync/),
   ).toBeVisible();
 
   await phone.setDeviceState({isOnline: true});

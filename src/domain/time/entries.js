@@ -85,14 +85,15 @@ export function findEntryError(entry, otherEntries) {
   if (!overlapping) {
     return null;
   }
-  return new AppError(
-    'overlaps_entry',
-    `entry ${entry.id} overlaps entry ${overlapping.id}`,
-    {
-      values: {
-        range: formatTimeRange(overlapping),
-        date: getEntryDate(overlapping),
-      },
+  const message = `entry ${entry.id} overlaps entry ${overlapping.id}`;
+  if (!overlapping.end) {
+    const values = {time: getOsloTime(overlapping.start)};
+    return new AppError('overlaps_running', message, {values});
+  }
+  return new AppError('overlaps_entry', message, {
+    values: {
+      range: formatTimeRange(overlapping),
+      date: getEntryDate(overlapping),
     },
-  );
+  });
 }

@@ -48,3 +48,11 @@ test('a running entry occupies only its start minute', () => {
     findEntryError(createEntry(MONDAY, '07:01-08:00'), [running]),
   ).toBeNull();
 });
+
+test('an overlap with a running entry names its start', () => {
+  const running = {...ENTRY, end: undefined, status: 'running'};
+
+  expect(
+    findEntryError(createEntry(MONDAY, '06:00-08:00'), [running]),
+  ).toMatchObject({code: 'overlaps_running', values: {time: '07:00'}});
+});

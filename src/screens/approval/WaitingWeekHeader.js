@@ -50,7 +50,7 @@ export function WaitingWeekHeader({week, waitingCount}) {
       {waitingCount > 1 && (
         <Button
           variant="text"
-          icon="check-all"
+
           label={t('approval.approveUnflagged')}
           onPress={approveUnflagged}
           style={styles.action}

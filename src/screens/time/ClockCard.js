@@ -151,6 +151,7 @@ const createStyles = ({sizes, spacing}) =>
       flexDirection: 'row',
       gap: spacing.sm,
       minHeight: sizes.touchTarget,
+      paddingVertical: spacing.sm,
     },
     clockOut: {flexGrow: 6},
   });

@@ -18,7 +18,6 @@ import {capitalizeText, formatDuration} from '@translations/formatters';
 import {EntryHistoryButton} from './EntryHistoryButton';
 import {FlagsBanner} from './FlagsBanner';
 import {OvertimeCalculation} from './OvertimeCalculation';
-import {RejectionBanner} from './RejectionBanner';
 import {useColleagueName, useEntryTitle} from './timeEntryPresenter';
 import {useTimesheet} from './useTimesheet';
 
@@ -70,7 +69,6 @@ export function EntryDetail({entry, notice, footer}) {
       footer={footer}>
       <ScrollBody>
         {notice}
-        <RejectionBanner entries={[entry]} />
         <EntryCard entry={entries.find(({id}) => id === entry.id) ?? entry} />
         <FlagsBanner flags={flags} />
         {day && hasOvertime(user, day) && (

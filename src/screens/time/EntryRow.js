@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Touchable} from '@components/buttons/Touchable';
 import {DateStamp} from '@components/cards/DateStamp';
-import {ListRow} from '@components/cards/ListRow';
 import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
-import {Row} from '@components/layout/Stack';
+import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
-import {Icon} from '@components/text/Icon';
 import {getOsloTime} from '@domain/calendar';
 import {getMinutesUntil} from '@domain/time/clock';
 import {formatTimeRange, getEntryDate} from '@domain/time/entries';
@@ -16,24 +15,7 @@ import {formatDuration} from '@translations/formatters';
 import {TIME_ROUTES} from './routes';
 import {useEntryTitle} from './timeEntryPresenter';
 
-function EntryNote({note}) {
-  const styles = useStyles(createStyles);
-  return (
-    <Row style={styles.note}>
-      <Icon name="comment-text-outline" size={18} color="muted" />
-      <AppText isFlexible variant="caption" numberOfLines={3}>
-        {note}
-      </AppText>
-    </Row>
-  );
-}
-
-/** With `isDetailed` the row also shows the break and the note. */
-export function EntryRow({entry, isDetailed}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const now = useNow();
-  const title = useEntryTitle(entry);
+function describeTimes(t, entry, isDetailed) {
   const times = entry.end
     ? formatTimeRange(entry)
     : t('time.since', {time: getOsloTime(entry.start)});
@@ -44,35 +26,63 @@ export function EntryRow({entry, isDetailed}) {
     entry.overtimeMin > 0 &&
       t('time.overtimeLength', {duration: formatDuration(entry.overtimeMin)}),
   ];
+  return lines.filter(Boolean).join('\n');
+}
+
+/** With `isDetailed` it also shows the break and the note. The badge wraps, so that no time is cut off. */
+export function EntryRow({entry, isDetailed}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const now = useNow();
+  const title = useEntryTitle(entry);
   return (
-    <>
-      <ListRow
-        leading={<DateStamp date={getEntryDate(entry)} />}
-        title={title}
-        subtitle={lines.filter(Boolean).join('\n')}
-        trailing={
-          <>
-            <AppText variant="heading">
-              {formatDuration(getMinutesUntil(entry, now))}
+    <Touchable
+      onPress={() =>
+        navigation.navigate(TIME_ROUTES.entry, {entryId: entry.id})
+      }
+      style={styles.row}>
+      <DateStamp date={getEntryDate(entry)} />
+      <Stack isFlexible gap="none">
+        <Row>
+          <AppText isFlexible variant="rowTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="heading">
+            {formatDuration(getMinutesUntil(entry, now))}
+          </AppText>
+        </Row>
+        <Row wraps gap="xs" style={styles.details}>
+          <AppText variant="caption" color="muted">
+            {describeTimes(t, entry, isDetailed)}
+          </AppText>
+          <ReviewStatusBadge record={entry} />
+        </Row>
+        {isDetailed && entry.note ? (
+          <Stack style={styles.note}>
+            <AppText variant="caption" numberOfLines={3}>
+              {entry.note}
             </AppText>
-            <ReviewStatusBadge record={entry} />
-          </>
-        }
-        onPress={() =>
-          navigation.navigate(TIME_ROUTES.entry, {entryId: entry.id})
-        }
-      />
-      {isDetailed && entry.note ? <EntryNote note={entry.note} /> : null}
-    </>
+          </Stack>
+        ) : null}
+      </Stack>
+    </Touchable>
   );
 }
 
 const createStyles = ({colors, radii, spacing}) =>
   StyleSheet.create({
+    row: {
+      alignItems: 'flex-start',
+      flexDirection: 'row',
+      gap: spacing.md,
+      paddingVertical: 10,
+    },
+    details: {justifyContent: 'space-between', marginTop: 2},
     note: {
       backgroundColor: colors.input,
       borderRadius: radii.badge,
-      marginBottom: spacing.md,
+      marginTop: spacing.sm,
       padding: spacing.sm,
     },
   });

@@ -8,6 +8,7 @@ import {useFormat} from '@hooks/useFormat';
 import {useSyncOverviewQuery} from '@redux/outbox';
 import {DiscardItemButton} from '@screens/sync/DiscardItemButton';
 import {EntryDetail} from './EntryDetail';
+import {RejectionBanner} from './RejectionBanner';
 import {TimeEntryForm} from './TimeEntryForm';
 import {useEntryErrorMessage} from './timeEntryPresenter';
 
@@ -60,7 +61,13 @@ export function StoredEntry({entry, endTimeReason, isCorrection}) {
     return (
       <EntryDetail
         entry={entry}
-        notice={entry.userId === user.id && <LockBanner entry={entry} />}
+        notice={
+          entry.userId === user.id ? (
+            <LockBanner entry={entry} />
+          ) : (
+            <RejectionBanner entries={[entry]} />
+          )
+        }
       />
     );
   }
