@@ -1,5 +1,9 @@
+import {splitIntoChunks} from '@utils/collections';
+
 const ITEM_KEY_PREFIX = 'outbox/';
 const SEQUENCE_KEY = 'outboxSequence';
+// AsyncStorage binds each key as an SQL variable, and SQLite before 3.32, as on older Android, allows 999.
+const MAX_ITEMS_PER_CALL = 900;
 
 /**
  * One write that the server has not accepted.
@@ -42,11 +46,12 @@ export class Outbox {
 
   async loadItems() {
     const keys = await this.store.getAllKeys();
-    const values = await this.store.getMany(
-      keys.filter(key => key.startsWith(ITEM_KEY_PREFIX)),
-    );
-    for (const item of Object.values(values).map(value => JSON.parse(value))) {
-      this.itemsBySequence.set(item.sequence, item);
+    const itemKeys = keys.filter(key => key.startsWith(ITEM_KEY_PREFIX));
+    for (const chunk of splitIntoChunks(itemKeys, MAX_ITEMS_PER_CALL)) {
+      for (const value of Object.values(await this.store.getMany(chunk))) {
+        const item = JSON.parse(value);
+        this.itemsBySequence.set(item.sequence, item);
+      }
     }
     this.lastSequence = Number(await this.store.getItem(SEQUENCE_KEY));
   }
@@ -63,35 +68,40 @@ export class Outbox {
     return this.listItems().filter(item => !item.lastError);
   }
 
-  /** Stores new items atomically and returns them with their sequence numbers. */
+  /** Stores new items and returns them with their sequence numbers. If it fails, none stays stored. */
   async appendItems(items) {
     const sequenced = items.map(item => ({
       ...item,
       sequence: ++this.lastSequence,
     }));
-    await this.storeItems(sequenced);
+    try {
+      await this.storeItems(sequenced);
+    } catch (error) {
+      await this.removeItems(
+        sequenced.filter(item => this.itemsBySequence.has(item.sequence)),
+      );
+      throw error;
+    }
     return sequenced;
   }
 
-  /** Stores items atomically, each in place of the one with its sequence number. */
+  /** Stores each item in place of the one with its sequence number, `MAX_ITEMS_PER_CALL` in a transaction. */
   async storeItems(items) {
-    if (items.length === 0) {
-      return;
+    for (const chunk of splitIntoChunks(items, MAX_ITEMS_PER_CALL)) {
+      await this.store.setMany({
+        ...Object.fromEntries(
+          chunk.map(item => [getStorageKey(item), JSON.stringify(item)]),
+        ),
+        [SEQUENCE_KEY]: String(this.lastSequence),
+      });
+      chunk.forEach(item => this.itemsBySequence.set(item.sequence, item));
     }
-    await this.store.setMany({
-      ...Object.fromEntries(
-        items.map(item => [getStorageKey(item), JSON.stringify(item)]),
-      ),
-      [SEQUENCE_KEY]: String(this.lastSequence),
-    });
-    items.forEach(item => this.itemsBySequence.set(item.sequence, item));
   }
 
   async removeItems(items) {
-    if (items.length === 0) {
-      return;
+    for (const chunk of splitIntoChunks(items, MAX_ITEMS_PER_CALL)) {
+      await this.store.removeMany(chunk.map(getStorageKey));
+      chunk.forEach(item => this.itemsBySequence.delete(item.sequence));
     }
-    await this.store.removeMany(items.map(getStorageKey));
-    items.forEach(item => this.itemsBySequence.delete(item.sequence));
   }
 }

@@ -32,3 +32,14 @@ export function groupBy(items, getKey) {
 export function listDistinct(values) {
   return [...new Set(values)];
 }
+
+/**
+ * @template T
+ * @param {T[]} items
+ * @returns {T[][]} Consecutive slices of at most `size` items.
+ */
+export function splitIntoChunks(items, size) {
+  return Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
