@@ -191,7 +191,7 @@ test('clocking in after a short rest warns, and still starts the clock', async (
   await phone.setClock(TUESDAY, '07:00');
 
   await phone.tapButton('Clock in');
-  await expect(phone.getText(/Tuesday: only 9:00 of rest/)).toBeVisible();
+  await expect(phone.getText(/Tuesday: only 9:00 rest/)).toBeVisible();
   await phone.tapButton(/^Clock in at/);
 
   await expect(phone.getText('Clocked in at 07:00')).toBeVisible();
