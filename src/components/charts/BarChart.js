@@ -31,7 +31,10 @@ export function BarChart({bars, minScale = 1}) {
               <AppText
                 variant="badge"
                 align="center"
-                maxFontSizeMultiplier={1.3}>
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+                style={styles.value}>
                 {bar.valueLabel}
               </AppText>
             ) : null}
@@ -65,6 +68,7 @@ const createStyles = ({colors, spacing}) =>
     chart: {flexDirection: 'row', gap: spacing.sm},
     column: {flex: 1, gap: spacing.xs},
     plot: {flexGrow: 1, justifyContent: 'flex-end', minHeight: PLOT_HEIGHT},
+    value: {marginHorizontal: -spacing.xs},
     bar: {
       backgroundColor: colors.neutralTint,
       borderRadius: 7,
