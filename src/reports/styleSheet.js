@@ -17,6 +17,7 @@ body {color: ${colors.text}; font: 10pt/1.4 -apple-system, Roboto, Helvetica, Ar
 header {border-bottom: 2pt solid ${colors.primary}; margin-bottom: 12pt; overflow: hidden; padding-bottom: 8pt}
 footer {border-top: 0.5pt solid ${colors.border}; margin-top: 14pt; padding-top: 6pt}
 section, table {margin-bottom: 10pt}
+section {orphans: 1; widows: 1}
 h1, h2, h3 {break-after: avoid; margin: 0}
 h1 {color: ${colors.heroEnd}; font-size: 19pt; line-height: 1.2}
 h2 {color: ${colors.heroEnd}; font-size: 12.5pt; margin: 14pt 0 6pt}
