@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"feltvern.no/server/internal/apitest"
@@ -80,6 +81,24 @@ func TestAssigneeOfAnotherCompanyIsAnUnknownReference(t *testing.T) {
 	payload := crew.NewDeviation("hazard").With(object{"assigneeId": crew.AddCompany().Worker.UserID})
 
 	assert.Equal(t, "unknown_reference", crew.Worker.Save("deviation", payload).Error.Code)
+}
+
+func TestReferenceToAnUnknownRecordIsRefused(t *testing.T) {
+	crew := newCrew(t)
+	for _, field := range []string{"projectId", "machineId", "checklistRunId", "safetyFormId"} {
+		payload := crew.NewDeviation("hazard").With(object{field: uuid.NewString()})
+
+		assert.Equal(t, "unknown_reference", crew.Worker.Save("deviation", payload).Error.Code, field)
+	}
+}
+
+func TestSourceNeverChanges(t *testing.T) {
+	crew := newCrew(t)
+	deviation := crew.reportDeviation("hazard", object{"sourceItemId": "item-1"})
+
+	deviation = crew.Worker.MustSave("deviation", deviation.With(object{"sourceItemId": nil}))
+
+	assert.Equal(t, "item-1", deviation["sourceItemId"])
 }
 
 func TestClosingRequiresACorrectiveAction(t *testing.T) {

@@ -27,6 +27,8 @@ const COORDINATE_DECIMAL_COUNT = 5;
  * @property {string} createdAt
  * @property {string} [text]
  * @property {string[]} [photoKeys]
+ * @property {boolean} [isConfidential]
+ * @property {string} [syncState]
  */
 
 /** A deviation has no number until the server has received it. */

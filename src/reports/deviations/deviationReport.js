@@ -23,9 +23,11 @@ import {
 
 function listReportBlocks(context, details) {
   const {t, format} = context;
-  const {deviation, machine} = details;
+  const {deviation, events, machine} = details;
+  const isConfidential =
+    isIncident(deviation) || events.some(event => event.isConfidential);
   return [
-    isIncident(deviation) &&
+    isConfidential &&
       createNotice(t('deviations.confidentialReport'), 'warning'),
     createFieldList([
       [t('deviations.type'), t(`deviations.types.${deviation.type}`)],
@@ -90,6 +92,8 @@ function listTimelineBlocks({t, format}, details) {
         text ? `${title}: ${text}` : title,
       ]),
     }),
+    details.deviation.syncState !== 'synced' &&
+      createParagraph(t('deviations.timelineIncomplete')),
     ...entries.map(({photoKeys, userName, createdAt}) =>
       createPhotoList(
         photoKeys,

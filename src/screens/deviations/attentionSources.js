@@ -15,7 +15,7 @@ function AssignedRow({item}) {
       deviation={item}
       subtitle={
         dueText
-          ? `${t('deviations.you')} · ${dueText}`
+          ? `${t('deviations.unnumbered')} · ${dueText}`
           : t('deviations.assignedToYou')
       }
     />

@@ -37,7 +37,13 @@ function TimelineItem({entry, isLast}) {
     <View role="listitem" style={styles.item}>
       <View style={styles.axis}>
         <View style={[styles.marker, {backgroundColor: colors[`${tone}Tint`]}]}>
-          <Icon name={ACTION_ICONS[entry.action]} size={18} color={tone} />
+          <Icon
+            name={
+              entry.isConfidential ? 'lock-outline' : ACTION_ICONS[entry.action]
+            }
+            size={18}
+            color={tone}
+          />
         </View>
         {!isLast && <View style={styles.connector} />}
       </View>

@@ -1,0 +1,61 @@
+import {
+  createTestPhone,
+  START_TIME,
+  TEST_USER,
+} from '@dev/testing/createTestPhone';
+import {createDeviation} from '@domain/deviations/deviation';
+import {createFormatters} from '@translations/formatters';
+import {createI18n} from '@translations/i18n';
+import {buildDeviationReport} from './deviationReport';
+
+const i18n = createI18n('en');
+const TODAY = '2026-05-04';
+
+async function buildBlocks(deviationFields, commentFields) {
+  const phone = await createTestPhone();
+  const deviation = createDeviation({
+    user: TEST_USER,
+    now: START_TIME,
+    syncState: 'synced',
+    ...deviationFields,
+  });
+  phone.server.storeRecord('deviationEvent', {
+    id: 'comment-1',
+    deviationId: deviation.id,
+    userId: TEST_USER.id,
+    kind: 'comment',
+    text: 'Stitched',
+    createdAt: START_TIME,
+    ...commentFields,
+  });
+  await phone.syncRecords();
+  const context = {
+    reader: phone.workspace.reader,
+    t: i18n.t,
+    format: createFormatters(i18n, TODAY),
+    language: 'en',
+    today: TODAY,
+  };
+  return (await buildDeviationReport(context, deviation)).blocks.filter(
+    Boolean,
+  );
+}
+
+test.each([
+  ['hazard', false, false],
+  ['hazard', true, true],
+  ['incident', false, true],
+])(
+  'type %s with a comment whose isConfidential is %s has the confidentiality notice: %s',
+  async (type, isConfidential, expected) => {
+    const blocks = await buildBlocks({type}, {isConfidential});
+
+    expect(blocks.some(block => block.type === 'notice')).toBe(expected);
+  },
+);
+
+test('the report of an unsynced deviation says that its timeline may be incomplete', async () => {
+  const blocks = await buildBlocks({syncState: 'pending'});
+
+  expect(blocks.at(-1).text).toMatch(/^Changes that were not yet synced/);
+});
