@@ -100,11 +100,17 @@ test('site register', async ({seed, openPhone}) => {
   await captureWithText(phone, 'history-empty', 'sites.crew.emptyTitle');
   await phone.tapTab(t('sites.tabs.rollCalls'));
   await captureWithText(phone, 'roll-calls-empty', 'sites.rollCall.emptyTitle');
+  await phone.tapButton(t('sites.edit'));
+  await phone.tapButton(t('common.delete'));
+  await captureWithText(phone, 'delete', 'sites.form.deleteTitle');
+  await phone.tapButton(t('common.delete'));
+  await phone.getControl('tab', t('sites.tabs.active')).waitFor();
 });
 
 test('who is on site', async ({seed, openPhone}) => {
   const phone = await openPhone(seed.people.ola);
   const {t} = phone;
+  await captureScreen(phone, 'sites-home-supervisor');
   await openSite(phone, seed.sites.school);
   await captureWithText(phone, 'now', 'sites.now.live');
   await phone.tapButton(/^Tor Erik/);
@@ -150,6 +156,9 @@ test('roll call', async ({seed, openPhone}) => {
     await phone.getControl('checkbox', name).click();
   }
   await captureWithText(phone, 'roll-call', 'sites.rollCall.accounted');
+  await phone.goBack();
+  await phone.tapButton(t('sites.rollCall.start'));
+  await captureWithText(phone, 'roll-call-resumed', 'drafts.startOver');
   await phone.tapButton(t('sites.rollCall.add'));
   await captureWithText(phone, 'roll-call-add', 'sites.rollCall.add');
   await phone.tapButton(t('common.close'));

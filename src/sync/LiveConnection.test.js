@@ -70,3 +70,13 @@ test('no socket is open in the background', async () => {
 
   expect(sockets.map(socket => socket.close.mock.calls.length)).toEqual([1]);
 });
+
+test('the connection is live from its first signal until the socket closes', async () => {
+  const onStatus = jest.spyOn(connection, 'onStatus');
+
+  sockets[0].onmessage({data: 'changes'});
+  sockets[0].onclose({code: 1006});
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onStatus.mock.calls).toEqual([[{isLive: true}], [{isLive: false}]]);
+});

@@ -106,6 +106,26 @@ test('an uncertain position offers a retry, which checks in by GPS', async ({
   expect(await company.worker.pullRecords('timeEntry')).toEqual([]);
 });
 
+test('a GPS check-in that is refused because the site moved can be sent as manual', async ({
+  company,
+  openPhone,
+}) => {
+  const site = await addSite(company);
+  const phone = await openPhone(company.worker);
+  await phone.setDeviceState({isOnline: false});
+  await phone.tapButton('Check-in');
+  await phone.tapButton(/^North gate/);
+  await phone.tapButton('Check in and clock in');
+  await company.supervisor.saveRecord('site', {...site, lat: site.lat + 1});
+  await phone.setDeviceState({isOnline: true});
+
+  await phone.tapButton(/Send it as chosen from list$/);
+
+  await expect
+    .poll(() => company.worker.pullRecords('checkIn'))
+    .toMatchObject([{method: 'manual'}]);
+});
+
 test('with the camera denied, a site chosen from the list is stored as manual', async ({
   company,
   openPhone,

@@ -8,6 +8,11 @@ function checkInAt(session, site, inAt, outAt) {
   return session.saveRecord('checkIn', checkIn);
 }
 
+/** A virtualized list positions its rows, so their order in the document says nothing. */
+async function getRowOffset(phone, name) {
+  return (await phone.getControl('checkbox', name).boundingBox()).y;
+}
+
 test('a supervisor creates a site from typed coordinates, prints its poster and replaces the code', async ({
   company,
   openPhone,
@@ -103,7 +108,10 @@ test('a new guest and a colleague are counted in an offline roll call, whose res
   await phone.tapButton('Start roll call');
   await phone.getControl('checkbox', /^Geir Solem/).click();
 
-  await expect(phone.page.getByRole('checkbox').first()).toHaveText(/Kari/);
+  await expect(phone.getControl('heading', 'Accounted for')).toBeVisible();
+  expect(await getRowOffset(phone, /^Kari/)).toBeLessThan(
+    await getRowOffset(phone, /^Geir/),
+  );
 
   await phone.tapButton('Add a person not listed');
   await phone.fillField('Name', 'Lorry driver');

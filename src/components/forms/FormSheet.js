@@ -16,8 +16,11 @@ export function FormSheet({
 }) {
   const [isVisible, setIsVisible] = useState(true);
   const submitValues = async values => {
-    await onSubmit(values);
-    setIsVisible(false);
+    // The button can still be tapped while the sheet slides out.
+    if (isVisible) {
+      await onSubmit(values);
+      setIsVisible(false);
+    }
   };
   return (
     <Form onSubmit={submitValues} {...formProps}>

@@ -40,13 +40,15 @@ export function validateDeparture({inAt}, outAt, now) {
   }
 }
 
-/** Formats a stay as `06:58–15:30`. A time on another day than `date` is shown with its date. */
-export function formatStay({inAt, outAt}, date, {formatDate}) {
+/** Formats a stay as `06:58–15:30` or `From 06:58`. A time on another day than `date` has its date. */
+export function formatStay({inAt, outAt}, date, {t, format: {formatDate}}) {
   const formatInstant = instant =>
     getOsloDate(instant) === date
       ? getOsloTime(instant)
       : `${formatDate(getOsloDate(instant), 'short')} ${getOsloTime(instant)}`;
-  return `${formatInstant(inAt)}–${outAt ? formatInstant(outAt) : ''}`;
+  return outAt
+    ? `${formatInstant(inAt)}–${formatInstant(outAt)}`
+    : t('sites.stay.from', {time: formatInstant(inAt)});
 }
 
 /**

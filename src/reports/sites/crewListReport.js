@@ -92,7 +92,7 @@ function createDayBlocks({t, format}, crew) {
  * @returns {Promise<import('../blocks').Report['blocks']>}
  */
 export async function buildCrewListBlocks(context, {site, ...period}) {
-  const {reader, t, format} = context;
+  const {reader, t} = context;
   const project = await reader.getRecord('project', site.projectId);
   const crew = await readCrew(reader, {siteId: site.id, ...period});
   const siteFields = createSiteFields(t, site, project);
@@ -102,7 +102,7 @@ export async function buildCrewListBlocks(context, {site, ...period}) {
   const isOneDay = period.firstDate === period.lastDate;
   const describePresence = ({stays, dates}) =>
     isOneDay
-      ? stays.map(stay => formatStay(stay, dates[0], format)).join('\n')
+      ? stays.map(stay => formatStay(stay, dates[0], context)).join('\n')
       : t('sites.crew.dayCount', {count: dates.length});
   const workers = crew.filter(member => member.kind !== 'visitor');
   const visitors = crew.filter(member => member.kind === 'visitor');

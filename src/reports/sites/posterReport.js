@@ -3,7 +3,8 @@ import {formatSiteCode} from '@domain/qrCodes';
 import {createI18n, LANGUAGE_NAMES} from '@translations/i18n';
 import {createFieldList, createNotice, createQrCode} from '../blocks';
 
-const CODE_WIDTH_MM = 150;
+// Leaves room on the page for a site name of three lines.
+const CODE_WIDTH_MM = 128;
 
 /**
  * An A4 poster for the gate. Its instruction is in every language of the app.

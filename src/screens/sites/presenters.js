@@ -40,7 +40,7 @@ function useGuestDescription(guest) {
 
 function useCheckInDescription(checkIn) {
   const {t} = useTranslation();
-  const times = formatStay(checkIn, useToday(), useFormat());
+  const times = formatStay(checkIn, useToday(), {t, format: useFormat()});
   const site = useRecord('site', checkIn.siteId);
   const person = useStayQuery(checkIn).currentData?.person;
   return {

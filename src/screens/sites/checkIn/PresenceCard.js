@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
@@ -7,10 +8,15 @@ import {Banner} from '@components/feedback/Banner';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {toTimestamp} from '@domain/calendar';
 import {isOverlong} from '@domain/sites/checkIns';
+import {useHasRole} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useNow} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
-import {useClockOutQuery, useOpenCheckInQuery} from '@redux/sites/queries';
+import {
+  useClockOutQuery,
+  useOpenCheckInQuery,
+  useOpenStaysQuery,
+} from '@redux/sites/queries';
 import {useRunningEntryQuery} from '@redux/time/queries';
 import {SITE_ROUTES} from '../routes';
 import {CheckOutButton} from './CheckOutButton';
@@ -27,12 +33,28 @@ function useCheckOutReason(checkIn) {
   return hasClockedOut && !runningEntry ? 'clockedOut' : null;
 }
 
+function HeadcountButton({siteId}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: stays} = useOpenStaysQuery(siteId);
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="account-group-outline"
+      label={t('sites.now.headcount', {headcount: stays?.length})}
+      onPress={() => navigation.navigate(SITE_ROUTES.detail, {siteId})}
+    />
+  );
+}
+
 function OpenCheckInCard({checkIn, hasCheckOut}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatRelativeDateTime} = useFormat();
   const site = useRecord('site', checkIn.siteId);
   const reason = useCheckOutReason(checkIn);
+  const isSupervisor = useHasRole('supervisor');
   return (
     <Card>
       <ListRow
@@ -64,6 +86,7 @@ function OpenCheckInCard({checkIn, hasCheckOut}) {
           variant={reason ? 'primary' : 'secondary'}
         />
       )}
+      {isSupervisor && <HeadcountButton siteId={checkIn.siteId} />}
     </Card>
   );
 }

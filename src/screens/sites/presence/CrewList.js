@@ -28,7 +28,7 @@ function CrewRow({member, date}) {
   const lastStay = stays.at(-1);
   const isIncomplete = missingFields.length > 0;
   const details = [
-    stays.map(stay => formatStay(stay, date, format)).join(', '),
+    stays.map(stay => formatStay(stay, date, {t, format})).join(', '),
     kind === 'employee' ? describeMethod(t, lastStay) : employer,
   ];
   return (

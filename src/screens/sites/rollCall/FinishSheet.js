@@ -41,13 +41,7 @@ export function FinishSheet({rollCall, onDismissed}) {
       schema={schema}
       onSubmit={saveResult}
       onClosed={isSaved ? openResult : onDismissed}
-      footer={
-        <SubmitButton
-          icon="check"
-          label={t('sites.rollCall.save')}
-          disabled={isSaved}
-        />
-      }>
+      footer={<SubmitButton icon="check" label={t('sites.rollCall.save')} />}>
       <Banner
         tone={tone}
         icon={icon}

@@ -5,15 +5,20 @@ import {getOsloTime} from '@domain/calendar';
 import {CallableRow} from '../presence/CallableRow';
 import {useArrivalText} from '../presence/stayTexts';
 
-/** A person in a roll call. Other props go to `ListRow`. */
+/**
+ * A person in a roll call. Other props go to `ListRow`. With `onPress` a tick changes only the icon,
+ * so that the rows below keep their position.
+ */
 export function RollCallRow({person, ...rowProps}) {
   const {t} = useTranslation();
   const {name, employer, inAt, accountedAt} = person;
   const arrivalText = useArrivalText(inAt);
-  const statusText = accountedAt
-    ? t('sites.rollCall.accountedAt', {time: getOsloTime(accountedAt)})
-    : arrivalText;
-  const missingIcon = rowProps.onPress ? 'circle-outline' : 'alert-circle';
+  const isResult = !rowProps.onPress;
+  const statusText =
+    isResult && accountedAt
+      ? t('sites.rollCall.accountedAt', {time: getOsloTime(accountedAt)})
+      : arrivalText;
+  const missingIcon = isResult ? 'alert-circle' : 'circle-outline';
   return (
     <CallableRow person={person}>
       <ListRow
