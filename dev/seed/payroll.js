@@ -1,4 +1,4 @@
-import {addMonths, getMonth} from '@domain/calendar';
+import {addDays, addMonths, getMonth, toInstant} from '@domain/calendar';
 
 const WAGE_TYPE_NUMBERS = {
   ordinaryHours: '2001',
@@ -27,11 +27,15 @@ export async function seedPayroll({people: {ingrid, per}, today}) {
     'wageType',
     Object.entries(WAGE_TYPE_NUMBERS).map(([kind, number]) => ({kind, number})),
   );
-  await ingrid.saveRecord('payrollExport', {
-    from: firstDate,
-    to: lastDate,
-    format: 'tripletex',
-  });
+  await ingrid.saveRecord(
+    'payrollExport',
+    {
+      from: firstDate,
+      to: lastDate,
+      format: 'tripletex',
+    },
+    {modifiedAt: toInstant(addDays(lastDate, 4), '09:40')},
+  );
   await ingrid.saveRecord('trip', {
     userId: per.user.id,
     date: lastDate,

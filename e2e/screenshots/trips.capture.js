@@ -21,6 +21,7 @@ test('trip form and list', async ({seed, openPhone}) => {
   await captureScreen(phone, 'trips-form-calculation');
   await phone.tapOption(t('trips.overnight'));
   await phone.pickDate(t('trips.return'), addDays(seed.today, 2));
+  await captureScreen(phone, 'trips-form-dates');
   await phone.tapButton(t('trips.submit'));
   await captureScreen(phone, 'trips-form-error');
   await phone.pickOption(t('trips.lodging'), /^Hotel/);

@@ -15,22 +15,30 @@ export function ExportTotals({selection, summary}) {
   const {totals, employees} = summary;
   const isDifference = isDifferenceFile(selection, summary);
   const options = {signDisplay: isDifference ? 'exceptZero' : 'auto'};
-  const parts = [
-    {label: t('payroll.employees'), value: String(employees.length)},
-    {
-      label: t('payroll.overtime'),
-      value: formatHours(totals.overtimeHours, options),
-    },
-    hasWageTypes(selection) && {
-      label: t('trips.title'),
-      value: formatKroner(totals.allowanceNok),
-    },
-  ];
+  const employeeCount = {
+    label: t('payroll.employees'),
+    value: String(employees.length),
+  };
+  const allowance = {
+    label: t('trips.title'),
+    value: formatKroner(totals.allowanceNok),
+  };
+  const overtime = {
+    label: t('payroll.overtime'),
+    value: formatHours(totals.overtimeHours, options),
+  };
+  if (totals.workedHours === 0 && totals.allowanceNok !== 0) {
+    return <TotalCard {...allowance} parts={[employeeCount]} />;
+  }
   return (
     <TotalCard
       label={t(isDifference ? 'payroll.changedHours' : 'payroll.approvedHours')}
       value={formatHours(totals.workedHours, options)}
-      parts={parts.filter(Boolean)}
+      parts={[
+        employeeCount,
+        overtime,
+        ...(hasWageTypes(selection) ? [allowance] : []),
+      ]}
     />
   );
 }

@@ -39,7 +39,7 @@ function EmployeeRow({user, totals}) {
 
 function SummarySections(props) {
   const {t} = useTranslation();
-  const {selection, summary, onChange} = props;
+  const {selection, summary} = props;
   const {rowCount, overlappingExports, totals} = summary;
   const isDifference = isDifferenceFile(selection, summary);
   return (
@@ -48,13 +48,7 @@ function SummarySections(props) {
       {rowCount === 0 && isDifference && (
         <Banner tone="success" message={t('payroll.everythingExported')} />
       )}
-      {overlappingExports.length > 0 && (
-        <OverlapCard
-          selection={selection}
-          overlappingExports={overlappingExports}
-          onChange={onChange}
-        />
-      )}
+      {overlappingExports.length > 0 && <OverlapCard {...props} />}
       <ExportWarnings {...props} />
       {rowCount > 0 && hasWageTypes(selection) && (
         <WageTypeTotals lines={totals.lines} />

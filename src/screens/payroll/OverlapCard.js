@@ -9,7 +9,8 @@ import {usePayrollFormat} from './usePayrollFormat';
 const MAX_LISTED_EXPORT_COUNT = 3;
 
 /** Names the earlier exports of the selected dates, and chooses whether the file repeats them. */
-export function OverlapCard({selection, overlappingExports, onChange}) {
+export function OverlapCard({selection, summary, onChange}) {
+  const {overlappingExports, rowCount} = summary;
   const {t} = useTranslation();
   const {formatPayrollPeriod, formatRelativeDateTime} = usePayrollFormat();
   const descriptions = overlappingExports
@@ -43,9 +44,11 @@ export function OverlapCard({selection, overlappingExports, onChange}) {
           onChange={scope => onChange({scope})}
         />
       )}
-      <AppText variant="caption" color="muted">
-        {t(`payroll.scopeHints.${hasChoice ? selection.scope : 'all'}`)}
-      </AppText>
+      {rowCount > 0 && (
+        <AppText variant="caption" color="muted">
+          {t(`payroll.scopeHints.${hasChoice ? selection.scope : 'all'}`)}
+        </AppText>
+      )}
     </Card>
   );
 }

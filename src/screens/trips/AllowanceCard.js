@@ -1,40 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
-import {Banner} from '@components/feedback/Banner';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
-import {sumTotalNok} from '@domain/trips/allowance';
+import {
+  MILEAGE_RATE_FIELDS,
+  PER_DIEM_RATE_FIELDS,
+  sumTotalNok,
+} from '@domain/trips/allowance';
 import {getPerDiemBasis, getYear} from '@domain/trips/trips';
-import {useHasRole} from '@hooks/useCurrentUser';
 import {useStyles} from '@providers/ThemeProvider';
-import {TRIP_ROUTES} from './routes';
+import {MissingRates} from './MissingRates';
 import {useTripFormat} from './useTripFormat';
-
-function MissingRates({year}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const isAdmin = useHasRole('admin');
-  return (
-    <>
-      <Banner tone="warning" message={t('errors.rates_not_set')} />
-      {isAdmin ? (
-        <Button
-          variant="text"
-          icon="plus"
-          label={t('rates.addForYear', {year})}
-          onPress={() => navigation.navigate(TRIP_ROUTES.rateTable, {year})}
-        />
-      ) : (
-        <AppText variant="caption" color="muted">
-          {t('trips.missingRatesHint', {year})}
-        </AppText>
-      )}
-    </>
-  );
-}
 
 function LineRow({label, calculation, amount}) {
   return (
@@ -48,6 +25,19 @@ function LineRow({label, calculation, amount}) {
       <AppText variant="strong">{amount}</AppText>
     </Row>
   );
+}
+
+/** It renders nothing for a single line, which is its own subtotal. */
+function Subtotal({label, kroner, lines}) {
+  const {formatAmount} = useTripFormat();
+  return lines.length > 1 ? (
+    <Row accessible>
+      <AppText variant="caption" color="muted" isFlexible>
+        {label}
+      </AppText>
+      <AppText variant="captionStrong">{formatAmount(kroner)}</AppText>
+    </Row>
+  ) : null;
 }
 
 function Calculation({trip}) {
@@ -77,17 +67,20 @@ function Calculation({trip}) {
         />
       )}
       <Stack gap="xs" style={styles.totals}>
-        {[
-          [t('trips.mileageTotal'), trip.mileageNok],
-          [t('trips.perDiemTotal'), trip.perDiemNok],
-        ].map(([label, kroner]) => (
-          <Row key={label} accessible>
-            <AppText variant="caption" color="muted" isFlexible>
-              {label}
-            </AppText>
-            <AppText variant="captionStrong">{formatAmount(kroner)}</AppText>
-          </Row>
-        ))}
+        <Subtotal
+          label={t('trips.mileageTotal')}
+          kroner={trip.mileageNok}
+          lines={trip.allowanceLines.filter(
+            ({kind}) => kind in MILEAGE_RATE_FIELDS,
+          )}
+        />
+        <Subtotal
+          label={t('trips.perDiemTotal')}
+          kroner={trip.perDiemNok}
+          lines={trip.allowanceLines.filter(
+            ({kind}) => kind in PER_DIEM_RATE_FIELDS,
+          )}
+        />
         <Row accessible wraps style={styles.total}>
           <AppText variant="heading">{t('common.total')}</AppText>
           <AppText variant="figure">

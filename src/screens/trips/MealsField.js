@@ -75,9 +75,11 @@ export function MealsField({date, dayCount}) {
     : [{dayIndexes, title: dayCount > 1 ? t('trips.everyDay') : ''}];
   return (
     <FieldFrame field={field} label={t('trips.providedMeals')}>
-      {rows.map(row => (
-        <MealRow key={row.title} field={field} dayCount={dayCount} {...row} />
-      ))}
+      <Stack>
+        {rows.map(row => (
+          <MealRow key={row.title} field={field} dayCount={dayCount} {...row} />
+        ))}
+      </Stack>
       {dayCount > 1 && !showsEachDay && (
         <Button
           variant="text"

@@ -5,12 +5,15 @@ import {DateField} from '@components/forms/DateField';
 import {SelectField} from '@components/forms/SelectField';
 import {TimeField} from '@components/forms/TimeField';
 import {Columns} from '@components/layout/Stack';
+import {addDays} from '@domain/calendar';
 import {getEndDate, LODGINGS} from '@domain/trips/trips';
+import {useSuggestedValue} from '@hooks/useSuggestedValue';
 
 /** @param {{preview: import('@domain/trips/trips').Trip | null}} props */
 export function TripTimeFields({preview}) {
   const {t} = useTranslation();
   const {values} = useFormikContext();
+  useSuggestedValue('endDate', addDays(values.date, 1));
   const startField = <TimeField name="startTime" label={t('trips.start')} />;
   const endField = <TimeField name="endTime" label={t('trips.end')} />;
   if (!values.overnight) {
