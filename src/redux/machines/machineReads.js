@@ -13,6 +13,7 @@ import {
   listLastChecks,
   listUnreleasedFailures,
 } from '@storage/machines/checkRows';
+import {findLatestReading} from '@storage/machines/readingRows';
 import {groupBy} from '@utils/collections';
 
 /** @typedef {import('@storage/RecordReader').RecordReader} RecordReader */
@@ -24,9 +25,6 @@ import {groupBy} from '@utils/collections';
  * @property {string[]} failedRunIds The checks that keep the machine out of service.
  * @property {ReturnType<typeof getMachineStatus>} status
  */
-
-// A reading is optional, so this many of the latest records are searched for one.
-const READING_SEARCH_COUNT = 30;
 
 /**
  * @param {RecordReader} reader
@@ -103,19 +101,12 @@ export async function listMachinesWithDueChecks(reader, {userId, today}) {
 }
 
 /** Resolves to the machine's last reading, or 0 if it has none. */
-export async function readHoursMeter(reader, machine) {
-  const query = {
-    parentId: machine.id,
-    isDescending: true,
-    limit: READING_SEARCH_COUNT,
-  };
-  const runs = await reader.listRecords({...query, entity: 'checklistRun'});
-  const records = await reader.listRecords({...query, entity: 'maintenance'});
+export async function readHoursMeter({database}, machine) {
+  const findLatest = (entity, field) =>
+    findLatestReading(database, {machineId: machine.id, entity, field});
   return getHoursMeter(machine, {
-    run: runs.find(
-      run => run.status === 'submitted' && Number.isFinite(run.hoursMeter),
-    ),
-    maintenance: records.find(record => Number.isFinite(record.hoursAt)),
+    run: await findLatest('checklistRun', 'hoursMeter'),
+    maintenance: await findLatest('maintenance', 'hoursAt'),
   });
 }
 
