@@ -40,6 +40,8 @@ export const MIGRATIONS = [
      WHERE user_id IS NOT NULL`,
     `CREATE INDEX records_by_parent_kind ON records (entity, parent_id, kind, sort_key, id)
      WHERE parent_id IS NOT NULL`,
+    `CREATE INDEX records_by_parent_status ON records (entity, parent_id, status, sort_key, id)
+     WHERE parent_id IS NOT NULL`,
     `CREATE INDEX records_with_amount_by_parent ON records (entity, parent_id, status, id)
      WHERE parent_id IS NOT NULL AND amount <> 0`,
     "CREATE INDEX records_unsynced ON records (entity, id) WHERE sync_state <> 'synced'",

@@ -166,3 +166,24 @@ test.each(['ec 220', 'vh48213', 'VH 48213', 'Gravemaskin', 'koparka'])(
     ).toHaveLength(1);
   },
 );
+
+test('the check history of one machine does not scan the checks of the others', async () => {
+  const {database, reader} = phone.workspace;
+  const queryRows = jest.spyOn(database, 'queryRows');
+  await reader.readPage({
+    entity: 'checklistRun',
+    parentId: MACHINE.id,
+    status: 'submitted',
+    isDescending: true,
+  });
+  const [sql, parameters] = queryRows.mock.lastCall;
+
+  const plan = await database.queryRows(
+    `EXPLAIN QUERY PLAN ${sql}`,
+    parameters,
+  );
+
+  expect(plan).toMatchObject([
+    {detail: expect.stringContaining('parent_id=? AND status=?')},
+  ]);
+});
