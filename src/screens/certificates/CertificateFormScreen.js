@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {EmployeeField} from '@components/forms/EmployeeField';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
@@ -15,6 +14,7 @@ import {useToday} from '@hooks/useNow';
 import {useToast} from '@providers/ToastProvider';
 import {saveRecord} from '@redux/records';
 import {createId} from '@utils/ids';
+import {CertificateBoundary} from './CertificateBoundary';
 import {CertificateFields} from './CertificateFields';
 import {useHolder} from './certificatePresenter';
 
@@ -67,7 +67,7 @@ export function CertificateFormScreen({route}) {
   }
   const title = t(isRenewal ? 'certificates.renewTitle' : 'certificates.edit');
   return (
-    <RecordBoundary entity="certificate" id={certificateId} title={title}>
+    <CertificateBoundary>
       {certificate => (
         <CertificateForm
           title={title}
@@ -80,6 +80,6 @@ export function CertificateFormScreen({route}) {
           <CertificateFields isRenewal={isRenewal} />
         </CertificateForm>
       )}
-    </RecordBoundary>
+    </CertificateBoundary>
   );
 }

@@ -32,7 +32,7 @@ export function CertificateRow({certificate, holderName}) {
       }
       title={certificate.name}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={
+      badges={
         <>
           <ValidityBadge certificate={certificate} />
           <SyncStateBadge record={certificate} />

@@ -4,7 +4,6 @@ import {Button} from '@components/buttons/Button';
 import {IconButton} from '@components/buttons/IconButton';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
-import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
 import {Row} from '@components/layout/Stack';
@@ -14,6 +13,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useHasMediaQuery} from '@redux/media';
 import {AlertPermissionBanner} from './AlertPermissionBanner';
+import {CertificateBoundary} from './CertificateBoundary';
 import {CertificateCard} from './CertificateCard';
 import {CertificateFacts} from './CertificateFacts';
 import {CERTIFICATE_ROUTES} from './routes';
@@ -96,14 +96,10 @@ function CertificateDetail({certificate}) {
   );
 }
 
-export function CertificateScreen({route}) {
-  const {t} = useTranslation();
+export function CertificateScreen() {
   return (
-    <RecordBoundary
-      entity="certificate"
-      id={route.params.certificateId}
-      title={t('certificates.certificate')}>
+    <CertificateBoundary>
       {certificate => <CertificateDetail certificate={certificate} />}
-    </RecordBoundary>
+    </CertificateBoundary>
   );
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
 import {Row, Stack} from '@components/layout/Stack';
@@ -14,6 +13,7 @@ import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {CardPhoto} from './CardPhoto';
+import {CertificateBoundary} from './CertificateBoundary';
 import {CertificateFacts} from './CertificateFacts';
 import {useHolder, useValidityText} from './certificatePresenter';
 import {VALIDITY_APPEARANCES} from './ValidityBadge';
@@ -80,15 +80,11 @@ function Presentation({certificate}) {
 }
 
 /** Fills the screen with one certificate and offers no action, so that the phone can be handed over. */
-export function PresentationScreen({route}) {
-  const {t} = useTranslation();
+export function PresentationScreen() {
   return (
-    <RecordBoundary
-      entity="certificate"
-      id={route.params.certificateId}
-      title={t('certificates.certificate')}>
+    <CertificateBoundary>
       {certificate => <Presentation certificate={certificate} />}
-    </RecordBoundary>
+    </CertificateBoundary>
   );
 }
 

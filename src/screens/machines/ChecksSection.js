@@ -47,7 +47,7 @@ function ScheduledChecks({checks, onStart}) {
                 })
               : t('machines.checks.neverDone')
           }
-          trailing={<CheckStatusBadge check={check} />}
+          badges={<CheckStatusBadge check={check} />}
           onPress={() => onStart(check.templateId)}
         />
       ))}

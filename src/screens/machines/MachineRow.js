@@ -26,7 +26,7 @@ export function MachineRow({machine, ...rowProps}) {
       }
       title={machine.name}
       subtitle={describeMachine(t, machine)}
-      trailing={
+      badges={
         <>
           <MachineStatusBadge status={status} />
           <SyncStateBadge record={machine} />

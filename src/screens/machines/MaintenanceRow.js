@@ -22,8 +22,8 @@ export function MaintenanceRow({maintenance}) {
       leading={<AccentIcon {...MAINTENANCE_APPEARANCES[maintenance.kind]} />}
       title={maintenance.description}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={
-        maintenance.syncState === 'synced' ? undefined : (
+      badges={
+        maintenance.syncState !== 'synced' && (
           <SyncStateBadge record={maintenance} />
         )
       }

@@ -24,7 +24,7 @@ function DueCheckRow({item: machine}) {
     <MachineRow
       machine={machine}
       subtitle={t(`machines.checks.${dueCheck.kind}.start`)}
-      trailing={<CheckStatusBadge check={dueCheck} />}
+      badges={<CheckStatusBadge check={dueCheck} />}
       onPress={() => startCheck(dueCheck.templateId)}
     />
   );
@@ -36,9 +36,7 @@ function DueServiceRow({item: machine}) {
     <MachineRow
       machine={machine}
       subtitle={label}
-      trailing={
-        <StatusBadge tone={color} icon="wrench-outline" label={value} />
-      }
+      badges={<StatusBadge tone={color} icon="wrench-outline" label={value} />}
     />
   );
 }
