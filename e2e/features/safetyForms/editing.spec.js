@@ -24,7 +24,7 @@ test('a half-filled safety round with photos survives the app being killed', asy
 
   await phone.restartApp();
   await openSection(phone, 'meetings');
-  await phone.tapButton(/You have not finished/);
+  await phone.tapButton(/Safety round.*Continue/);
 
   await expect(phone.page.locator('img[src^="data:image/jpeg"]')).toHaveCount(
     2,
@@ -145,6 +145,27 @@ test('saving from a step without a project shows the project field and its error
   await phone.tapButton('Signatures');
 
   await expect(phone.getText('Choose a project.')).toBeInViewport();
+});
+
+test('a form says that an edit is unsaved until it is saved', async ({
+  company,
+  openPhone,
+}) => {
+  await company.worker.saveRecord(
+    'safetyForm',
+    buildAnalysis(company, [company.worker]),
+  );
+  const phone = await openPhone(company.worker);
+  await phone.tapButton(/Deep trench/);
+  await phone.tapButton('Edit');
+  await phone.fillField('What is the job?', 'Shallow trench');
+  await phone.goBack();
+
+  await phone.tapButton(/only on this phone.*Continue/);
+  await phone.tapButton('Save');
+
+  await expect(phone.getText('Shallow trench')).toBeVisible();
+  await expect(phone.getText('Continue')).toBeHidden();
 });
 
 test('a field worker holds a startup meeting from the default agenda', async ({

@@ -13,8 +13,8 @@ import {capitalizeText} from '@translations/formatters';
 import {KIND_ICONS, KINDS_BY_SECTION} from './kinds';
 import {FormCard} from './list/FormCard';
 import {KindSheet} from './list/KindSheet';
-import {UnsavedFormBanner} from './list/UnsavedFormBanner';
 import {SAFETY_FORM_ROUTES} from './routes';
+import {UnsavedWorkBanners} from './UnsavedWorkBanners';
 
 const FILTERS = ['all', 'draft', 'final'];
 
@@ -69,13 +69,7 @@ export function SafetyFormsSection({section}) {
               value={filter}
               onChange={setFilter}
             />
-            {creatableKinds.map(kind => (
-              <UnsavedFormBanner
-                key={kind}
-                kind={kind}
-                onPress={() => openEditor(kind)}
-              />
-            ))}
+            <UnsavedWorkBanners isIncluded={({kind}) => kinds.includes(kind)} />
           </>
         }
         empty={

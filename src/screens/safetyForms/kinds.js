@@ -10,7 +10,3 @@ export const KINDS_BY_SECTION = {
   sja: ['sja'],
   meetings: ['safetyRound', 'hseMeeting', 'startupMeeting'],
 };
-
-export function getNewFormDraftKey(kind) {
-  return `safetyForm/new-${kind}`;
-}

@@ -15,6 +15,7 @@ import {usePullToRefresh} from '@hooks/usePullToRefresh';
 import {ROUTES} from '@navigation/routes';
 import {useParticipantsQuery} from '@redux/safetyForms/queries';
 import {SAFETY_FORM_ROUTES} from '../routes';
+import {UnsavedWorkBanners} from '../UnsavedWorkBanners';
 import {ContentView} from './ContentView';
 import {DetailFooter} from './DetailFooter';
 import {ParticipantSignatureSheet} from './ParticipantSignatureSheet';
@@ -73,6 +74,7 @@ function FormDetail({form, section, navigation}) {
                 onPress={() => navigation.navigate(ROUTES.sync)}
               />
             )}
+            <UnsavedWorkBanners isIncluded={({id}) => id === form.id} />
             {section === 'content' ? (
               <ContentView form={form} />
             ) : (

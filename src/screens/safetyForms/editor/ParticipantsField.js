@@ -5,8 +5,8 @@ import {IconButton} from '@components/buttons/IconButton';
 import {Avatar} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {FieldFrame, useFormField} from '@components/forms/FieldFrame';
-import {Select} from '@components/inputs/Select';
-import {useRecordsById, useRecordsQuery} from '@redux/records';
+import {EmployeeSelect} from '@components/inputs/EmployeeSelect';
+import {useRecordsById} from '@redux/records';
 import {ExternalParticipantSheet} from './ExternalParticipantSheet';
 
 function ParticipantRow({name, employer, onRemove}) {
@@ -35,26 +35,17 @@ export function ParticipantsField() {
   const employees = useFormField('participantIds');
   const externals = useFormField('externalParticipants');
   const [isAddingExternal, setIsAddingExternal] = useState(false);
-  const {data: activeUsers = []} = useRecordsQuery({
-    entity: 'user',
-    status: 'active',
-  });
   const usersById = useRecordsById('user', employees.value);
   const removeElement = (field, removed) =>
     field.setValue(field.value.filter(element => element !== removed));
   return (
     <FieldFrame field={employees} label={t('safetyForms.participants')}>
-      <Select
+      <EmployeeSelect
         isMultiple
         icon="account-multiple-plus-outline"
         label={t('safetyForms.participants')}
         placeholder={t('safetyForms.addEmployees')}
-        searchPlaceholder={t('common.searchEmployees')}
-        options={activeUsers.map(user => ({
-          value: user.id,
-          label: user.name,
-          description: t(`roles.${user.role}`),
-        }))}
+        valueLabel=""
         value={employees.value}
         onChange={employees.setValue}
       />

@@ -6,6 +6,7 @@ import {useDispatch} from 'react-redux';
 import {FormScreen} from '@components/forms/FormScreen';
 import {FORM_SCHEMA} from '@domain/safetyForms/formValues';
 import {useToast} from '@providers/ToastProvider';
+import {deleteDraft} from '@redux/drafts';
 import {saveForm} from '@redux/safetyForms/formWrites';
 import {SAFETY_FORM_ROUTES} from '../routes';
 import {EditorFooter} from './EditorFooter';
@@ -53,6 +54,8 @@ export function SafetyFormEditor({
   });
   const saveValues = async values => {
     await dispatch(saveForm(values));
+    // The next screen lists unsaved drafts, and would open before FormScreen deletes this one.
+    await dispatch(deleteDraft(draftKey));
     showToast(t('common.saved'));
     navigation.popTo(SAFETY_FORM_ROUTES.detail, {
       formId: values.id,

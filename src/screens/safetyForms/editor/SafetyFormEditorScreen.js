@@ -9,7 +9,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDefaultProjectId} from '@hooks/useDefaultProjectId';
 import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
-import {getNewFormDraftKey} from '../kinds';
+import {getDraftKey} from '@redux/safetyForms/editorDrafts';
 import {SafetyFormEditor} from './SafetyFormEditor';
 
 function NewFormEditor({kind, sourceFormId}) {
@@ -31,11 +31,7 @@ function NewFormEditor({kind, sourceFormId}) {
   return (
     <SafetyFormEditor
       title={t(`safetyForms.newTitles.${kind}`)}
-      draftKey={
-        sourceForm
-          ? `safetyForm/copy-${sourceForm.id}`
-          : getNewFormDraftKey(kind)
-      }
+      draftKey={getDraftKey({kind, sourceFormId})}
       initialValues={sourceForm ? copyAnalysis(values, sourceForm) : values}
     />
   );
@@ -52,7 +48,7 @@ export function SafetyFormEditorScreen({route}) {
       {form => (
         <SafetyFormEditor
           title={t(`safetyForms.kinds.${form.kind}`)}
-          draftKey={`safetyForm/${form.id}`}
+          draftKey={getDraftKey({formId})}
           initialValues={toFormValues(form)}
           initialStepIndex={stepIndex}
         />
