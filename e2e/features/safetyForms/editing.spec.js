@@ -129,9 +129,9 @@ test('going back from a moved step shows the steps in their new order', async ({
   await phone.tapButton('Move up');
   await phone.goBack();
 
-  await expect(phone.page.getByRole('button', {name: /Incomplete/})).toHaveText(
-    [/^1Locate cables/, /^2Dig/],
-  );
+  await expect(
+    phone.page.getByRole('button', {name: /Each step needs/}),
+  ).toHaveText([/^1Locate cables/, /^2Dig/]);
 });
 
 test('saving from a step without a project shows the project field and its error', async ({

@@ -6,7 +6,7 @@ import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
-import {Columns, Row, Stack} from '@components/layout/Stack';
+import {Row, Stack} from '@components/layout/Stack';
 import {SignatureImage} from '@components/media/SignatureImage';
 import {AppText} from '@components/text/AppText';
 import {hasSigned, STATE_TONES} from '@domain/safetyForms/attendance';
@@ -85,9 +85,10 @@ export function ParticipantCard({formId, participant, isEditable, onSign}) {
         />
       )}
       {isEditable && !hasSigned(participant) && (
-        <Columns gap="sm">
+        <Row wraps>
           <Button
             isCompact
+            isFlexible
             variant="secondary"
             label={absenceLabel}
             aria-label={`${absenceLabel}: ${name}`}
@@ -96,6 +97,7 @@ export function ParticipantCard({formId, participant, isEditable, onSign}) {
           {!isAbsent && (
             <Button
               isCompact
+              isFlexible
               variant="secondary"
               icon="draw"
               label={t('safetyForms.sign')}
@@ -103,7 +105,7 @@ export function ParticipantCard({formId, participant, isEditable, onSign}) {
               onPress={onSign}
             />
           )}
-        </Columns>
+        </Row>
       )}
     </Card>
   );

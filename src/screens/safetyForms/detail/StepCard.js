@@ -28,8 +28,8 @@ export function StepCard({step, number}) {
         title={step.task || t('safetyForms.stepNumber', {number})}
       />
       <Stack gap="xs" style={styles.hazard}>
-        <Row>
-          <AppText variant="strong" isFlexible>
+        <Row wraps style={styles.hazardTitle}>
+          <AppText variant="strong">
             {step.hazard || t('safetyForms.hazard')}
           </AppText>
           <RiskBadge score={score} />
@@ -69,5 +69,6 @@ const createStyles = ({colors, radii, spacing}) =>
       borderRadius: radii.input,
       padding: spacing.md,
     },
+    hazardTitle: {justifyContent: 'space-between'},
     measure: {alignItems: 'flex-start'},
   });

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {DateField} from '@components/forms/DateField';
 import {ProjectField} from '@components/forms/ProjectField';
 import {TextField} from '@components/forms/TextField';
-import {Columns} from '@components/layout/Stack';
 import {hasList} from '@domain/safetyForms/form';
 import {AgendaField} from './AgendaField';
 import {FindingsField} from './FindingsField';
@@ -26,10 +25,8 @@ export function OverviewPage({anchor, onOpenPage}) {
         placeholder={t(`safetyForms.titleExamples.${values.kind}`)}
       />
       <ProjectField />
-      <Columns>
-        <DateField name="date" label={t('common.date')} />
-        <TextField name="locationText" label={t('safetyForms.location')} />
-      </Columns>
+      <DateField name="date" label={t('common.date')} />
+      <TextField name="locationText" label={t('safetyForms.location')} />
       <ParticipantsField />
       {hasList(values, 'steps') && (
         <ScrollAnchor isActive={anchor === 'steps'}>

@@ -1,10 +1,15 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
-import {RowGroup} from '@components/cards/RowGroup';
-import {FieldFrame, useFormField} from '@components/forms/FieldFrame';
+import {
+  FieldError,
+  FieldFrame,
+  useFormField,
+} from '@components/forms/FieldFrame';
 import {Select} from '@components/inputs/Select';
-import {AppText} from '@components/text/AppText';
+import {Row, Stack} from '@components/layout/Stack';
+import {Icon} from '@components/text/Icon';
 import {getFormTitle} from '@domain/safetyForms/form';
 import {copyAnalysis} from '@domain/safetyForms/formValues';
 import {translateLines} from '@domain/safetyForms/phrases';
@@ -52,25 +57,28 @@ function EarlierAnalysisSelect() {
   ) : null;
 }
 
-function StepRow({step, number, onPress}) {
+function StepSummaryCard({step, number, onPress}) {
   const {t, i18n} = useTranslation();
+  const score = getRiskScore(step);
+  const errorCode = findStepErrorCode(step);
   return (
-    <ListRow
-      leading={<NumberCircle number={number} />}
-      title={step.task.trim() || t('safetyForms.stepNumber', {number})}
-      subtitle={translateLines(step.hazard, i18n.language)}
-      trailing={
-        <>
-          <RiskBadge score={getRiskScore(step)} />
-          {findStepErrorCode(step) && (
-            <AppText variant="captionStrong" color="danger">
-              {t('safetyForms.incomplete')}
-            </AppText>
-          )}
-        </>
-      }
-      onPress={onPress}
-    />
+    <Card onPress={onPress}>
+      <Stack gap="sm">
+        <ListRow
+          isFlush
+          leading={<NumberCircle number={number} />}
+          title={step.task.trim() || t('safetyForms.stepNumber', {number})}
+          subtitle={translateLines(step.hazard, i18n.language)}
+          trailing={<Icon name="chevron-right" color="muted" />}
+        />
+        {score > 0 && (
+          <Row>
+            <RiskBadge score={score} />
+          </Row>
+        )}
+        {errorCode && <FieldError message={t(`errors.${errorCode}`)} />}
+      </Stack>
+    </Card>
   );
 }
 
@@ -86,16 +94,16 @@ export function StepsField({onOpenStep}) {
       {isEmpty ? (
         <EarlierAnalysisSelect />
       ) : (
-        <RowGroup>
+        <Stack gap="sm">
           {field.value.map((step, index) => (
-            <StepRow
+            <StepSummaryCard
               key={index}
               step={step}
               number={index + 1}
               onPress={() => onOpenStep(index)}
             />
           ))}
-        </RowGroup>
+        </Stack>
       )}
     </FieldFrame>
   );
