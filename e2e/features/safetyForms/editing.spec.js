@@ -168,6 +168,36 @@ test('a form says that an edit is unsaved until it is saved', async ({
   await expect(phone.getText('Continue')).toBeHidden();
 });
 
+test('a missing measure is added to a copy from the message about it', async ({
+  company,
+  openPhone,
+}) => {
+  const {worker} = company;
+  const steps = [
+    {task: 'Dig', hazard: 'Collapse', probability: 4, consequence: 5},
+  ];
+  await worker.saveRecord(
+    'safetyForm',
+    buildAnalysis(company, [worker], {steps}),
+  );
+  const phone = await openPhone(worker);
+  await phone.tapButton(/Deep trench/);
+  await phone.tapButton('Copy to a new SJA');
+  await phone.pickOption('Project', /100/);
+  await phone.tapButton('Save');
+
+  await phone.tapButton(/Measure required.*Open step 1/);
+  await phone.fillField('Measures', 'Trench box');
+  await phone.tapButton('Signatures');
+
+  await expect
+    .poll(() => worker.pullRecords('safetyForm'))
+    .toMatchObject([
+      {steps: [{measures: ''}]},
+      {steps: [{measures: 'Trench box'}]},
+    ]);
+});
+
 test('a field worker holds a startup meeting from the default agenda', async ({
   company,
   openPhone,

@@ -2,13 +2,10 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
-import {
-  FieldError,
-  FieldFrame,
-  useFormField,
-} from '@components/forms/FieldFrame';
+import {FieldFrame, useFormField} from '@components/forms/FieldFrame';
 import {Select} from '@components/inputs/Select';
 import {Row, Stack} from '@components/layout/Stack';
+import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {getFormTitle} from '@domain/safetyForms/form';
 import {copyAnalysis} from '@domain/safetyForms/formValues';
@@ -59,7 +56,6 @@ function EarlierAnalysisSelect() {
 
 function StepSummaryCard({step, number, onPress}) {
   const {t, i18n} = useTranslation();
-  const score = getRiskScore(step);
   const errorCode = findStepErrorCode(step);
   return (
     <Card onPress={onPress}>
@@ -71,12 +67,14 @@ function StepSummaryCard({step, number, onPress}) {
           subtitle={translateLines(step.hazard, i18n.language)}
           trailing={<Icon name="chevron-right" color="muted" />}
         />
-        {score > 0 && (
-          <Row>
-            <RiskBadge score={score} />
-          </Row>
-        )}
-        {errorCode && <FieldError message={t(`errors.${errorCode}`)} />}
+        <Row wraps>
+          <RiskBadge score={getRiskScore(step)} />
+          {errorCode && (
+            <AppText variant="captionStrong" color="danger">
+              {t(`errors.${errorCode}`)}
+            </AppText>
+          )}
+        </Row>
       </Stack>
     </Card>
   );
