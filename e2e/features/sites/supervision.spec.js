@@ -77,7 +77,7 @@ test('a supervisor closes a flagged check-in at the time of the clock-out', asyn
   const phone = await openPhone(company.supervisor);
 
   await phone.tapButton(/1 check-in is over 16 hours old/);
-  await phone.tapButton(/^Kari Nordmann.*16 h\+/);
+  await phone.tapButton(/^Kari Nordmann.*Over 16 hours/);
   await phone.tapButton('Check out');
   await expect(phone.getControl('textbox', 'Time')).toHaveValue('15:30');
   await phone.tapButton('Check out');

@@ -34,7 +34,7 @@ function createSiteFields(t, site, project) {
 function createWorkerTable({t, format}, workers, describePresence) {
   return createTable({
     columns: [
-      t('common.name'),
+      t('sites.fields.name'),
       ...PERSON_FIELDS.map(field => t(`sites.fields.${field}`)),
       t('sites.onSite'),
     ],
@@ -53,7 +53,7 @@ function createVisitorBlocks(t, visitors, describePresence) {
     createHeading(t('sites.crew.visitors')),
     createTable({
       columns: [
-        t('common.name'),
+        t('sites.fields.name'),
         t('sites.fields.employer'),
         t('sites.onSite'),
       ],

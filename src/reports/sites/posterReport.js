@@ -3,7 +3,7 @@ import {formatSiteCode} from '@domain/qrCodes';
 import {createI18n, LANGUAGE_NAMES} from '@translations/i18n';
 import {createFieldList, createNotice, createQrCode} from '../blocks';
 
-// Leaves room on the page for a site name of three lines.
+// Leaves room on the page for a site name that wraps.
 const CODE_WIDTH_MM = 128;
 
 /**

@@ -50,7 +50,7 @@ export async function buildRollCallReport(context, rollCall) {
       createParagraph(note, t('sites.rollCall.note')),
       createTable({
         columns: [
-          t('common.name'),
+          t('sites.fields.name'),
           t('sites.fields.phone'),
           t('sites.stay.in'),
           t('common.status'),

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '@components/buttons/Button';
 import {SITE_ROUTES} from './routes';
 
@@ -18,5 +19,8 @@ export function ScanButton(buttonProps) {
 }
 
 export function ScanAction() {
-  return <ScanButton isCompact variant="secondary" />;
+  return <ScanButton isCompact variant="secondary" style={styles.action} />;
 }
+
+// The label stays on one line in half of a 320 dp screen.
+const styles = StyleSheet.create({action: {paddingHorizontal: 0}});

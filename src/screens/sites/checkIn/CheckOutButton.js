@@ -7,7 +7,6 @@ import {DateField} from '@components/forms/DateField';
 import {SubmitButton} from '@components/forms/Form';
 import {FormSheet} from '@components/forms/FormSheet';
 import {TimeField} from '@components/forms/TimeField';
-import {Columns} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {getOsloDate, getOsloTime, toInstant} from '@domain/calendar';
 import {isOverlong} from '@domain/sites/checkIns';
@@ -44,10 +43,8 @@ function DepartureSheet({checkIn, onSubmit, onClosed}) {
           time: formatRelativeDateTime(checkIn.inAt),
         })}
       </AppText>
-      <Columns>
-        <DateField name="date" label={t('common.date')} />
-        <TimeField name="time" label={t('sites.checkOut.time')} />
-      </Columns>
+      <DateField name="date" label={t('common.date')} />
+      <TimeField name="time" label={t('sites.checkOut.time')} />
     </FormSheet>
   );
 }

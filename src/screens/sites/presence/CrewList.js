@@ -9,8 +9,6 @@ import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {ScreenFooter} from '@components/layout/ScreenFooter';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {VirtualList} from '@components/lists/VirtualList';
-import {AppText} from '@components/text/AppText';
-import {Icon} from '@components/text/Icon';
 import {formatStay} from '@domain/sites/checkIns';
 import {listMissingSiteFields} from '@domain/sites/crew';
 import {useFormat} from '@hooks/useFormat';
@@ -19,6 +17,7 @@ import {useCrewQuery} from '@redux/sites/queries';
 import {buildCrewListReport} from '@reports/sites/crewListReport';
 import {SITE_ROUTES} from '../routes';
 import {describeMethod, describeMissingFields} from './stayTexts';
+import {SubtitleWarning} from './SubtitleWarning';
 
 function CrewRow({member, date}) {
   const {t} = useTranslation();
@@ -26,7 +25,6 @@ function CrewRow({member, date}) {
   const format = useFormat();
   const {kind, name, employer, stays, missingFields} = member;
   const lastStay = stays.at(-1);
-  const isIncomplete = missingFields.length > 0;
   const details = [
     stays.map(stay => formatStay(stay, date, {t, format})).join(', '),
     kind === 'employee' ? describeMethod(t, lastStay) : employer,
@@ -38,15 +36,13 @@ function CrewRow({member, date}) {
       subtitle={
         <>
           {details.filter(Boolean).join(' · ')}
-          {isIncomplete && (
-            <AppText variant="captionStrong" color="warning">
-              {`\n${describeMissingFields(t, missingFields)}`}
-            </AppText>
+          {missingFields.length > 0 && (
+            <SubtitleWarning
+              icon="alert-outline"
+              text={describeMissingFields(t, missingFields)}
+            />
           )}
         </>
-      }
-      trailing={
-        isIncomplete ? <Icon name="alert-outline" color="warning" /> : undefined
       }
       onPress={() =>
         navigation.navigate(SITE_ROUTES.stay, {checkInId: lastStay.id})

@@ -34,7 +34,7 @@ export function GuestFields() {
       />
       <TextField
         name="name"
-        label={t('common.name')}
+        label={t('sites.fields.name')}
         autoCapitalize="words"
         autoCorrect={false}
       />

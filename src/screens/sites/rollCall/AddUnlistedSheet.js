@@ -49,7 +49,7 @@ export function AddUnlistedSheet({rollCall, onAdd, onClosed}) {
         <>
           <TextField
             name="name"
-            label={t('common.name')}
+            label={t('sites.fields.name')}
             autoCapitalize="words"
             autoCorrect={false}
           />
