@@ -15,7 +15,8 @@ CREATE INDEX ON record_metadata (company_id, sync_version);
 CREATE TABLE version_counters (
     company_id uuid PRIMARY KEY,
     version bigint NOT NULL,
-    entity_versions jsonb NOT NULL
+    entity_versions jsonb NOT NULL,
+    gaps jsonb
 );
 
 CREATE TABLE mutation_results (

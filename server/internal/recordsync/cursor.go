@@ -12,7 +12,8 @@ import (
 // cursor is a client's position in the company's changes. A pull reads the window of versions
 // (Since, Until] one entity at a time. A record that changes meanwhile moves into the next window.
 type cursor struct {
-	Role access.Role `json:"role"`
+	Role  access.Role `json:"role"`
+	Epoch int64       `json:"epoch,omitempty"`
 	// Since is the version up to which the client has everything.
 	Since int64 `json:"since"`
 	// Until, Entity and After are set while a window spans pages:
@@ -22,16 +23,21 @@ type cursor struct {
 	After  int64  `json:"after,omitempty"`
 }
 
-func decodeCursor(encoded string, actor access.Actor) (cursor, error) {
+// decodeCursor reports a restore before a role change, because only after a restore
+// does the client send back the records that the server lacks.
+func decodeCursor(encoded string, actor access.Actor, counter *versionCounter) (cursor, error) {
 	if encoded == "" {
-		return cursor{Role: actor.Role}, nil
+		return cursor{Role: actor.Role, Epoch: counter.getEpoch()}, nil
 	}
 	var position cursor
 	decoded, err := base64.RawURLEncoding.DecodeString(encoded)
-	if err != nil || json.Unmarshal(decoded, &position) != nil {
+	switch {
+	case err != nil || json.Unmarshal(decoded, &position) != nil:
 		return cursor{}, apperror.NewMalformed("since", "since is not a cursor that this server issued")
-	}
-	if position.Role != actor.Role {
+	case position.Epoch != counter.getEpoch() || counter.isLost(max(position.Since, position.Until)):
+		return cursor{}, apperror.New(http.StatusGone, "cursor_invalidated", "since",
+			"since was issued before the database was restored from a backup")
+	case position.Role != actor.Role:
 		return cursor{}, apperror.New(http.StatusGone, "role_changed", "since",
 			"since was issued for role %q, and the caller now has role %q", position.Role, actor.Role)
 	}

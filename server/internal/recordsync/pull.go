@@ -29,15 +29,15 @@ type Page struct {
 
 // Pull returns the next page of changes that actor may read. The empty cursor starts from the beginning.
 func (e *Engine) Pull(ctx context.Context, actor access.Actor, encodedCursor string) (Page, error) {
-	position, err := decodeCursor(encodedCursor, actor)
-	if err != nil {
-		return Page{}, err
-	}
 	page := Page{Changes: map[string]Changes{}}
-	err = e.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+	err := e.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		counter := versionCounter{CompanyID: actor.CompanyID}
 		if err := db.Take(&counter).Error; err != nil {
 			return fmt.Errorf("read version counter of company %s: %w", actor.CompanyID, err)
+		}
+		position, err := decodeCursor(encodedCursor, actor, &counter)
+		if err != nil {
+			return err
 		}
 		position.Until = cmp.Or(position.Until, counter.Version)
 		reader := pageReader{engine: e, db: db, actor: actor, counter: counter, changes: page.Changes}

@@ -40,6 +40,7 @@ func (e *Engine) Push(ctx context.Context, actor access.Actor, request PushReque
 	var records map[recordKey]Record
 	err = e.RunTransaction(ctx, actor, func(tx *Tx) error {
 		tx.writer = actor.UserID + "/" + request.DeviceID
+		tx.clearLostBaseVersions(mutations)
 		if err := tx.applyOnce(mutations); err != nil {
 			return err
 		}

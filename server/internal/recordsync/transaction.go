@@ -19,6 +19,8 @@ type versionCounter struct {
 	Version   int64
 	// EntityVersions holds the latest version of each entity, so that a pull skips unchanged tables.
 	EntityVersions map[string]int64 `gorm:"serializer:json"`
+	// Gaps holds one element for each restore, oldest first.
+	Gaps []versionGap `gorm:"serializer:json"`
 }
 
 // Tx is a writing transaction. It holds the lock on the company's version counter,
