@@ -36,6 +36,7 @@ func TestCreateUserNamesTheCauseOfARefusal(t *testing.T) {
 		"employee_number_taken": {"employeeNumber": "1"},
 		"invalid_email":         {"email": "kari at example.com"},
 		"invalid_value":         {"role": "owner"},
+		"invalid_birth_date":    {"birthDate": "2030-01-01"},
 		"password_too_short":    {"password": "1234567"},
 		"password_too_long":     {"password": strings.Repeat("ø", 37)},
 	} {

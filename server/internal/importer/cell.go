@@ -20,7 +20,6 @@ const (
 	// minHoursPerDay refuses a time such as 7:30 that has lost its format and reads 0.3125.
 	minHoursPerDay = 1
 	maxHoursPerDay = 24
-	minBirthYear   = 1900
 )
 
 var (
@@ -29,10 +28,10 @@ var (
 	// textMarkerPattern matches '007 and ="007", with which exports keep a spreadsheet from seeing a number.
 	textMarkerPattern = regexp.MustCompile(`^'(.+)$|^="(.*)"$`)
 	scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
-	hoursPattern      = regexp.MustCompile(`^(?:(\d+(?:[.,]\d+)?)|(\d+):([0-5]\d)(?::00)?) ?(?i:t|timer|h|hours)?$`)
-	midnightPattern   = regexp.MustCompile(`[T ]00[:.]00([:.]00)?Z?$`)
-	// Day and month around a slash are left out: their order depends on who saved the file.
-	dateLayouts = []string{"2.1.2006", "2.1.06", "2006-1-2", "2006/1/2", "02012006", "020106", "20060102"}
+	// formattedIntegerPattern matches 1 012, 1,012 and 1012,00.
+	formattedIntegerPattern = regexp.MustCompile(`^([1-9]\d{0,2}(?:[ ,.]\d{3})+|\d+)(?:[.,]00?)?$`)
+	subprojectPattern       = regexp.MustCompile(`^\d+(\.\d+)+$`)
+	hoursPattern            = regexp.MustCompile(`^(?:(\d+(?:[.,]\d+)?)|(\d+):([0-5]\d)(?::00)?) ?(?i:t|timer|h|hours)?$`)
 )
 
 // normalizeWord reduces a heading or a choice to its lower-case letters and digits.
@@ -69,7 +68,7 @@ func parseEmail(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 	return address.Address, ""
 }
 
-// parseIdentifier keeps the leading zeros and spaces of a number format, but not its separators.
+// parseIdentifier keeps the leading zeros of a number format, but not its grouping or decimals.
 func parseIdentifier(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 	if cell.Number != nil && cell.Number.Value == math.Trunc(cell.Number.Value) && strings.ContainsAny(cell.Text, ",.") {
 		return strconv.FormatFloat(cell.Number.Value, 'f', -1, 64), ""
@@ -77,7 +76,18 @@ func parseIdentifier(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 	if scientificPattern.MatchString(cell.Text) {
 		return nil, "rounded_number"
 	}
+	if match := formattedIntegerPattern.FindStringSubmatch(cell.Text); match != nil {
+		return normalizeWord(match[1]), ""
+	}
 	return textMarkerPattern.ReplaceAllString(cell.Text, "$1$2"), ""
+}
+
+// parseProjectNumber keeps a point between digits, which numbers a subproject, as in 100.001.
+func parseProjectNumber(cell spreadsheet.Cell, today calendar.Date) (any, string) {
+	if cell.Number == nil && subprojectPattern.MatchString(cell.Text) {
+		return cell.Text, ""
+	}
+	return parseIdentifier(cell, today)
 }
 
 // parseHours accepts 7,5, 7.5 and 7:30. The stored number takes precedence over a rounded display.
@@ -97,28 +107,4 @@ func parseHours(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 		return nil, "invalid_hours_per_day"
 	}
 	return hours, ""
-}
-
-// parseBirthDate takes a two-digit year to be the latest one that is not in the future.
-func parseBirthDate(cell spreadsheet.Cell, today calendar.Date) (any, string) {
-	text := strings.ReplaceAll(midnightPattern.ReplaceAllString(cell.Text, ""), " ", "")
-	// A format that displays only digits, such as 010190, pads a number and is not a date format.
-	if _, err := strconv.Atoi(text); err != nil && cell.Number != nil {
-		if date, err := cell.Number.ToTime(); err == nil {
-			text = date.Format(time.DateOnly)
-		}
-	}
-	for _, layout := range dateLayouts {
-		date, err := time.Parse(layout, text)
-		if err != nil {
-			continue
-		}
-		if hasShortYear := !strings.Contains(layout, "2006"); hasShortYear && date.After(today.ToTime()) {
-			date = date.AddDate(-100, 0, 0)
-		}
-		if date.Year() >= minBirthYear && date.Before(today.ToTime()) {
-			return date.Format(time.DateOnly), ""
-		}
-	}
-	return nil, "invalid_birth_date"
 }

@@ -110,6 +110,30 @@ func TestBirthDateSpellings(t *testing.T) {
 	}
 }
 
+func TestSlashDateIsAcceptedInItsOnlyPossibleOrder(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewCompany(t).Admin
+	for _, text := range []string{"31/01/1965", "1/31/1965"} {
+		assert.Equal(t, "1965-01-31", previewValues(t, admin, "Navn;E-post;Født\nÅse;ase@example.com;"+text)["birthDate"], text)
+	}
+}
+
+func TestEmployeeNumberLosesItsNumberFormat(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewCompany(t).Admin
+	for _, text := range []string{"1\u00a0012", "1,012", "1.012", "1012.0", "1 012,00", "'1012"} {
+		assert.Equal(t, "1012", previewValues(t, admin, "Navn;E-post;Ansattnr\nÅse;ase@example.com;"+text)["employeeNumber"], text)
+	}
+}
+
+func TestProjectNumberKeepsItsPoint(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewCompany(t).Admin
+	for text, expected := range map[string]string{"100.001": "100.001", "100.0": "100.0", "1 001": "1001", "007": "007"} {
+		assert.Equal(t, expected, getReport(admin, "project/preview", "Nr;Navn\n"+text+";Fjøs").Rows[0].Values["number"])
+	}
+}
+
 func TestAmbiguousOrDamagedValuesAreRefused(t *testing.T) {
 	t.Parallel()
 	admin := apitest.NewCompany(t).Admin

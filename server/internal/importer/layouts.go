@@ -80,7 +80,7 @@ var projectLayout = &layout{
 	defaults:   fields{"status": "active"},
 	listStored: listStoredRecords[project.Project],
 	columns: []column{
-		{field: "number", isRequired: true, parseCell: parseIdentifier,
+		{field: "number", isRequired: true, parseCell: parseProjectNumber,
 			headings: strings.Fields("prosjektnr prosjektnummer prosjektkode projectnumber projectno projectcode nummer number nr no")},
 		{field: "name", isRequired: true, parseCell: parseText,
 			headings: strings.Fields("prosjektnavn projectname navn name prosjekt project")},
