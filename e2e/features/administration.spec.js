@@ -124,7 +124,9 @@ test('company details are checked on the phone and saved offline', async ({
   await phone.tapButton('Save');
   await expect(phone.getText(/not a valid organisation number/)).toBeVisible();
   await phone.fillField('Organisation number', '981 566 378');
+  await phone.tapButton(/^Working-time limits/);
   await phone.tapOption(/^Union agreement/);
+  await phone.goBack();
   await phone.tapButton('Save');
   await phone.setDeviceState({isOnline: true});
 

@@ -96,6 +96,15 @@ test('employees and their import', async ({seed, openPhone}) => {
   await phone.goBack();
   await phone.tapButton(/^Anne-Margrethe/);
   await captureScreen(phone, 'user');
+  await phone.tapTab(t('certificates.title'));
+  await captureScreen(phone, 'user-certificates');
+  await phone.tapTab(t('users.profile'));
   await phone.tapButton(t('common.edit'));
   await captureScreen(phone, 'user-form');
+  await phone.goBack();
+  await phone.tapButton(new RegExp(t('users.disable')));
+  await captureScreen(phone, 'user-disable');
+  await phone.tapButton(t('users.disable'));
+  await phone.getText(t('users.disabledHint')).waitFor();
+  await captureScreen(phone, 'user-disabled');
 });

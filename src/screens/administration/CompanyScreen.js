@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import * as yup from 'yup';
+import {AccentIcon} from '@components/cards/AccentIcon';
+import {ListRow} from '@components/cards/ListRow';
+import {RowGroup} from '@components/cards/RowGroup';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
-import {ChoiceField} from '@components/forms/ChoiceField';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
 import {TextField} from '@components/forms/TextField';
@@ -11,6 +13,7 @@ import {requiredText} from '@domain/validation';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useToast} from '@providers/ToastProvider';
 import {saveRecord} from '@redux/records';
+import {TIME_ROUTES} from '@screens/time/routes';
 
 const schema = yup.object({
   name: requiredText,
@@ -34,9 +37,13 @@ export function CompanyScreen({navigation}) {
         <FormScreen
           title={t('company.title')}
           draftKey={`company/${company.id}`}
-          initialValues={company}
+          initialValues={{
+            name: company.name,
+            orgNumber: company.orgNumber,
+            version: company.version,
+          }}
           schema={schema}
-          onSubmit={saveCompany}
+          onSubmit={values => saveCompany({...company, ...values})}
           footer={<SubmitButton icon="check" label={t('common.save')} />}>
           <TextField
             name="name"
@@ -49,15 +56,14 @@ export function CompanyScreen({navigation}) {
             hint={t('company.orgNumberHint')}
             inputMode="numeric"
           />
-          <ChoiceField
-            name="workingTimeLimits"
-            label={t('company.limits')}
-            hint={t('company.limitsHint')}
-            options={['statutory', 'unionAgreement'].map(value => ({
-              value,
-              label: t(`company.limitChoices.${value}`),
-            }))}
-          />
+          <RowGroup>
+            <ListRow
+              leading={<AccentIcon icon="scale-balance" accent="hours" />}
+              title={t('limits.title')}
+              subtitle={t(`limits.sets.${company.workingTimeLimits}`)}
+              onPress={() => navigation.navigate(TIME_ROUTES.limits)}
+            />
+          </RowGroup>
         </FormScreen>
       )}
     </RecordBoundary>

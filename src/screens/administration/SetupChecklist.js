@@ -15,6 +15,7 @@ import {getTabDestination, TAB_ROUTES} from '@navigation/routes';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useSetupProgressQuery} from '@redux/administration/setup';
 import {saveRecord} from '@redux/records';
+import {CHECKLIST_ROUTES} from '@screens/checklists/routes';
 import {PROJECT_ROUTES} from '@screens/projects/routes';
 import {SITE_ROUTES} from '@screens/sites/routes';
 import {ADMINISTRATION_ROUTES} from './routes';
@@ -36,7 +37,7 @@ const STEPS = [
     entity: 'checklistTemplate',
     icon: 'clipboard-check-outline',
     accent: 'checklists',
-    destination: getTabDestination(TAB_ROUTES.safety, {section: 'checklists'}),
+    destination: [CHECKLIST_ROUTES.library],
   },
   {
     entity: 'machine',

@@ -12,10 +12,7 @@ function useCompanyDescription(company) {
   return {
     title: t('company.title'),
     subtitle: company.name,
-    details: [
-      company.orgNumber,
-      t(`company.limitChoices.${company.workingTimeLimits}`),
-    ],
+    details: [company.orgNumber, t(`limits.sets.${company.workingTimeLimits}`)],
   };
 }
 

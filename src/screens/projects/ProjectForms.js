@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/feedback/EmptyState';
-import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
+import {FilterChips} from '@components/inputs/FilterChips';
 import {RecordList} from '@components/lists/RecordList';
 import {ChecklistRunRow} from '@screens/checklists/ChecklistRunRow';
 import {SafetyFormRow} from '@screens/safetyForms/SafetyFormRow';
@@ -31,7 +31,7 @@ export function ProjectForms({project}) {
       query={{entity, projectId: project.id, isDescending: true}}
       renderItem={renderItem}
       header={
-        <ChoiceGroup
+        <FilterChips
           label={t('projects.sections.forms')}
           options={Object.keys(LISTS).map(value => ({
             value,

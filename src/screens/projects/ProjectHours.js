@@ -16,14 +16,14 @@ import {useProjectHoursQuery} from '@redux/projects/projectHours';
 import {capitalizeText, formatDuration} from '@translations/formatters';
 import {HoursShareRow} from './HoursShareRow';
 
-function listShares({workedMin, jobTotals, userTotals}) {
+function listShares({jobTotals, userTotals}) {
   const toShares = (entity, totals) =>
     totals.map(total => ({
       id: `${entity}/${total.id}`,
       entity,
       recordId: total.id,
       workedMin: total.workedMin,
-      fraction: total.workedMin / workedMin,
+      fraction: total.workedMin / totals[0].workedMin,
     }));
   const hasJobs = jobTotals.some(total => total.id);
   return [
@@ -60,6 +60,7 @@ export function ProjectHours({project}) {
             label={capitalizeText(formatDate(month.firstDate, 'monthYear'))}
             previousLabel={t('projects.previousMonth')}
             nextLabel={t('projects.nextMonth')}
+            isLast={month.lastDate >= today}
             onMove={monthCount =>
               setMonth(getMonth(addMonths(month.firstDate, monthCount)))
             }
