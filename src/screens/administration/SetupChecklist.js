@@ -61,7 +61,7 @@ function StepRow({step, isDone}) {
       leading={<AccentIcon icon={step.icon} accent={step.accent} />}
       title={t(`setup.steps.${step.entity}`)}
       subtitle={!isDone && t(`setup.hints.${step.entity}`)}
-      trailing={
+      badges={
         isDone ? (
           <StatusBadge tone="success" icon="check" label={t('common.done')} />
         ) : undefined

@@ -79,7 +79,7 @@ export function UsersScreen({navigation}) {
           role: t(`roles.${user.role}`),
           number: user.employeeNumber,
         })}
-        trailing={pendingUser && <InvitationBadge pendingUser={pendingUser} />}
+        badges={pendingUser && <InvitationBadge pendingUser={pendingUser} />}
         onPress={() =>
           navigation.navigate(ADMINISTRATION_ROUTES.user, {userId: user.id})
         }

@@ -3,17 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
-import {PeriodStepper} from '@components/inputs/PeriodStepper';
+import {MonthStepper} from '@components/inputs/MonthStepper';
 import {Row} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {Figure} from '@components/text/Figure';
-import {addMonths, getMonth} from '@domain/calendar';
+import {getMonth} from '@domain/calendar';
 import {isArchivedDate} from '@domain/retention';
-import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {useArchiveQuery} from '@redux/archive';
 import {useProjectHoursQuery} from '@redux/projects/projectHours';
-import {capitalizeText, formatDuration} from '@translations/formatters';
+import {formatDuration} from '@translations/formatters';
 import {HoursShareRow} from './HoursShareRow';
 
 function listShares({jobTotals, userTotals}) {
@@ -35,7 +34,6 @@ function listShares({jobTotals, userTotals}) {
 /** One month's hours on a project, by job and by employee. */
 export function ProjectHours({project}) {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
   const today = useToday();
   const [month, setMonth] = useState(() => getMonth(today));
   const isArchived = isArchivedDate(month.firstDate, today);
@@ -56,14 +54,10 @@ export function ProjectHours({project}) {
       getSectionTitle={share => t(`projects.hoursBy.${share.entity}`)}
       header={
         <Card>
-          <PeriodStepper
-            label={capitalizeText(formatDate(month.firstDate, 'monthYear'))}
-            previousLabel={t('projects.previousMonth')}
-            nextLabel={t('projects.nextMonth')}
+          <MonthStepper
+            date={month.firstDate}
             isLast={month.lastDate >= today}
-            onMove={monthCount =>
-              setMonth(getMonth(addMonths(month.firstDate, monthCount)))
-            }
+            onChange={date => setMonth(getMonth(date))}
           />
           {hours && (
             <Row wraps>

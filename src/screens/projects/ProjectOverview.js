@@ -20,7 +20,7 @@ export function ProjectOverview({project, onOpenSection}) {
   const renderJob = job => (
     <ListRow
       title={job.title}
-      trailing={
+      badges={
         <SyncStateBadge
           record={job}
           fallback={

@@ -14,6 +14,7 @@ import {useProjectHoursQuery} from '@redux/projects/projectHours';
 import {useRecordSummaryQuery} from '@redux/records';
 import {formatDuration} from '@translations/formatters';
 import {PROJECT_APPEARANCE, PROJECT_STATUS_APPEARANCES} from './appearances';
+import {ProjectSites} from './ProjectSites';
 
 export function ProjectSummary({project, onOpenSection}) {
   const {t} = useTranslation();
@@ -35,7 +36,7 @@ export function ProjectSummary({project, onOpenSection}) {
           leading={<AccentIcon {...PROJECT_APPEARANCE} />}
           title={t('projects.numbered', {number: project.number})}
           subtitle={project.address}
-          trailing={
+          badges={
             <SyncStateBadge
               record={project}
               fallback={
@@ -66,6 +67,7 @@ export function ProjectSummary({project, onOpenSection}) {
           />
         </Card>
       </Columns>
+      <ProjectSites project={project} />
     </>
   );
 }

@@ -8,7 +8,6 @@ import {SearchInput} from '@components/inputs/SearchInput';
 import {Screen} from '@components/layout/Screen';
 import {UnderlineTabs} from '@components/layout/UnderlineTabs';
 import {RecordList} from '@components/lists/RecordList';
-import {Icon} from '@components/text/Icon';
 import {getProjectLabel, PROJECT_STATUSES} from '@domain/projects';
 import {ListActions} from '@screens/administration/ListActions';
 import {PROJECT_APPEARANCE} from './appearances';
@@ -24,11 +23,8 @@ export function ProjectsScreen({navigation}) {
       leading={<AccentIcon {...PROJECT_APPEARANCE} />}
       title={getProjectLabel(project)}
       subtitle={project.address}
-      trailing={
-        <SyncStateBadge
-          record={project}
-          fallback={<Icon name="chevron-right" color="muted" />}
-        />
+      badges={
+        project.syncState !== 'synced' && <SyncStateBadge record={project} />
       }
       onPress={() =>
         navigation.navigate(PROJECT_ROUTES.detail, {projectId: project.id})
