@@ -39,14 +39,14 @@ export function FormTitleRow({form, ...rowProps}) {
   );
 }
 
-/** Opens the form. `trailing` defaults to its status. */
-export function SafetyFormRow({form, trailing}) {
+/** Opens the form. `badges` defaults to its status. */
+export function SafetyFormRow({form, badges}) {
   const navigation = useNavigation();
   return (
     <FormTitleRow
       form={form}
-      trailing={
-        trailing ?? (
+      badges={
+        badges ?? (
           <SyncStateBadge
             record={form}
             fallback={<FormStatusBadge form={form} />}
@@ -65,7 +65,7 @@ export function AwaitingSignatureRow({item}) {
   return (
     <SafetyFormRow
       form={item}
-      trailing={
+      badges={
         <StatusBadge tone="info" icon="draw" label={t('safetyForms.sign')} />
       }
     />

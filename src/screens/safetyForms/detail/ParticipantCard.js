@@ -70,7 +70,7 @@ export function ParticipantCard({formId, participant, isEditable, onSign}) {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={employer}
-        trailing={
+        badges={
           <StatusBadge
             tone={STATE_TONES[state]}
             icon={STATE_ICONS[state]}
