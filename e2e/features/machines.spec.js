@@ -238,3 +238,30 @@ test('a service sets the hours meter and counts down to the next one', async ({
     .poll(() => company.admin.pullRecords('maintenance'))
     .toMatchObject([{hoursAt: 4250, nextServiceHours: 4750}]);
 });
+
+test('a supervisor corrects a mistyped reading by editing the machine', async ({
+  company,
+  openPhone,
+}) => {
+  const machine = await saveMachine(company, {
+    hoursMeter: 4218,
+    hoursMeterAt: '2026-01-01T00:00:00Z',
+  });
+  await company.worker.saveRecord('maintenance', {
+    machineId: machine.id,
+    date: '2026-02-01',
+    description: 'Greased',
+    hoursAt: 42180,
+  });
+  const phone = await openPhone(company.supervisor);
+  await openCard(phone);
+  await expect(phone.getText('42,180 h')).toBeVisible();
+
+  await phone.tapButton('Edit machine');
+  await phone.fillField('Hours meter', '4218');
+  await phone.tapButton('Save');
+  await expect(phone.getText('4,218 h')).toBeVisible();
+
+  await expect(phone.getText('Pending sync')).toBeHidden();
+  await expect(phone.getText('4,218 h')).toBeVisible();
+});

@@ -13,7 +13,8 @@ import {
 import {useSuggestedValue} from '@hooks/useSuggestedValue';
 import {useOperatorClassOptions} from './useOperatorClassOptions';
 
-export function CertificateFields({isRenewal}) {
+/** `outdatedPhotoKey` is the photo of the card that a renewal replaces. */
+export function CertificateFields({outdatedPhotoKey}) {
   const {t} = useTranslation();
   const {values, setValues} = useFormikContext();
   const classOptions = useOperatorClassOptions();
@@ -67,7 +68,10 @@ export function CertificateFields({isRenewal}) {
       <PhotoField
         name="photoKey"
         label={t('certificates.photo')}
-        hint={isRenewal && t('certificates.renewalPhotoHint')}
+        hint={
+          values.photoKey === outdatedPhotoKey &&
+          t('certificates.renewalPhotoHint')
+        }
       />
       <TextField
         name="issuer"

@@ -77,7 +77,9 @@ export function CertificateFormScreen({route}) {
               ? toRenewalFormValues(certificate, today)
               : toCertificateFormValues(certificate)
           }>
-          <CertificateFields isRenewal={isRenewal} />
+          <CertificateFields
+            outdatedPhotoKey={isRenewal ? certificate.photoKey : undefined}
+          />
         </CertificateForm>
       )}
     </CertificateBoundary>
