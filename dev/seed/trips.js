@@ -1,4 +1,5 @@
 import {addDays, listDates} from '@domain/calendar';
+import {getYear} from '@domain/trips/trips';
 import {isWorkingDay} from '@domain/workingDays';
 
 const HITRA = {
@@ -64,8 +65,24 @@ const TRIPS = [
   ['ola', 20, SUPPLIER, 'approved'],
 ];
 
+/** Copies the latest preloaded rates to each later year, so that the seed works on any date. */
+async function extendRateTables(admin, today) {
+  const tables = await admin.pullRecords('rateTable');
+  const [{id, version, ...latest}] = tables.sort(
+    (first, second) => second.year - first.year,
+  );
+  await admin.saveRecords(
+    'rateTable',
+    Array.from({length: getYear(today) - latest.year}, (_, index) => ({
+      ...latest,
+      year: latest.year + index + 1,
+    })),
+  );
+}
+
 /** @param {import('./index').Seed} seed */
 export async function seedTrips({people, projects, today}) {
+  await extendRateTables(people.ingrid, today);
   const workingDays = listDates(addDays(today, -70), addDays(today, -1)).filter(
     isWorkingDay,
   );
