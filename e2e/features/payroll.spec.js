@@ -68,6 +68,27 @@ test('an entry approved after the export is listed, and exported alone', async (
   ]);
 });
 
+test('hours that are left out can be approved from the export', async ({
+  company,
+  openPhone,
+}) => {
+  await company.worker.saveRecord(
+    'timeEntry',
+    buildEntry(company, {date: '2026-03-03', status: 'submitted'}),
+  );
+  const phone = await openPhone(company.admin);
+  await openPayroll(phone, MARCH);
+
+  await phone.tapButton(/^Left out until approved/);
+  await phone.tapButton(/^Kari Nordmann/);
+  await phone.tapButton('Approve');
+  await phone.goBack();
+
+  await expect(phone.getText('Everything is approved')).toBeVisible();
+  await phone.goBack();
+  await expect(phone.getText('16.00 h')).toBeVisible();
+});
+
 test('exporting a period in full again asks first', async ({
   company,
   openPhone,

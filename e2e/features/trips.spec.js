@@ -45,6 +45,23 @@ test('a trip in a year without rates is blocked and kept as a draft', async ({
     .toMatchObject([{date: '2024-06-03', km: 100, status: 'draft'}]);
 });
 
+test('a trip saved as a draft is submitted later', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone(company.worker);
+  await fillNewTrip(phone);
+  await phone.pickDate('Date', MONDAY);
+  await phone.tapButton('Save as draft');
+  await phone.tapButton(/Orkanger – Hitra.*550\.00.*Draft/);
+
+  await phone.tapButton('Submit trip');
+
+  await expect
+    .poll(() => company.worker.pullRecords('trip'))
+    .toMatchObject([{status: 'submitted'}]);
+});
+
 test('a rejected trip is corrected from Home, and then approved', async ({
   company,
   openPhone,

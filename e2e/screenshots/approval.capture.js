@@ -54,7 +54,7 @@ test('corrections', async ({seed, openPhone}) => {
   await captureReport(phone, 'timesheet', await shareReport(phone));
   await phone.setDeviceState({isOnline: false});
   for (let monthCount = 0; monthCount < 14; monthCount++) {
-    await phone.tapButton(t('timesheet.previousMonth'));
+    await phone.tapButton(t('common.previousMonth'));
   }
   await captureScreen(phone, 'approval-timesheet-offline');
   await phone.goBack();

@@ -52,7 +52,7 @@ test('trip approval', async ({seed, openPhone}) => {
   await phone.openTile(t('trips.title'));
   await phone.tapTab(t('trips.everyone'));
   await captureScreen(phone, 'trips-everyone');
-  await phone.tapButton(t('trips.nextMonth'));
+  await phone.tapButton(t('common.nextMonth'));
   await captureScreen(phone, 'trips-empty');
   await phone.tapButton(new RegExp(t('trips.approvalTitle')));
   await captureScreen(phone, 'trips-approval');
@@ -68,4 +68,14 @@ test('trip rates', async ({company, openPhone}) => {
   await captureScreen(phone, 'trips-rate-tables');
   await phone.tapButton(phone.t('rates.addYear'));
   await captureScreen(phone, 'trips-rate-table');
+  await phone.setDeviceState({isOnline: false});
+  await phone.tapButton(phone.t('common.save'));
+  await phone.getControl('heading', phone.t('rates.title')).waitFor();
+  await phone.goBack();
+  await fillNewTrip(phone);
+  await phone.tapButton(phone.t('trips.saveDraft'));
+  await captureScreen(phone, 'trips-pending');
+  await phone.goBack();
+  await phone.openTile(phone.t('sync.title'));
+  await captureScreen(phone, 'trips-sync-items');
 });

@@ -17,9 +17,10 @@ import (
 	"feltvern.no/server/internal/calendar"
 )
 
+const firstMonday calendar.Date = "2026-03-30"
+
 const (
-	firstMonday calendar.Date = "2026-03-30"
-	dayCount                  = 9
+	dayCount = 9
 	// stepMin is 0.05 hours, so that two decimals hold every sum exactly.
 	stepMin = 3
 )

@@ -1,10 +1,5 @@
 import {defineLocalQuery} from '../queries';
-import {
-  buildPeriodQuery,
-  countReviewableTrips,
-  listRateTables,
-  listRecentTrips,
-} from './tripReads';
+import {buildPeriodQuery, listRateTables, listRecentTrips} from './tripReads';
 
 export const useRateTablesQuery = defineLocalQuery(
   'rateTables',
@@ -16,13 +11,6 @@ export const useRecentTripsQuery = defineLocalQuery(
   'recentTrips',
   ['trip'],
   listRecentTrips,
-);
-
-/** Takes the reviewing user. */
-export const useReviewableTripCountQuery = defineLocalQuery(
-  'reviewableTripCount',
-  ['trip'],
-  countReviewableTrips,
 );
 
 /** Takes `{userId?, firstDate, lastDate}`. Its data is `{status, count, totalAmount}[]`, in øre. */

@@ -1,5 +1,4 @@
 import {addDays} from '@domain/calendar';
-import {canReviewUser} from '@domain/review';
 import {toSearchText} from '@domain/text';
 import {
   findOverlappingTrip,
@@ -7,7 +6,7 @@ import {
   getEndDate,
   MAX_NIGHT_COUNT,
 } from '@domain/trips/trips';
-import {groupBy, sumBy} from '@utils/collections';
+import {groupBy} from '@utils/collections';
 
 const RECENT_TRIP_COUNT = 30;
 const RECENT_ROUTE_COUNT = 6;
@@ -50,17 +49,6 @@ export async function listRecentTrips({reader, userId}) {
   return [...groupBy(trips, trip => toSearchText(formatRoute(trip))).values()]
     .map(([latest]) => latest)
     .slice(0, RECENT_ROUTE_COUNT);
-}
-
-export async function countReviewableTrips({reader}, reviewer) {
-  const groups = await reader.summarizeGroups(
-    {entity: 'trip', status: 'submitted'},
-    ['userId'],
-  );
-  return sumBy(
-    groups.filter(({userId}) => canReviewUser(reviewer, userId)),
-    group => group.count,
-  );
 }
 
 /** Returns the tables, latest year first. */

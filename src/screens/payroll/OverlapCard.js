@@ -3,7 +3,9 @@ import {Card} from '@components/cards/Card';
 import {Banner} from '@components/feedback/Banner';
 import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
 import {AppText} from '@components/text/AppText';
+import {LabelledText} from '@components/text/LabelledText';
 import {areComparable} from '@domain/payroll/exports';
+import {capitalizeText} from '@translations/formatters';
 import {usePayrollFormat} from './usePayrollFormat';
 
 const MAX_LISTED_EXPORT_COUNT = 3;
@@ -13,15 +15,6 @@ export function OverlapCard({selection, summary, onChange}) {
   const {overlappingExports, rowCount} = summary;
   const {t} = useTranslation();
   const {formatPayrollPeriod, formatRelativeDateTime} = usePayrollFormat();
-  const descriptions = overlappingExports
-    .slice(-MAX_LISTED_EXPORT_COUNT)
-    .map(earlier =>
-      [
-        formatPayrollPeriod(earlier),
-        t(`payroll.formats.${earlier.format}`),
-        formatRelativeDateTime(earlier.exportedAt),
-      ].join(' · '),
-    );
   const hasChoice = overlappingExports.some(earlier =>
     areComparable(earlier, selection),
   );
@@ -32,7 +25,13 @@ export function OverlapCard({selection, summary, onChange}) {
         icon="history"
         message={t('payroll.overlap', {count: overlappingExports.length})}
       />
-      <AppText variant="caption">{descriptions.join('\n')}</AppText>
+      {overlappingExports.slice(-MAX_LISTED_EXPORT_COUNT).map(earlier => (
+        <LabelledText
+          key={earlier.id}
+          label={capitalizeText(formatRelativeDateTime(earlier.exportedAt))}
+          value={`${formatPayrollPeriod(earlier)} · ${t(`payroll.formats.${earlier.format}`)}`}
+        />
+      ))}
       {hasChoice && (
         <ChoiceGroup
           label={t('payroll.scope')}

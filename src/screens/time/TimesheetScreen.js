@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {ShareReportButton} from '@components/buttons/ShareReportButton';
 import {EmptyState} from '@components/feedback/EmptyState';
-import {PeriodStepper} from '@components/inputs/PeriodStepper';
+import {MonthStepper} from '@components/inputs/MonthStepper';
 import {Screen} from '@components/layout/Screen';
-import {addMonths, getMonth} from '@domain/calendar';
+import {getMonth} from '@domain/calendar';
 import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
 import {buildTimesheetReport} from '@reports/time/timesheetReport';
-import {capitalizeText} from '@translations/formatters';
 import {EntryTotals} from './EntryTotals';
 import {TimesheetList} from './TimesheetList';
 import {useTimesheet} from './useTimesheet';
@@ -20,7 +18,6 @@ function MonthSummary({timesheet}) {
 
 export function TimesheetScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
   const ownId = useCurrentUser().id;
   const today = useToday();
   const {userId = ownId, date = today} = route.params ?? {};
@@ -43,13 +40,9 @@ export function TimesheetScreen({navigation, route}) {
         isDetailed
         query={query}
         stepper={
-          <PeriodStepper
-            label={capitalizeText(formatDate(date, 'monthYear'))}
-            previousLabel={t('timesheet.previousMonth')}
-            nextLabel={t('timesheet.nextMonth')}
-            onMove={monthCount =>
-              navigation.setParams({date: addMonths(date, monthCount)})
-            }
+          <MonthStepper
+            date={date}
+            onChange={value => navigation.setParams({date: value})}
           />
         }
         Summary={MonthSummary}

@@ -3,15 +3,14 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {Screen} from '@components/layout/Screen';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {RecordList} from '@components/lists/RecordList';
-import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useReviewableTripCountQuery} from '@redux/trips/queries';
+import {useReviewableTripCountQuery} from '@redux/approval/queries';
 import {TripReviewCard} from './TripReviewCard';
 import {useTripReview} from './useTripReview';
 
 export function TripApprovalScreen() {
   const {t} = useTranslation();
   const {approveTrip, openRejection, sheet} = useTripReview();
-  const {data: count} = useReviewableTripCountQuery(useCurrentUser());
+  const {data: count} = useReviewableTripCountQuery();
   return (
     <Screen title={t('trips.approvalTitle')}>
       <RecordList

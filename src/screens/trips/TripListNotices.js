@@ -4,9 +4,9 @@ import {Banner} from '@components/feedback/Banner';
 import {isArchivedDate} from '@domain/retention';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useToday} from '@hooks/useNow';
+import {useReviewableTripCountQuery} from '@redux/approval/queries';
 import {useArchiveQuery} from '@redux/archive';
 import {useRecordsQuery} from '@redux/records';
-import {useReviewableTripCountQuery} from '@redux/trips/queries';
 import {TRIP_ROUTES} from './routes';
 
 /** Points to the trips that the month's list does not show. */
@@ -15,7 +15,7 @@ export function TripListNotices({period}) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const today = useToday();
-  const {data: reviewableCount} = useReviewableTripCountQuery(user);
+  const {data: reviewableCount} = useReviewableTripCountQuery();
   const {data: [earlierDraft] = []} = useRecordsQuery({
     entity: 'trip',
     userId: user.id,

@@ -46,7 +46,7 @@ export function TripReviewCard({trip, onApprove, onReject}) {
           </AppText>
         ) : null}
       </Stack>
-      <Row wraps>
+      <Row wraps gap="md">
         <Figure label={t('trips.distance')} value={formatKm(trip.km)} />
         <Figure
           label={t('trips.perDiem')}

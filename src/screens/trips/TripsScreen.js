@@ -2,16 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
 import {EmptyState} from '@components/feedback/EmptyState';
-import {PeriodStepper} from '@components/inputs/PeriodStepper';
+import {MonthStepper} from '@components/inputs/MonthStepper';
 import {Screen} from '@components/layout/Screen';
 import {UnderlineTabs} from '@components/layout/UnderlineTabs';
 import {RecordList} from '@components/lists/RecordList';
-import {addMonths, getMonth} from '@domain/calendar';
+import {getMonth} from '@domain/calendar';
 import {useCurrentUser, useHasRole} from '@hooks/useCurrentUser';
-import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {buildPeriodQuery} from '@redux/trips/tripReads';
-import {capitalizeText} from '@translations/formatters';
 import {MonthTotals} from './MonthTotals';
 import {TRIP_ROUTES} from './routes';
 import {TripListNotices} from './TripListNotices';
@@ -19,7 +17,6 @@ import {TripRow} from './TripRow';
 
 export function TripsScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {formatDate} = useFormat();
   const user = useCurrentUser();
   const today = useToday();
   const isSupervisor = useHasRole('supervisor');
@@ -30,8 +27,6 @@ export function TripsScreen({navigation, route}) {
     {value: 'mine', label: t('trips.mine')},
     {value: 'everyone', label: t('trips.everyone')},
   ];
-  const moveMonth = monthCount =>
-    navigation.setParams({date: addMonths(month.firstDate, monthCount)});
   return (
     <Screen
       title={t('trips.title')}
@@ -58,11 +53,9 @@ export function TripsScreen({navigation, route}) {
         header={
           <>
             <Card>
-              <PeriodStepper
-                label={capitalizeText(formatDate(month.firstDate, 'monthYear'))}
-                previousLabel={t('trips.previousMonth')}
-                nextLabel={t('trips.nextMonth')}
-                onMove={moveMonth}
+              <MonthStepper
+                date={date}
+                onChange={value => navigation.setParams({date: value})}
               />
             </Card>
             <TripListNotices period={period} />

@@ -6,7 +6,8 @@ import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
 import {hasRole} from '@domain/roles';
 import {listMissingRateYears} from '@domain/trips/rates';
 import {formatRoute} from '@domain/trips/trips';
-import {countReviewableTrips, listRateTables} from '@redux/trips/tripReads';
+import {countReviewableTrips} from '@redux/approval/approvalReads';
+import {listRateTables} from '@redux/trips/tripReads';
 import {TRIP_ROUTES} from './routes';
 
 const MAX_REJECTED_TRIP_COUNT = 20;
@@ -27,7 +28,7 @@ function RejectedTripRow({item: trip}) {
     <TripAttentionRow
       title={formatRoute(trip)}
       subtitle={trip.rejectReason}
-      trailing={<ReviewStatusBadge record={trip} />}
+      badges={<ReviewStatusBadge record={trip} />}
       destination={[TRIP_ROUTES.detail, {tripId: trip.id}]}
     />
   );
@@ -73,8 +74,8 @@ export const TRIP_ATTENTION_SOURCES = [
   {
     name: 'reviewableTrips',
     entities: ['trip'],
-    async listItems(workspace, {user}) {
-      const count = await countReviewableTrips(workspace, user);
+    async listItems(workspace) {
+      const count = await countReviewableTrips(workspace);
       return count > 0 ? [{id: 'all', count}] : [];
     },
     Row: ReviewableTripsRow,
