@@ -4,6 +4,7 @@ import {RowGroup} from '@components/cards/RowGroup';
 import {Banner} from '@components/feedback/Banner';
 import {CheckboxField} from '@components/forms/CheckboxField';
 import {getProjectLabel} from '@domain/projects';
+import {ForecastBanner} from '@screens/time/ForecastBanner';
 import {JobField} from '@screens/time/JobField';
 
 export function canStartClock(clockAction) {
@@ -33,6 +34,9 @@ export function ClockFields({clockAction, project}) {
           hint={getProjectLabel(project)}
         />
       </RowGroup>
+      {startsClock && clockAction === 'start' && (
+        <ForecastBanner isClockingIn />
+      )}
       {startsClock && <JobField />}
     </>
   );

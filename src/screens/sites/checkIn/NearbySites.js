@@ -92,7 +92,7 @@ export function NearbySites({sites, location, onChoose}) {
       renderItem={site => (
         <SiteRow
           site={site}
-          trailing={<Distance site={site} />}
+          badges={<Distance site={site} />}
           onPress={() => onChoose(site)}
         />
       )}

@@ -64,7 +64,7 @@ function OpenCheckInCard({checkIn, hasCheckOut}) {
         subtitle={t('sites.checkIn.since', {
           time: formatRelativeDateTime(checkIn.inAt),
         })}
-        trailing={
+        badges={
           checkIn.syncState === 'synced' ? undefined : (
             <SyncStateBadge record={checkIn} />
           )

@@ -19,7 +19,7 @@ export function PersonOption({person, siteId, isSelected, onPress}) {
   return stays.some(stay => stay.person.id === person.id) ? (
     <ListRow
       {...rowProps}
-      trailing={
+      badges={
         <StatusBadge tone="success" icon="check" label={t('sites.onSite')} />
       }
     />

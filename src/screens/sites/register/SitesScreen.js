@@ -92,7 +92,7 @@ export function SitesScreen({navigation}) {
               />
             }
             renderItem={site => (
-              <SiteRow site={site} trailing={<SiteBadges site={site} />} />
+              <SiteRow site={site} badges={<SiteBadges site={site} />} />
             )}
             empty={
               section === 'active' ? (

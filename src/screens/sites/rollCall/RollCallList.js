@@ -22,7 +22,7 @@ function ResultRow({rollCall}) {
       leading={<AccentIcon icon="bullhorn-outline" accent="sites" />}
       title={capitalizeText(formatRelativeDate(getOsloDate(startedAt)))}
       subtitle={`${getOsloTime(startedAt)} · ${t('sites.people.count', {count: people.length})}`}
-      trailing={
+      badges={
         <>
           <StatusBadge {...describeOutcome(t, rollCall)} />
           <SyncStateBadge record={rollCall} />
