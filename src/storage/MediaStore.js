@@ -79,7 +79,7 @@ export class MediaStore {
     const sizeBytes = await this.files.getSize(this.getPath(key));
     await this.database.executeBatch([
       [
-        'INSERT OR REPLACE INTO media_files VALUES (?, ?, ?, ?)',
+        'INSERT OR REPLACE INTO media_files (key, size_bytes, is_uploaded, used_at) VALUES (?, ?, ?, ?)',
         [key, sizeBytes, Number(isUploaded), this.clock.now()],
       ],
     ]);
