@@ -1,4 +1,4 @@
-import {listSearchTerms} from '@domain/text';
+import {buildSelection, FILTER_COLUMNS} from './recordQuery';
 import {readServerCopy} from './recordRows';
 
 /**
@@ -26,49 +26,13 @@ import {readServerCopy} from './recordRows';
 
 /** @typedef {[sortKey: string, id: string]} PagePosition */
 
-const FILTER_COLUMNS = {
-  id: 'id',
-  userId: 'user_id',
-  projectId: 'project_id',
-  parentId: 'parent_id',
-  sourceId: 'source_id',
-  assigneeId: 'assignee_id',
-  status: 'status',
-  kind: 'kind',
-};
-
-function buildCondition(query) {
-  const conditions = [['entity = ? AND is_deleted = 0', query.entity]];
-  for (const [filter, column] of Object.entries(FILTER_COLUMNS)) {
-    if (query[filter] !== undefined) {
-      const values = [query[filter]].flat();
-      conditions.push([`${column} IN (${values.map(() => '?')})`, ...values]);
-    }
-  }
-  if (query.from) {
-    conditions.push(['sort_key >= ?', query.from]);
-  }
-  if (query.before) {
-    conditions.push(['sort_key < ?', query.before]);
-  }
-  if (query.after) {
-    const operator = query.isDescending ? '<' : '>';
-    conditions.push([`(sort_key, id) ${operator} (?, ?)`, ...query.after]);
-  }
-  if (query.hasAmount) {
-    conditions.push(['amount <> 0']);
-  }
-  for (const term of listSearchTerms(query.search)) {
-    conditions.push(['instr(search_text, ?) > 0', term]);
-  }
-  return {
-    sql: conditions.map(([sql]) => sql).join(' AND '),
-    parameters: conditions.flatMap(([, ...parameters]) => parameters),
-  };
-}
+const RECORD_COLUMNS = 'coalesce(local_data, server_data) AS data, sync_state';
+const SELECT_RECORD = `SELECT ${RECORD_COLUMNS} FROM records WHERE entity = ? AND id = ? AND is_deleted = 0`;
 
 function parseRow(row) {
-  return {...JSON.parse(row.data), syncState: row.sync_state};
+  const record = JSON.parse(row.data);
+  record.syncState = row.sync_state;
+  return record;
 }
 
 /** Reads displayed records. Each has `syncState`: `synced`, `pending` or `failed`. */
@@ -79,8 +43,10 @@ export class RecordReader {
   }
 
   async getRecord(entity, id) {
-    const [record] = id ? await this.listRecords({entity, id}) : [];
-    return record ?? null;
+    const [row] = id
+      ? await this.database.queryRows(SELECT_RECORD, [entity, id])
+      : [];
+    return row ? parseRow(row) : null;
   }
 
   /** Returns the record as the server last reported it, or null. */
@@ -100,18 +66,23 @@ export class RecordReader {
   }
 
   /**
+   * Lists the ids of the records of `query` without parsing the records.
+   *
+   * @param {RecordQuery} query
+   * @returns {Promise<string[]>}
+   */
+  async listIds(query) {
+    return (await this.readSortedRows('id', query)).map(row => row.id);
+  }
+
+  /**
    * @param {RecordQuery} query
    * @returns {Promise<{records: object[], next: PagePosition | null}>}
    */
   async readPage(query) {
-    const {sql, parameters} = buildCondition(query);
-    const direction = query.isDescending ? 'DESC' : 'ASC';
-    // The unary plus makes SQLite look ids up by primary key instead of scanning in sort order.
-    const sortColumn = query.id === undefined ? 'sort_key' : '+sort_key';
-    const rows = await this.database.queryRows(
-      `SELECT coalesce(local_data, server_data) AS data, sync_state, sort_key, id FROM records
-       WHERE ${sql} ORDER BY ${sortColumn} ${direction}, id ${direction} LIMIT ?`,
-      [...parameters, query.limit ?? -1],
+    const rows = await this.readSortedRows(
+      `${RECORD_COLUMNS}, sort_key, id`,
+      query,
     );
     const lastRow = rows.length === query.limit ? rows.at(-1) : null;
     return {
@@ -125,9 +96,9 @@ export class RecordReader {
    * @returns {Promise<{count: number, totalAmount: number}>}
    */
   async summarizeRecords(query) {
-    const {sql, parameters} = buildCondition(query);
+    const {sql, parameters} = buildSelection(query);
     const [{count, totalAmount}] = await this.database.queryRows(
-      `SELECT count(*) AS count, total(amount) AS totalAmount FROM records WHERE ${sql}`,
+      `SELECT count(*) AS count, total(amount) AS totalAmount ${sql}`,
       parameters,
     );
     return {count, totalAmount};
@@ -141,12 +112,21 @@ export class RecordReader {
    * @returns {Promise<{count: number, totalAmount: number}[]>}
    */
   summarizeGroups(query, filters) {
-    const {sql, parameters} = buildCondition(query);
+    const {sql, parameters} = buildSelection(query);
     const columns = filters.map(name => `${FILTER_COLUMNS[name]} AS ${name}`);
     return this.database.queryRows(
-      `SELECT ${columns}, count(*) AS count, total(amount) AS totalAmount FROM records
-       WHERE ${sql} GROUP BY ${filters}`,
+      `SELECT ${columns}, count(*) AS count, total(amount) AS totalAmount
+       ${sql} GROUP BY ${filters}`,
       parameters,
+    );
+  }
+
+  readSortedRows(columns, query) {
+    const {sql, parameters} = buildSelection(query);
+    const direction = query.isDescending ? 'DESC' : 'ASC';
+    return this.database.queryRows(
+      `SELECT ${columns} ${sql} ORDER BY sort_key ${direction}, id ${direction} LIMIT ?`,
+      [...parameters, query.limit ?? -1],
     );
   }
 }

@@ -1,11 +1,27 @@
+/**
+ * Returns an index that lists an entity's records with given values of `filterColumns` in sort order.
+ * A statement that needs no more than `coveredColumns` of a row does not read the table.
+ */
+function buildFilterIndex(name, filterColumns, coveredColumns = []) {
+  const columns = [
+    ...filterColumns,
+    'sort_key',
+    'id',
+    'is_deleted',
+    ...coveredColumns,
+  ];
+  const conditions = filterColumns.map(column => `${column} IS NOT NULL`);
+  return `CREATE INDEX records_by_${name} ON records (entity, ${columns}) WHERE ${conditions.join(' AND ')}`;
+}
+
 /** The statements at index N move the database from `user_version` N to N + 1. Only append. */
 export const MIGRATIONS = [
   [
+    // Replacing a row gives it a new sequence. The JSON comes last, so that filters need not read past it.
     `CREATE TABLE records (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
       entity TEXT NOT NULL,
       id TEXT NOT NULL,
-      server_data TEXT,
-      local_data TEXT,
       sync_state TEXT NOT NULL,
       is_deleted INTEGER NOT NULL,
       is_stale INTEGER NOT NULL,
@@ -18,45 +34,52 @@ export const MIGRATIONS = [
       status TEXT,
       kind TEXT,
       amount REAL,
-      search_text TEXT,
       offline_key TEXT,
-      PRIMARY KEY (entity, id)
+      search_text TEXT,
+      local_data TEXT,
+      server_data TEXT
     )`,
+    'CREATE UNIQUE INDEX records_by_id ON records (entity, id)',
     'CREATE INDEX records_by_sort_key ON records (entity, sort_key, id)',
-    ...[
-      'user_id',
-      'project_id',
-      'parent_id',
-      'source_id',
-      'assignee_id',
-      'status',
-      'kind',
-    ].map(
-      column =>
-        `CREATE INDEX records_by_${column} ON records (entity, ${column}, sort_key, id)
-         WHERE ${column} IS NOT NULL`,
-    ),
-    `CREATE INDEX records_by_user_status ON records (entity, user_id, status, sort_key, id)
-     WHERE user_id IS NOT NULL`,
-    `CREATE INDEX records_by_parent_kind ON records (entity, parent_id, kind, sort_key, id)
-     WHERE parent_id IS NOT NULL`,
-    `CREATE INDEX records_by_parent_status ON records (entity, parent_id, status, sort_key, id)
-     WHERE parent_id IS NOT NULL`,
+    buildFilterIndex('user_id', ['user_id'], ['amount']),
+    buildFilterIndex('project_id', ['project_id']),
+    buildFilterIndex('parent_id', ['parent_id']),
+    buildFilterIndex('source_id', ['source_id']),
+    buildFilterIndex('assignee_id', ['assignee_id']),
+    buildFilterIndex('status', ['status'], ['search_text']),
+    buildFilterIndex('kind', ['kind'], ['search_text']),
+    buildFilterIndex('user_status', ['user_id', 'status']),
+    buildFilterIndex('parent_kind', ['parent_id', 'kind']),
+    buildFilterIndex('parent_status', ['parent_id', 'status']),
+    buildFilterIndex('assignee_status', ['assignee_id', 'status']),
+    buildFilterIndex('kind_status', ['kind', 'status']),
+    `CREATE INDEX deviations_by_project_status ON records (project_id, status, sort_key, id)
+     WHERE entity = 'deviation'`,
     `CREATE INDEX records_with_amount_by_parent ON records (entity, parent_id, status, id)
      WHERE parent_id IS NOT NULL AND amount <> 0`,
     "CREATE INDEX records_unsynced ON records (entity, id) WHERE sync_state <> 'synced'",
     'CREATE INDEX records_stale ON records (entity, id) WHERE is_stale = 1',
-    `CREATE INDEX records_by_offline_key ON records (offline_key, user_id, sort_key)
+    'CREATE INDEX records_by_offline_key ON records (offline_key) WHERE offline_key IS NOT NULL',
+    `CREATE INDEX records_with_offline_key ON records (sequence, offline_key, user_id, sort_key)
      WHERE offline_key IS NOT NULL`,
     `CREATE TABLE media_files (
       key TEXT PRIMARY KEY,
       size_bytes INTEGER NOT NULL,
       is_uploaded INTEGER NOT NULL,
-      used_at INTEGER NOT NULL
+      used_at INTEGER NOT NULL,
+      is_own INTEGER NOT NULL DEFAULT 0
     )`,
     'CREATE INDEX media_files_unsent ON media_files (key) WHERE is_uploaded = 0',
     'CREATE TABLE sync_values (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
     'CREATE TABLE notices (id TEXT PRIMARY KEY, data TEXT NOT NULL)',
+    `CREATE TABLE accepted_writes (
+      entity TEXT NOT NULL,
+      id TEXT NOT NULL,
+      accepted_at INTEGER NOT NULL,
+      data TEXT NOT NULL,
+      PRIMARY KEY (entity, id)
+    )`,
+    'CREATE INDEX accepted_writes_by_time ON accepted_writes (accepted_at)',
   ],
 ];
 
