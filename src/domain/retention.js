@@ -4,9 +4,14 @@ const RETENTION_MONTH_COUNT = 13;
 // The server carries 31 February into March, where `addMonths` stops at the end of the month.
 const MARGIN_DAY_COUNT = 3;
 
+/** Returns the date before which a phone deletes other people's finished records. */
+export function getEvictionDate(today) {
+  return addMonths(today, -RETENTION_MONTH_COUNT);
+}
+
 /** Returns the first date from which a supervisor's phone holds all of other people's records. */
 export function getFirstRetainedDate(today) {
-  return addDays(addMonths(today, -RETENTION_MONTH_COUNT), MARGIN_DAY_COUNT);
+  return addDays(getEvictionDate(today), MARGIN_DAY_COUNT);
 }
 
 /** Reports whether other people's records of `date` must be fetched from the server. */

@@ -1,9 +1,16 @@
+import {splitIntoChunks} from '@utils/collections';
 import {getRecordIndex} from './indexes';
 
-const REPLACE_ROW = `INSERT OR REPLACE INTO records (
+const REPLACE_ROWS = `INSERT OR REPLACE INTO records (
   entity, id, server_data, local_data, sync_state, is_deleted, is_stale, sort_key, user_id,
   project_id, parent_id, source_id, assignee_id, status, kind, amount, search_text, offline_key
-) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`;
+) VALUES`;
+const ROW_PLACEHOLDERS =
+  '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)';
+const DELETE_ROW = 'DELETE FROM records WHERE entity = ? AND id = ?';
+
+// op-sqlite compiles each statement of a batch, which takes longer than inserting one row.
+const ROWS_PER_STATEMENT = 500;
 
 /**
  * The server's last known state of one record.
@@ -15,6 +22,18 @@ const REPLACE_ROW = `INSERT OR REPLACE INTO records (
  * @property {boolean} [isStale] Set until a full pull confirms the record.
  */
 
+/**
+ * The displayed record is the payload of the record's latest outbox item, or the server copy if
+ * there is none.
+ *
+ * @typedef {ServerCopy & {latestItem?: import('./Outbox').OutboxItem}} RowContent
+ */
+
+/** @param {RowContent} row */
+export function getDisplayedRecord({record, latestItem}) {
+  return latestItem?.payload ?? record;
+}
+
 function getSyncState(latestItem) {
   if (!latestItem) {
     return 'synced';
@@ -22,21 +41,11 @@ function getSyncState(latestItem) {
   return latestItem.lastError ? 'failed' : 'pending';
 }
 
-/**
- * Returns the statement that stores a record's row. The displayed record is the payload of
- * the record's latest outbox item, or the server copy if there is none.
- *
- * @param {ServerCopy} serverCopy
- * @param {import('./Outbox').OutboxItem} [latestItem]
- * @returns {import('../services').Statement}
- */
-export function buildRowStatement({entity, id, record, isStale}, latestItem) {
-  const displayed = latestItem?.payload ?? record;
-  if (!displayed) {
-    return ['DELETE FROM records WHERE entity = ? AND id = ?', [entity, id]];
-  }
-  const index = getRecordIndex(entity, displayed);
-  const parameters = [
+/** @param {RowContent} row */
+function listColumnValues(row) {
+  const {entity, id, record, isStale, latestItem} = row;
+  const index = getRecordIndex(entity, getDisplayedRecord(row));
+  const values = [
     entity,
     id,
     record && JSON.stringify(record),
@@ -56,7 +65,35 @@ export function buildRowStatement({entity, id, record, isStale}, latestItem) {
     index.searchText,
     index.offlineKey || null,
   ];
-  return [REPLACE_ROW, parameters.map(value => value ?? null)];
+  return values.map(value => value ?? null);
+}
+
+/**
+ * Returns the statements that store `rows`, and delete those without a displayed record.
+ * Of several rows for one record, the last applies.
+ *
+ * @param {RowContent[]} rows
+ * @returns {import('../services').Statement[]}
+ */
+export function buildRowStatements(rows) {
+  const lastRows = [
+    ...new Map(rows.map(row => [`${row.entity}/${row.id}`, row])).values(),
+  ];
+  const replacements = splitIntoChunks(
+    lastRows.filter(getDisplayedRecord),
+    ROWS_PER_STATEMENT,
+  ).map(chunk => [
+    `${REPLACE_ROWS} ${chunk.map(() => ROW_PLACEHOLDERS)}`,
+    chunk.flatMap(listColumnValues),
+  ]);
+  const deletions = lastRows
+    .filter(row => !getDisplayedRecord(row))
+    .map(({entity, id}) => [DELETE_ROW, [entity, id]]);
+  return [...replacements, ...deletions];
+}
+
+export function buildRowStatement(serverCopy, latestItem) {
+  return buildRowStatements([{...serverCopy, latestItem}])[0];
 }
 
 /**

@@ -1,4 +1,4 @@
-/** @typedef {'cursor' | 'lastSyncedAt'} SyncValueName */
+/** @typedef {'cursor' | 'lastSyncedAt' | 'downloadedSequence' | 'evictionDate' | 'mediaEvictedOn'} SyncValueName */
 
 /**
  * @param {import('../services').Database} database
