@@ -32,6 +32,8 @@ CREATE TABLE check_ins (
     date date NOT NULL,
     in_at timestamptz NOT NULL,
     out_at timestamptz CHECK (out_at >= in_at),
+    is_future_dated boolean NOT NULL DEFAULT false,
+    estimated_in_at timestamptz NOT NULL DEFAULT now(),
     method text NOT NULL CHECK (method IN ('qr', 'gps', 'manual')),
     lat double precision,
     lng double precision,
@@ -44,6 +46,7 @@ CREATE TABLE check_ins (
     FOREIGN KEY (company_id, registered_by_id) REFERENCES users
 );
 CREATE INDEX ON check_ins (user_id, in_at);
+CREATE INDEX ON check_ins (user_id, out_at);
 CREATE INDEX ON check_ins (guest_id, in_at) WHERE guest_id IS NOT NULL;
 CREATE INDEX ON check_ins (user_id, sync_version);
 CREATE INDEX ON check_ins (company_id, date);

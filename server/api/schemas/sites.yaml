@@ -47,7 +47,8 @@ CheckIn:
   description: >-
     One stay of a user or a guest on a site; with neither id, it is the caller's.
     An update can set `outAt` and add a missing position, and changes nothing else.
-    A stay ends no later than the person's next `inAt`.
+    A stay ends no later than the person's next `inAt`. A check-in whose `inAt` is over
+    15 minutes ahead on arrival counts as earlier than a correctly dated one made after it.
   required: [id, siteId, inAt, method]
   properties:
     id: {$ref: './common.yaml#/Id'}

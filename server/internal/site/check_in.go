@@ -13,6 +13,7 @@ import (
 // CheckIn is one stay of a user or a guest on a site. It is open while OutAt is nil.
 type CheckIn struct {
 	recordsync.Metadata
+	ServerTiming
 	SiteID  string        `json:"siteId"`
 	UserID  *string       `json:"userId,omitempty"`
 	GuestID *string       `json:"guestId,omitempty"`
@@ -70,6 +71,7 @@ func applyCheckIn(tx *recordsync.Tx, write *checkInWrite) error {
 		if err := applyArrival(tx, next, payload); err != nil {
 			return err
 		}
+		next.ServerTiming = newServerTiming(next.InAt, write.ModifiedAt, tx.Now)
 	}
 	// A scan does not wait for a fix, so the position may arrive in a later write.
 	if next.belongsTo(tx.Actor) && !next.hasPosition() && payload.hasPosition() {

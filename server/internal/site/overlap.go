@@ -19,31 +19,58 @@ func closeOverlappingStays(tx *recordsync.Tx, writes []*checkInWrite) error {
 		if err := closeAtNextStay(tx, write.Next); err != nil {
 			return err
 		}
-		if write.IsCreate() || write.Current.Deleted {
-			if err := closePreviousStay(tx, write.Next); err != nil {
-				return err
-			}
+		if !write.IsCreate() && !write.Current.Deleted {
+			continue
+		}
+		if err := closePreviousStays(tx, write.Next); err != nil {
+			return err
+		}
+		if err := closeFutureDatedStay(tx, write.Next); err != nil {
+			return err
 		}
 	}
 	return nil
 }
 
 func closeAtNextStay(tx *recordsync.Tx, checkIn *CheckIn) error {
-	next, err := findFirstStay(queryOtherStays(tx, checkIn).Where("in_at > ?", checkIn.InAt).Order("in_at"))
+	next, err := findFirstStay(queryOrderedStays(tx, checkIn).Where("in_at > ?", checkIn.InAt).Order("in_at"))
 	if next != nil && checkIn.endsAfter(next.InAt) {
 		checkIn.OutAt = &next.InAt
 	}
 	return err
 }
 
-func closePreviousStay(tx *recordsync.Tx, checkIn *CheckIn) error {
-	previous, err := findFirstStay(queryOtherStays(tx, checkIn).
-		Where("in_at <= ?", checkIn.InAt).Order("in_at DESC, out_at DESC NULLS FIRST"))
-	if previous == nil || !previous.endsAfter(checkIn.InAt) {
+func closePreviousStays(tx *recordsync.Tx, checkIn *CheckIn) error {
+	var stays []*CheckIn
+	err := queryOrderedStays(tx, checkIn).
+		Where("in_at <= ? AND (out_at IS NULL OR out_at > ?)", checkIn.InAt, checkIn.InAt).Find(&stays).Error
+	if err != nil {
+		return fmt.Errorf("read overlapping check-ins: %w", err)
+	}
+	for _, stay := range stays {
+		stay.OutAt = &checkIn.InAt
+		if err := recordsync.SaveRecords(tx, stay); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// closeFutureDatedStay resolves an inversion between checkIn and the person's open stay.
+// The future-dated one of the two ends at its own InAt, which is its earliest valid OutAt.
+func closeFutureDatedStay(tx *recordsync.Tx, checkIn *CheckIn) error {
+	open, err := findFirstStay(queryOtherStays(tx, checkIn).Where("out_at IS NULL AND ?", checkIn.buildInversionCondition()))
+	if open == nil {
 		return err
 	}
-	previous.OutAt = &checkIn.InAt
-	return recordsync.SaveRecords(tx, previous)
+	if open.IsFutureDated {
+		open.OutAt = &open.InAt
+		return recordsync.SaveRecords(tx, open)
+	}
+	if checkIn.OutAt == nil {
+		checkIn.OutAt = &checkIn.InAt
+	}
+	return nil
 }
 
 func (c *CheckIn) endsAfter(instant time.Time) bool {
@@ -53,6 +80,11 @@ func (c *CheckIn) endsAfter(instant time.Time) bool {
 // queryOtherStays selects the other check-ins of the same person.
 func queryOtherStays(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
 	return tx.QueryRecords().Where(&CheckIn{UserID: checkIn.UserID, GuestID: checkIn.GuestID}).Where("id <> ?", checkIn.ID)
+}
+
+// queryOrderedStays selects the person's other check-ins whose order relative to checkIn is that of InAt.
+func queryOrderedStays(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
+	return queryOtherStays(tx, checkIn).Where("NOT ?", checkIn.buildInversionCondition())
 }
 
 func findFirstStay(query *gorm.DB) (*CheckIn, error) {
