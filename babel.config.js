@@ -2,10 +2,7 @@ const alias = require('./aliases.config');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    '@babel/plugin-transform-class-static-block',
-    'react-native-worklets/plugin',
-  ],
+  plugins: ['react-native-worklets/plugin'],
   overrides: [
     {
       exclude: fileName => fileName?.includes('node_modules'),

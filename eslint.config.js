@@ -3,6 +3,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 const alias = require('./aliases.config');
+const hermesConfig = require('./eslint.hermes.config');
 
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'providers'];
 
@@ -35,7 +36,13 @@ module.exports = [
   js.configs.recommended,
   ...reactNativeConfig,
   {
-    languageOptions: {globals: {crypto: 'readonly', globalThis: 'readonly'}},
+    languageOptions: {
+      globals: {
+        crypto: 'readonly',
+        globalThis: 'readonly',
+        TextEncoder: 'readonly',
+      },
+    },
     rules: {
       'no-unused-vars': [
         'error',
@@ -51,7 +58,9 @@ module.exports = [
   {
     plugins: {import: importPlugin},
     settings: {
-      'import/resolver': {'babel-module': {alias}},
+      'import/resolver': {
+        'babel-module': {alias, extensions: ['.js', '.android.js', '.ios.js']},
+      },
       'import/ignore': ['node_modules'],
     },
     rules: {
@@ -64,6 +73,7 @@ module.exports = [
       ],
     },
   },
+  hermesConfig,
   forbidLayers(['App.js', 'src/**'], []),
   forbidLayers(['src/components/**', 'src/hooks/**'], ['screens']),
   forbidLayers(['src/redux/**', 'src/reports/**'], UI_LAYERS),

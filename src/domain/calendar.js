@@ -1,6 +1,5 @@
 // Dates are YYYY-MM-DD and times of day HH:mm, in Europe/Oslo whatever the phone's time zone.
 // An instant is an RFC 3339 string or milliseconds since the epoch.
-import {tzOffset} from '@date-fns/tz';
 import {addDays as addCalendarDays} from 'date-fns/addDays';
 import {addMonths as addCalendarMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
@@ -10,12 +9,13 @@ import {getISOWeekYear} from 'date-fns/getISOWeekYear';
 import {lastDayOfMonth} from 'date-fns/lastDayOfMonth';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
+import {getOsloOffsetHours} from './osloOffset';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
 function getOsloOffsetMs(timestamp) {
-  return tzOffset('Europe/Oslo', new Date(timestamp)) * MINUTE_MS;
+  return getOsloOffsetHours(timestamp) * HOUR_MS;
 }
 
 function formatOsloDateTime(instant) {

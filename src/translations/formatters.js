@@ -4,6 +4,7 @@ import {nb} from 'date-fns/locale/nb';
 import {pl} from 'date-fns/locale/pl';
 import {parseISO} from 'date-fns/parseISO';
 import {countDaysBetween, getOsloDate, getOsloTime} from '@domain/calendar';
+import {formatLocalizedNumber} from './numberFormat';
 
 const DATE_LOCALES = {nb, en: enGB, pl};
 const RELATIVE_DAY_KEYS = {
@@ -79,7 +80,7 @@ export function createFormatters(i18n, today) {
   }
 
   function formatNumber(value, options) {
-    return new Intl.NumberFormat(language, options).format(value);
+    return formatLocalizedNumber(language, value, options);
   }
 
   return {

@@ -1,0 +1,89 @@
+// What Node and Chromium have, and Hermes or React Native 0.86 lacks. Tests would not detect its use.
+const MESSAGE =
+  'It is missing or incomplete on the phone. See docs/building.md.';
+
+const GLOBALS = [
+  'Buffer',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'navigator',
+  'ReadableStream',
+  'structuredClone',
+  'Temporal',
+  'TextDecoder',
+  'URL',
+  'window',
+];
+
+const STATIC_MEMBERS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  crypto: ['randomUUID', 'subtle'],
+  Intl: [
+    'Collator',
+    'DateTimeFormat',
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Response: ['json'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
+const INSTANCE_METHODS = [
+  'formatRange',
+  'formatToParts',
+  'getReader',
+  'localeCompare',
+  'throwIfAborted',
+  'toBase64',
+  'toLocaleDateString',
+  'toLocaleString',
+  'toLocaleTimeString',
+  'toSorted',
+];
+
+const SYNTAX_SELECTORS = {
+  'The regular expression flag v': 'Literal[regex.flags=/v/]',
+  'An iterator helper':
+    'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+  'An iterator helper on matchAll':
+    'MemberExpression[object.callee.property.name="matchAll"][property.name!="next"]',
+  'This option of Intl.NumberFormat':
+    'Property[key.name=/^(notation|compactDisplay|roundingMode|trailingZeroDisplay|unitDisplay)$/]',
+};
+
+module.exports = {
+  files: ['App.js', 'index.js', 'src/**'],
+  ignores: ['**/*.test.js'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...GLOBALS.map(name => ({name, message: MESSAGE})),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...Object.entries(STATIC_MEMBERS).flatMap(([object, properties]) =>
+        properties.map(property => ({object, property, message: MESSAGE})),
+      ),
+      ...INSTANCE_METHODS.map(property => ({property, message: MESSAGE})),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...Object.entries(SYNTAX_SELECTORS).map(([name, selector]) => ({
+        selector,
+        message: `${name} is restricted. ${MESSAGE}`,
+      })),
+    ],
+  },
+};
