@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -13,14 +12,24 @@ import {ToastProvider} from '@providers/ToastProvider';
 import {startApp} from '@redux/session';
 import {createStore} from '@redux/store';
 
+const storesByServices = new WeakMap();
+
+/**
+ * Android can recreate the activity, which mounts App again in the same JavaScript runtime. The
+ * store is reused then, because a second one would write to the same outbox as the first.
+ */
+function getStartedStore(services) {
+  if (!storesByServices.has(services)) {
+    const store = createStore(services);
+    store.dispatch(startApp());
+    storesByServices.set(services, store);
+  }
+  return storesByServices.get(services);
+}
+
 /** @param {{services: import('./src/services').Services}} props */
 export default function App({services}) {
-  const [store] = useState(() => createStore(services));
-
-  useEffect(() => {
-    store.dispatch(startApp());
-  }, [store]);
-
+  const store = getStartedStore(services);
   return (
     <GestureHandlerRootView style={styles.root}>
       <ServicesProvider value={services}>

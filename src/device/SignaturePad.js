@@ -12,6 +12,8 @@ export function SignaturePad({label, penColor, onChange}) {
     <SignatureCanvas
       ref={canvasRef}
       trimWhitespace
+      // On Android this keeps a parent scroll view from taking over a vertical stroke.
+      nestedScrollEnabled
       imageType="image/png"
       penColor={penColor}
       minWidth={1.5}

@@ -1,6 +1,9 @@
 import {API_URL} from '@env';
+import {getDevelopmentServerUrl} from './developmentServer';
 
-/** A debug build without API_URL uses the server that `npm run dev` starts. */
+/** A release bundle always has API_URL, because metro.config.js requires it. */
 export function getApiUrl() {
-  return __DEV__ && !API_URL ? 'http://localhost:8080' : API_URL;
+  return __DEV__ && !API_URL
+    ? getDevelopmentServerUrl()
+    : API_URL.replace(/\/+$/, '');
 }

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import BootSplash from 'react-native-bootsplash';
 import {getLocales} from 'react-native-localize';
 import {getApiUrl} from './apiUrl';
 import {appState} from './appState';
@@ -28,6 +29,7 @@ export function createDeviceServices() {
     keychain,
     network,
     appState,
+    hideLaunchScreen: () => BootSplash.hide({fade: true}),
     getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
     permissions,
     location,

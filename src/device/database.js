@@ -1,8 +1,17 @@
-import {open} from '@op-engineering/op-sqlite';
+import {
+  ANDROID_DATABASE_PATH,
+  IOS_DOCUMENT_PATH,
+  open,
+} from '@op-engineering/op-sqlite';
+import {Platform} from 'react-native';
+
+// AppDelegate excludes Documents from backup. The library's default, Library, would be backed up.
+const DIRECTORY =
+  Platform.OS === 'ios' ? IOS_DOCUMENT_PATH : ANDROID_DATABASE_PATH;
 
 /** @returns {Promise<import('../services').Database>} */
 export async function openDatabase(name) {
-  const connection = open({name: `${name}.sqlite`});
+  const connection = open({name: `${name}.sqlite`, location: DIRECTORY});
   await connection.execute('PRAGMA journal_mode = WAL');
   // An outbox item is removed once its result is committed, so a commit must survive power loss.
   await connection.execute('PRAGMA synchronous = FULL');

@@ -5,6 +5,8 @@ const OPTIONS = {
   timeout: 20_000,
   maximumAge: 30_000,
   showLocationDialog: false,
+  // Android would otherwise refuse to use GPS while Google's network location is turned off.
+  forceRequestLocation: true,
 };
 
 export const location = {

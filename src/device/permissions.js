@@ -6,6 +6,7 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
+import {permissionMutex} from './permissionMutex';
 
 const NATIVE_PERMISSIONS = Platform.select({
   ios: {
@@ -26,11 +27,25 @@ function hasGrant(statuses) {
   return Object.values(statuses).includes(RESULTS.GRANTED);
 }
 
+async function isGranted(name) {
+  return hasGrant(await checkMultiple(NATIVE_PERMISSIONS[name]));
+}
+
+/** It checks first, because Android would prompt again after a grant of approximate location. */
+async function requestPermission(name) {
+  if (await isGranted(name)) {
+    return true;
+  }
+  return hasGrant(
+    await permissionMutex.runExclusive(() =>
+      requestMultiple(NATIVE_PERMISSIONS[name]),
+    ),
+  );
+}
+
 /** @type {import('../services').Permissions} */
 export const permissions = {
-  isGranted: async name =>
-    hasGrant(await checkMultiple(NATIVE_PERMISSIONS[name])),
-  requestPermission: async name =>
-    hasGrant(await requestMultiple(NATIVE_PERMISSIONS[name])),
+  isGranted,
+  requestPermission,
   openSettings: () => openSettings(),
 };

@@ -1,10 +1,16 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import Mustache from 'mustache';
+import {Platform} from 'react-native';
+import {lightTheme} from '@constants/theme';
 import {displayName} from '../../app.json';
+import {permissionMutex} from './permissionMutex';
 
 // notifee rejects a trigger that is no longer in the future when it validates it.
 const MIN_TRIGGER_DELAY_MS = 2000;
@@ -14,58 +20,96 @@ async function buildNotification(id, text) {
     id: 'reminders',
     name: displayName,
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
+  // On Android, notifee parses the text as HTML.
+  const body = Platform.OS === 'android' ? Mustache.escape(text) : text;
   return {
     id,
     title: displayName,
-    body: text,
-    android: {channelId, pressAction: {id: 'default'}},
+    body,
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: lightTheme.colors.primary,
+      style: {type: AndroidStyle.BIGTEXT, text: body},
+      pressAction: {id: 'default'},
+    },
+    ios: {sound: 'default'},
+  };
+}
+
+async function scheduleLocal(id, date, text) {
+  const notification = await buildNotification(id, text);
+  if (date.getTime() < Date.now() + MIN_TRIGGER_DELAY_MS) {
+    await notifee.cancelTriggerNotification(id);
+    await notifee.displayNotification(notification);
+    return;
+  }
+  await notifee.createTriggerNotification(notification, {
+    type: TriggerType.TIMESTAMP,
+    timestamp: date.getTime(),
+    // This type fires in Doze mode, and needs no permission because it is inexact.
+    alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+  });
+}
+
+/**
+ * Returns a function that requests permission on its first call, and afterwards reads the setting.
+ * On Android every request pauses the activity, so a request on each foreground event would loop.
+ */
+function createPermissionRequest() {
+  let hasRequested = false;
+  return () =>
+    permissionMutex.runExclusive(async () => {
+      const {authorizationStatus} = await (hasRequested
+        ? notifee.getNotificationSettings()
+        : notifee.requestPermission());
+      hasRequested = true;
+      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    });
+}
+
+/** Returns `onMessage`. A tap can start the app, so taps are queued until there is a listener. */
+function listenToTaps() {
+  const listeners = new Set();
+  const queuedIds = new Set();
+  const deliverTaps = () => {
+    if (listeners.size > 0) {
+      queuedIds.forEach(id => listeners.forEach(listener => listener({id})));
+      queuedIds.clear();
+    }
+  };
+  const queueTap = ({notification}) => {
+    queuedIds.add(notification.id);
+    deliverTaps();
+  };
+  const handleEvent = async ({type, detail}) => {
+    if (type === EventType.PRESS) {
+      queueTap(detail);
+    }
+  };
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  if (Platform.OS === 'android') {
+    // Android drops an event that is sent before JavaScript has started.
+    notifee.getInitialNotification().then(tap => tap && queueTap(tap));
+  }
+  return listener => {
+    listeners.add(listener);
+    deliverTaps();
+    return () => listeners.delete(listener);
   };
 }
 
 /** @returns {import('../services').PushService} */
 export function createPushService() {
-  const listeners = new Set();
-  // A tap can start the app, and arrive before any screen listens.
-  const undeliveredMessages = [];
-  const deliverMessages = () => {
-    if (listeners.size > 0) {
-      for (const message of undeliveredMessages.splice(0)) {
-        listeners.forEach(listener => listener(message));
-      }
-    }
-  };
-  const handleEvent = async ({type, detail}) => {
-    if (type === EventType.PRESS) {
-      undeliveredMessages.push({id: detail.notification.id});
-      deliverMessages();
-    }
-  };
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(handleEvent);
-
   return {
-    async requestPermission() {
-      const {authorizationStatus} = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-    },
+    requestPermission: createPermissionRequest(),
     getToken: async () => null,
-    onMessage(listener) {
-      listeners.add(listener);
-      deliverMessages();
-      return () => listeners.delete(listener);
-    },
-    async scheduleLocal(id, date, text) {
-      const notification = await buildNotification(id, text);
-      if (date.getTime() < Date.now() + MIN_TRIGGER_DELAY_MS) {
-        await notifee.displayNotification(notification);
-        return;
-      }
-      await notifee.createTriggerNotification(notification, {
-        type: TriggerType.TIMESTAMP,
-        timestamp: date.getTime(),
-      });
-    },
+    onMessage: listenToTaps(),
+    scheduleLocal,
     cancelLocal: id => notifee.cancelNotification(id),
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
   };

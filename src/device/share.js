@@ -1,6 +1,10 @@
+import {fromByteArray} from 'base64-js';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+
+const {fs} = BlobUtil;
 
 // In points. Android takes its margins from the document's @page rule, and iOS from `padding`.
 const A4_OPTIONS = {
@@ -11,27 +15,43 @@ const A4_OPTIONS = {
   shouldPrintBackgrounds: true,
 };
 
+/** The library's Android file provider serves only the cache directory. */
+function getSharedPath(fileName) {
+  return `${fs.dirs.CacheDir}/${fileName}`;
+}
+
 async function shareFile(path, mimeType) {
   const {success} = await Share.open({
-    url: encodeURI(`file://${path}`),
+    url: `file://${path.split('/').map(encodeURIComponent).join('/')}`,
     type: mimeType,
     failOnCancel: false,
   });
-  return success;
+  // Android also reports a cancellation when the receiving app sets no result, as Gmail does.
+  return success || Platform.OS === 'android';
 }
 
-async function shareContent({fileName, mimeType}, content, encoding) {
-  const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
-  await BlobUtil.fs.writeFile(path, content, encoding);
+async function shareBytes({fileName, mimeType, base64}) {
+  const path = getSharedPath(fileName);
+  await fs.writeFile(path, base64, 'base64');
   return shareFile(path, mimeType);
 }
 
+/** The text is encoded here because the conversion to an iOS string drops a byte order mark. */
+function shareText({text, ...file}) {
+  const base64 = fromByteArray(new TextEncoder().encode(text));
+  return shareBytes({...file, base64});
+}
+
+async function sharePdf({fileName, html}) {
+  // The file is renamed because Android appends random digits to the library's `fileName` option.
+  const {filePath} = await generatePDF({...A4_OPTIONS, html});
+  const path = getSharedPath(`${fileName}.pdf`);
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+  await fs.mv(filePath, path);
+  return shareFile(path, 'application/pdf');
+}
+
 /** @type {import('../services').ShareService} */
-export const share = {
-  shareText: file => shareContent(file, file.text, 'utf8'),
-  shareBytes: file => shareContent(file, file.base64, 'base64'),
-  async sharePdf({fileName, html}) {
-    const {filePath} = await generatePDF({...A4_OPTIONS, fileName, html});
-    return shareFile(filePath, 'application/pdf');
-  },
-};
+export const share = {shareText, shareBytes, sharePdf};
