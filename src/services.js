@@ -13,6 +13,7 @@
  *   Reports the current state, then each change.
  * @property {{subscribe: (listener: (isActive: boolean) => void) => Unsubscribe}} appState
  *   Reports each move to the foreground or background.
+ * @property {() => Promise<void>} hideLaunchScreen
  * @property {() => string[]} getLanguageCodes The phone's languages, preferred first.
  * @property {Permissions} permissions
  * @property {{getPosition: () => Promise<Position>}} location Rejects without a fix.
@@ -64,10 +65,13 @@
  */
 
 /**
- * @typedef {object} ShareService Each function resolves to false if the user cancels.
+ * @typedef {object} ShareService Each function resolves to false if the user cancels. Android
+ *   cannot tell a cancellation from a success, and always resolves to true.
  * @property {(file: {fileName: string, mimeType: string, text: string}) => Promise<boolean>} shareText
  * @property {(file: {fileName: string, mimeType: string, base64: string}) => Promise<boolean>} shareBytes
  *   Shares the exact bytes. A conversion to text would lose a byte order mark.
+ * @property {(file: {fileName: string, mimeType: string, path: string}) => Promise<boolean>} shareStoredFile
+ *   Shares a file of the `FileService`, and removes it from `path`.
  * @property {(document: {fileName: string, html: string}) => Promise<boolean>} sharePdf
  *   Prints `html` to an A4 PDF. `fileName` has no extension.
  */

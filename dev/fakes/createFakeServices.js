@@ -62,6 +62,7 @@ export function createFakeServices({
       },
     },
     appState: {subscribe: listener => device.subscribe('isActive', listener)},
+    hideLaunchScreen: async () => {},
     getLanguageCodes: () => ['en'],
     permissions: {
       isGranted,

@@ -2,7 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 
 const {fs} = BlobUtil;
 
-function resolvePath(path) {
+export function resolvePath(path) {
   return `${fs.dirs.DocumentDir}/${path}`;
 }
 

@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+import {resolvePath} from './files';
 
 const {fs} = BlobUtil;
 
@@ -42,16 +43,27 @@ function shareText({text, ...file}) {
   return shareBytes({...file, base64});
 }
 
-async function sharePdf({fileName, html}) {
-  // The file is renamed because Android appends random digits to the library's `fileName` option.
-  const {filePath} = await generatePDF({...A4_OPTIONS, html});
-  const path = getSharedPath(`${fileName}.pdf`);
+async function moveAndShareFile(sourcePath, {fileName, mimeType}) {
+  const path = getSharedPath(fileName);
   if (await fs.exists(path)) {
     await fs.unlink(path);
   }
-  await fs.mv(filePath, path);
-  return shareFile(path, 'application/pdf');
+  await fs.mv(sourcePath, path);
+  return shareFile(path, mimeType);
+}
+
+function shareStoredFile({path, ...file}) {
+  return moveAndShareFile(resolvePath(path), file);
+}
+
+/** The library's `fileName` option is not used, because Android appends random digits to it. */
+async function sharePdf({fileName, html}) {
+  const {filePath} = await generatePDF({...A4_OPTIONS, html});
+  return moveAndShareFile(filePath, {
+    fileName: `${fileName}.pdf`,
+    mimeType: 'application/pdf',
+  });
 }
 
 /** @type {import('../services').ShareService} */
-export const share = {shareText, shareBytes, sharePdf};
+export const share = {shareText, shareBytes, shareStoredFile, sharePdf};

@@ -5,7 +5,7 @@ import {share} from './share';
 
 jest.mock('react-native-blob-util', () => ({
   fs: {
-    dirs: {CacheDir: '/cache'},
+    dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     exists: jest.fn(),
     mv: jest.fn(),
     unlink: jest.fn(),
@@ -69,4 +69,17 @@ test('an earlier PDF of the same name is deleted, since a move on iOS does not o
   await share.sharePdf(REPORT);
 
   expect(fs.unlink).toHaveBeenCalledWith('/cache/Avvik-12.pdf');
+});
+
+test('a stored file is moved to the cache directory', async () => {
+  await share.shareStoredFile({
+    fileName: 'Data.zip',
+    mimeType: 'application/zip',
+    path: 'exports/1.zip',
+  });
+
+  expect(fs.mv).toHaveBeenCalledWith(
+    '/documents/exports/1.zip',
+    '/cache/Data.zip',
+  );
 });

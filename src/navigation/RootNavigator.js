@@ -1,5 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
+import {useServices} from '@providers/ServicesProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {selectSession} from '@redux/sessionSlice';
 import {StartupErrorScreen} from '@screens/auth/StartupErrorScreen';
@@ -8,6 +10,14 @@ import {SignedInStack, SignedOutStack} from './stacks';
 export function RootNavigator() {
   const {colors} = useTheme();
   const {startupStatus, user} = useSelector(selectSession);
+  const {hideLaunchScreen} = useServices();
+
+  useEffect(() => {
+    if (startupStatus !== 'starting') {
+      hideLaunchScreen();
+    }
+  }, [hideLaunchScreen, startupStatus]);
+
   if (startupStatus === 'starting') {
     return null;
   }
