@@ -10,7 +10,9 @@ CREATE TABLE record_metadata (
     modified_at timestamptz NOT NULL,
     PRIMARY KEY (company_id, id)
 );
-CREATE INDEX ON record_metadata (company_id, sync_version);
+-- The predicate restricts the index to queries that compare sync_version. Until a table has
+-- statistics, PostgreSQL would also use it for a lookup by id, and scan all rows of the company.
+CREATE INDEX ON record_metadata (company_id, sync_version) WHERE sync_version IS NOT NULL;
 
 CREATE TABLE version_counters (
     company_id uuid PRIMARY KEY,

@@ -23,7 +23,7 @@ CREATE TABLE users (
     language text NOT NULL CHECK (language IN ('nb', 'en', 'pl')),
     UNIQUE (id),
     CONSTRAINT users_unique_email UNIQUE (email),
-    CONSTRAINT users_unique_employee_number UNIQUE (company_id, employee_number),
+    CONSTRAINT users_unique_employee_number UNIQUE (employee_number, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id)
 );
 
