@@ -37,13 +37,17 @@ type NewCompany struct {
 // CreateCompany creates a company and returns its administrator.
 func (s *Service) CreateCompany(ctx context.Context, details NewCompany) (admin *company.User, err error) {
 	actor := access.Actor{CompanyID: uuid.NewString(), UserID: uuid.NewString(), Role: access.Admin}
+	passwordHash, err := s.hasher.HashPassword(details.AdminPassword)
+	if err != nil {
+		return nil, err
+	}
 	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
 		if err := tx.ApplyPayload("company", actor.CompanyID, map[string]any{"name": details.Name, "orgNumber": details.OrgNumber}); err != nil {
 			return err
 		}
-		admin, err = s.saveUser(tx, newActiveUser(actor.UserID), map[string]any{
-			"name": details.AdminName, "email": details.AdminEmail, "password": details.AdminPassword, "role": string(access.Admin),
-		})
+		admin, err = saveUser(tx, newActiveUser(actor.UserID), map[string]any{
+			"name": details.AdminName, "email": details.AdminEmail, "role": string(access.Admin),
+		}, passwordHash)
 		if err != nil {
 			return err
 		}
@@ -54,8 +58,12 @@ func (s *Service) CreateCompany(ctx context.Context, details NewCompany) (admin 
 
 // CreateUser creates a user from fields, which are those of the User schema and an optional password.
 func (s *Service) CreateUser(ctx context.Context, actor access.Actor, fields map[string]any) (user *company.User, err error) {
+	passwordHash, err := s.hashOptionalPassword(fields)
+	if err != nil {
+		return nil, err
+	}
 	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
-		user, err = s.saveUser(tx, newActiveUser(uuid.NewString()), fields)
+		user, err = saveUser(tx, newActiveUser(uuid.NewString()), fields, passwordHash)
 		return err
 	})
 	return user, err
@@ -63,6 +71,10 @@ func (s *Service) CreateUser(ctx context.Context, actor access.Actor, fields map
 
 // UpdateUser changes the given fields of a user.
 func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, userID string, fields map[string]any) (user *company.User, err error) {
+	passwordHash, err := s.hashOptionalPassword(fields)
+	if err != nil {
+		return nil, err
+	}
 	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
 		current, err := recordsync.FindRecord[company.User](tx, userID)
 		if err != nil {
@@ -71,7 +83,7 @@ func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, userID str
 		if current == nil {
 			return apperror.NewNotFound("user %s does not exist", userID)
 		}
-		user, err = s.saveUser(tx, current, fields)
+		user, err = saveUser(tx, current, fields, passwordHash)
 		return err
 	})
 	return user, err
@@ -81,8 +93,17 @@ func newActiveUser(id string) *company.User {
 	return &company.User{Metadata: recordsync.Metadata{ID: id}, Active: true}
 }
 
+// hashOptionalPassword returns "" if fields has no password. It is too slow to run under the company's lock.
+func (s *Service) hashOptionalPassword(fields map[string]any) (string, error) {
+	password, hasPassword := fields["password"].(string)
+	if !hasPassword {
+		return "", nil
+	}
+	return s.hasher.HashPassword(password)
+}
+
 // saveUser stores base with fields applied over it, and returns the stored user.
-func (s *Service) saveUser(tx *recordsync.Tx, base *company.User, fields map[string]any) (*company.User, error) {
+func saveUser(tx *recordsync.Tx, base *company.User, fields map[string]any, passwordHash string) (*company.User, error) {
 	payload, err := convertToPayload(base)
 	if err != nil {
 		return nil, err
@@ -92,13 +113,8 @@ func (s *Service) saveUser(tx *recordsync.Tx, base *company.User, fields map[str
 		return nil, err
 	}
 	user, err := recordsync.FindRecord[company.User](tx, base.ID)
-	password, hasPassword := fields["password"].(string)
-	if err != nil || !hasPassword {
+	if err != nil || passwordHash == "" {
 		return user, err
-	}
-	passwordHash, err := s.hasher.HashPassword(password)
-	if err != nil {
-		return nil, err
 	}
 	return user, auth.SetPasswordHash(tx.DB, user, passwordHash, tx.Actor.SessionID)
 }
