@@ -58,16 +58,12 @@ func (s *Service) verifyCredentials(db *gorm.DB, email, password string) (compan
 	if err != nil {
 		return company.User{}, fmt.Errorf("read credentials: %w", err)
 	}
-	isValid := s.hasher.verifyPassword(account.PasswordHash, password)
+	if !s.hasher.verifyPassword(account.PasswordHash, password) {
+		return company.User{}, s.recordFailure(db, email)
+	}
 	// Parallel guesses all pass the first check, so the limit is checked again after the slow hash.
 	if err := s.checkThrottle(db, email); err != nil {
 		return company.User{}, err
-	}
-	if !isValid {
-		if err := s.recordFailure(db, email); err != nil {
-			return company.User{}, err
-		}
-		return company.User{}, errInvalidCredentials
 	}
 	return account.User, clearFailures(db, email)
 }
