@@ -54,7 +54,7 @@ func (s State) Authorize(actor access.Actor, requested State) error {
 		return s.authorizeReview(actor, ownerID)
 	}
 	if ownerID != actor.UserID {
-		return apperror.NewForbidden("userId is %s, expected the caller's id", ownerID)
+		return apperror.NewForbidden("userId is another user's id, expected the caller's")
 	}
 	if s.Status == Submitted {
 		return apperror.NewConflict("record_submitted", "status", "status is submitted; the record is read-only to its owner")
