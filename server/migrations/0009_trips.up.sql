@@ -45,7 +45,8 @@ CREATE TABLE trips (
     earns_per_diem boolean NOT NULL,
     CHECK (overnight = (end_date IS NOT NULL)),
     CHECK (status <> 'approved' OR rates IS NOT NULL),
-    CONSTRAINT trips_no_per_diem_overlap EXCLUDE USING gist (user_id WITH =, tstzrange(start_at, end_at) WITH &&)
+    -- It is checked before the foreign keys, so without company_id it would reveal trips to another company.
+    CONSTRAINT trips_no_per_diem_overlap EXCLUDE USING gist (user_id WITH =, company_id WITH =, tstzrange(start_at, end_at) WITH &&)
         WHERE (earns_per_diem AND NOT deleted),
     FOREIGN KEY (company_id, user_id) REFERENCES users,
     FOREIGN KEY (company_id, project_id) REFERENCES projects
