@@ -36,6 +36,7 @@ func (o Object) With(changes Object) Object {
 type Client struct {
 	UserID, Email, DeviceID   string
 	AccessToken, RefreshToken string
+	companyID                 string
 	server                    *Server
 }
 
@@ -52,10 +53,10 @@ func (s *Server) LogIn(email string) *Client {
 	require.Equal(s.t, http.StatusOK, response.Code, response.Body.String())
 	var login struct {
 		AccessToken, RefreshToken string
-		User                      Object
+		User, Company             Object
 	}
 	response.DecodeJSON(&login)
-	client.UserID, client.Email = login.User.ID(), email
+	client.UserID, client.Email, client.companyID = login.User.ID(), email, login.Company.ID()
 	client.AccessToken, client.RefreshToken = login.AccessToken, login.RefreshToken
 	return client
 }

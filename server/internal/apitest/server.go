@@ -96,7 +96,14 @@ func (s *Server) AddCompany() *Company {
 		Name: "Test AS", OrgNumber: "981566378", AdminName: "admin", AdminEmail: NewEmail(), AdminPassword: Password,
 	})
 	require.NoError(s.t, err)
-	company := &Company{Server: s, ID: admin.CompanyID, Admin: s.LogIn(admin.Email)}
+	return s.PopulateCompany(admin.Email)
+}
+
+// PopulateCompany adds the other users and the project to a company that has only its administrator.
+func (s *Server) PopulateCompany(adminEmail string) *Company {
+	s.t.Helper()
+	admin := s.LogIn(adminEmail)
+	company := &Company{Server: s, ID: admin.companyID, Admin: admin}
 	company.Supervisor, company.Worker = company.AddUser("supervisor"), company.AddUser("worker")
 	company.ProjectID = company.Admin.MustSave("project", Object{"number": "100", "name": "Culvert", "status": "active"}).ID()
 	return company

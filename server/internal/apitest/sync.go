@@ -40,10 +40,15 @@ func (c *Client) NewItem(entity string, payload Object) Object {
 	}
 }
 
+// SendPush sends items in one request.
+func (c *Client) SendPush(items ...Object) Response {
+	return c.SendJSON(http.MethodPost, "/sync/push", Object{"deviceId": c.DeviceID, "sentAt": c.server.Now(), "items": items})
+}
+
 // Push sends items in one request, which must succeed as a whole.
 func (c *Client) Push(items ...Object) []Result {
 	c.server.t.Helper()
-	response := c.SendJSON(http.MethodPost, "/sync/push", Object{"deviceId": c.DeviceID, "sentAt": c.server.Now(), "items": items})
+	response := c.SendPush(items...)
 	require.Equal(c.server.t, http.StatusOK, response.Code, response.Body.String())
 	var body struct{ Results []Result }
 	response.DecodeJSON(&body)
