@@ -57,7 +57,7 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 		Media:       media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),
 		Auth:        authService,
 		AccountMail: accountmail.NewService(dependencies.DB, authService, mailSender, dependencies.Logger),
-		Imports:     importer.NewService(engine, dependencies.Now),
+		Imports:     importer.NewService(dependencies.DB, engine, dependencies.Now),
 		Accounts:    NewAccountService(dependencies),
 		Payroll:     payroll.NewService(dependencies.DB),
 		DataSheets:  datasheet.NewExtractor(),

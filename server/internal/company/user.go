@@ -2,6 +2,7 @@ package company
 
 import (
 	"math"
+	"net/mail"
 	"slices"
 	"strings"
 
@@ -64,6 +65,12 @@ func (u *User) setContractHours(hoursPerDay float64, firstDate calendar.Date) {
 		u.PreviousContracts = append(slices.Clone(u.PreviousContracts), replaced)
 	}
 	u.ContractHoursPerDay = hoursPerDay
+}
+
+// IsValidEmail reports whether email is a bare address, without a name or quoting.
+func IsValidEmail(email string) bool {
+	address, err := mail.ParseAddress(email)
+	return err == nil && address.Address == email
 }
 
 // NormalizeEmail returns the form in which an e-mail address is stored and compared.

@@ -3,7 +3,6 @@ package company
 import (
 	"cmp"
 	"fmt"
-	"net/mail"
 	"regexp"
 	"slices"
 	"strconv"
@@ -17,6 +16,13 @@ import (
 
 // numericPattern matches the employee numbers that fit in 64 bits.
 var numericPattern = regexp.MustCompile(`^[0-9]{1,18}$`)
+
+// The refusals of a user that depend on other users.
+var (
+	ErrEmailTaken          = apperror.NewConflict("email_taken", "email", "email belongs to another user")
+	ErrEmployeeNumberTaken = apperror.NewConflict("employee_number_taken", "employeeNumber", "employeeNumber belongs to another user")
+	ErrLastAdmin           = apperror.NewConflict("last_admin", "role", "the last active administrator cannot be disabled or demoted")
+)
 
 // NewUserEntity returns the sync definition of User. afterSave updates what is derived from a contract.
 func NewUserEntity(afterSave func(*recordsync.Tx, []*recordsync.Write[User]) error) recordsync.Entity {
@@ -35,9 +41,8 @@ func NewUserEntity(afterSave func(*recordsync.Tx, []*recordsync.Write[User]) err
 		},
 		Batched: true,
 		ConstraintErrors: map[string]*apperror.Error{
-			"users_unique_email": apperror.NewConflict("email_taken", "email", "email belongs to another user"),
-			"users_unique_employee_number": apperror.NewConflict("employee_number_taken", "employeeNumber",
-				"employeeNumber belongs to another user"),
+			"users_unique_email":           ErrEmailTaken,
+			"users_unique_employee_number": ErrEmployeeNumberTaken,
 		},
 	})
 }
@@ -66,7 +71,7 @@ func applyUser(tx *recordsync.Tx, write *recordsync.Write[User]) error {
 	contractHours := cmp.Or(payload.ContractHoursPerDay, next.ContractHoursPerDay, DefaultContractHours)
 	next.setContractHours(contractHours, calendar.GetDate(tx.Now))
 
-	if address, err := mail.ParseAddress(next.Email); err != nil || address.Address != next.Email {
+	if !IsValidEmail(next.Email) {
 		return apperror.NewInvalid("invalid_email", "email", "email %q is not an e-mail address", payload.Email)
 	}
 	if next.BirthDate > calendar.GetDate(tx.Now) {
@@ -88,7 +93,7 @@ func requireActiveAdmin(tx *recordsync.Tx, writes []*recordsync.Write[User]) err
 		return fmt.Errorf("count administrators: %w", err)
 	}
 	if adminCount == 0 {
-		return apperror.NewConflict("last_admin", "role", "the last active administrator cannot be disabled or demoted")
+		return ErrLastAdmin
 	}
 	return nil
 }

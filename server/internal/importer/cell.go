@@ -62,7 +62,7 @@ func parseText(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 // parseEmail also accepts "Kari <kari@example.com>" and a mailto link.
 func parseEmail(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 	address, err := mail.ParseAddress(strings.TrimPrefix(company.NormalizeEmail(cell.Text), "mailto:"))
-	if err != nil {
+	if err != nil || !company.IsValidEmail(address.Address) {
 		return nil, "invalid_email"
 	}
 	return address.Address, ""
@@ -79,7 +79,7 @@ func parseIdentifier(cell spreadsheet.Cell, _ calendar.Date) (any, string) {
 	if match := formattedIntegerPattern.FindStringSubmatch(cell.Text); match != nil {
 		return normalizeWord(match[1]), ""
 	}
-	return textMarkerPattern.ReplaceAllString(cell.Text, "$1$2"), ""
+	return strings.TrimSpace(textMarkerPattern.ReplaceAllString(cell.Text, "$1$2")), ""
 }
 
 // parseProjectNumber keeps a point between digits, which numbers a subproject, as in 100.001.

@@ -3,10 +3,11 @@ package importer
 import (
 	"strings"
 
+	"gorm.io/gorm"
+
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/company"
 	"feltvern.no/server/internal/project"
-	"feltvern.no/server/internal/recordsync"
 )
 
 // layout describes the file from which one entity is imported.
@@ -19,7 +20,10 @@ type layout struct {
 	// assignedField, if set, is a unique field that the server fills in where a row omits it.
 	assignedField string
 	defaults      fields
-	listStored    func(tx *recordsync.Tx) ([]fields, error)
+	schemaName    string
+	findRecords   func(query *gorm.DB) ([]fields, error)
+	// markConflicts, if set, invalidates the rows that would be refused because of another record.
+	markConflicts func(db *gorm.DB, storedRecords []fields, writes []rowWrite) error
 }
 
 // fields holds a record as in the API.
@@ -38,7 +42,7 @@ type column struct {
 var userLayout = &layout{
 	entity: "user", minimumRole: access.Admin, keyField: "email", assignedField: "employeeNumber",
 	defaults:   fields{"role": "worker", "active": true},
-	listStored: listStoredRecords[company.User],
+	schemaName: "User", findRecords: findRecords[company.User], markConflicts: markUserConflicts,
 	columns: []column{
 		{field: "name", isRequired: true, parseCell: parseText,
 			headings: strings.Fields("navn name fulltnavn fullname ansattnavn employeename"),
@@ -78,7 +82,7 @@ var userLayout = &layout{
 var projectLayout = &layout{
 	entity: "project", minimumRole: access.Supervisor, keyField: "number",
 	defaults:   fields{"status": "active"},
-	listStored: listStoredRecords[project.Project],
+	schemaName: "Project", findRecords: findRecords[project.Project],
 	columns: []column{
 		{field: "number", isRequired: true, parseCell: parseProjectNumber,
 			headings: strings.Fields("prosjektnr prosjektnummer prosjektkode projectnumber projectno projectcode nummer number nr no")},

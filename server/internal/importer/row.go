@@ -17,7 +17,7 @@ const (
 )
 
 // emptyMarkers are what people and spreadsheets put in a cell that has no value.
-var emptyMarkers = []string{"", "-", "–", "—", "?", "n/a", "#n/a", "#i/t", "null"}
+var emptyMarkers = []string{"", "-", "–", "—", "?", "n/a", "#n/a", "#i/t", "null", `=""`, `=" "`}
 
 // Row is the outcome of one row of the file. The ImportRow schema describes its fields.
 type Row struct {

@@ -3,8 +3,9 @@ package importer
 
 import (
 	"context"
-	"errors"
 	"time"
+
+	"gorm.io/gorm"
 
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
@@ -16,13 +17,11 @@ import (
 type Mode int
 
 const (
-	// Preview rolls the import back, so it reports the same refusals as Commit and changes nothing.
+	// Preview reports the same outcomes as Commit. It only reads, so it takes no lock.
 	Preview Mode = iota
 	// Commit stores the valid rows.
 	Commit
 )
-
-var errRollBackPreview = errors.New("roll back the preview")
 
 var layoutsByEntity = map[string]*layout{userLayout.entity: userLayout, projectLayout.entity: projectLayout}
 
@@ -34,17 +33,18 @@ type Report struct {
 
 // Service imports files through the sync definitions of their entities.
 type Service struct {
+	db     *gorm.DB
 	engine *recordsync.Engine
 	now    func() time.Time
 }
 
-// NewService returns a service that writes through engine.
-func NewService(engine *recordsync.Engine, now func() time.Time) *Service {
-	return &Service{engine: engine, now: now}
+// NewService returns a service that reads from db and writes through engine.
+func NewService(db *gorm.DB, engine *recordsync.Engine, now func() time.Time) *Service {
+	return &Service{db: db, engine: engine, now: now}
 }
 
-// ImportFile imports the rows of a CSV or XLSX file as records of entity. An invalid row is
-// reported and skipped. An error means that nothing was stored.
+// ImportFile imports the rows of a CSV or XLSX file as records of entity. An invalid row is reported
+// and skipped. After a database error some rows may be stored, and repeating the import stores the others.
 func (s *Service) ImportFile(ctx context.Context, actor access.Actor, entity string, content []byte, mode Mode) (Report, error) {
 	layout, ok := layoutsByEntity[entity]
 	if !ok {
@@ -58,14 +58,10 @@ func (s *Service) ImportFile(ctx context.Context, actor access.Actor, entity str
 		return Report{}, err
 	}
 	rows := parseRows(layout, header, calendar.GetDate(s.now()))
-	err = s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error {
-		if err := storeRows(tx, layout, rows); err != nil || mode == Commit {
-			return err
-		}
-		return errRollBackPreview
-	})
-	if err != nil && !errors.Is(err, errRollBackPreview) {
-		return Report{}, err
+	writes, err := planWrites(s.db.WithContext(ctx), actor.CompanyID, layout, rows)
+	if err == nil && mode == Commit {
+		// A lost connection must not leave the file half imported.
+		err = s.storeWrites(context.WithoutCancel(ctx), actor, layout, writes)
 	}
-	return Report{Rows: rows, IgnoredColumns: header.ignoredColumns}, nil
+	return Report{Rows: rows, IgnoredColumns: header.ignoredColumns}, err
 }

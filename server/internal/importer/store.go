@@ -1,100 +1,60 @@
 package importer
 
 import (
+	"context"
 	"encoding/json"
 	"fmt"
-	"maps"
 	"slices"
 
-	"github.com/google/uuid"
+	"gorm.io/gorm"
 
+	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/recordsync"
 )
 
-// batchSize bounds the rows that are retried one at a time when the database refuses one of them.
+// batchSize is the number of rows in a transaction. It bounds the time for which
+// an import holds the company's write lock, which every clock-in waits for.
 const batchSize = 100
 
-type rowWrite struct {
-	row     *Row
-	payload fields
-}
-
-// storeRows writes the valid rows and sets their outcomes.
-func storeRows(tx *recordsync.Tx, layout *layout, rows []*Row) error {
-	storedRecords, err := layout.listStored(tx)
-	if err != nil {
-		return fmt.Errorf("read %s records: %w", layout.entity, err)
-	}
-	for writes := range slices.Chunk(planWrites(layout, rows, storedRecords), batchSize) {
-		payloads := make([]fields, len(writes))
-		for index, write := range writes {
-			payloads[index] = write.payload
-		}
-		refusals, err := tx.ApplyPayloads(layout.entity, payloads...)
+func (s *Service) storeWrites(ctx context.Context, actor access.Actor, layout *layout, writes []rowWrite) error {
+	for batch := range slices.Chunk(writes, batchSize) {
+		err := s.engine.RunTransaction(ctx, actor, func(tx *recordsync.Tx) error { return storeBatch(tx, layout, batch) })
 		if err != nil {
-			return err
-		}
-		for index, refusal := range refusals {
-			if refusal != nil {
-				writes[index].row.addError(refusal)
-			}
+			return fmt.Errorf("import %s records from row %d: %w", layout.entity, batch[0].row.RowNumber, err)
 		}
 	}
 	return nil
 }
 
-// planWrites orders the writes so that an update frees a unique value before a new record takes it,
-// and so that the server assigns no value that a later row holds.
-func planWrites(layout *layout, rows []*Row, storedRecords []fields) []rowWrite {
-	storedByKey := map[string]fields{}
-	for _, record := range storedRecords {
-		storedByKey[layout.getKey(record)] = record
+// storeBatch reads the records again under the lock, so that it keeps an edit made since the plan.
+func storeBatch(tx *recordsync.Tx, layout *layout, writes []rowWrite) error {
+	ids := make([]any, len(writes))
+	for index, write := range writes {
+		ids[index] = write.base["id"]
 	}
-	var updates, completeCreates, incompleteCreates []rowWrite
-	for _, row := range rows {
-		if row.Outcome == outcomeInvalid {
-			continue
-		}
-		if stored, isStored := storedByKey[layout.getKey(row.Values)]; isStored {
-			row.Outcome, row.PreviousValues = outcomeUnchanged, getReplacedValues(stored, row.Values)
-			if len(row.PreviousValues) > 0 {
-				row.Outcome = outcomeUpdated
-				updates = append(updates, rowWrite{row, mergeFields(stored, row.Values)})
-			}
-			continue
-		}
-		row.Outcome = outcomeCreated
-		write := rowWrite{row, mergeFields(fields{"id": uuid.NewString()}, layout.defaults, row.Values)}
-		if row.Values[layout.assignedField] != nil {
-			completeCreates = append(completeCreates, write)
-		} else {
-			incompleteCreates = append(incompleteCreates, write)
+	currentRecords, err := layout.findRecords(tx.QueryRecords().Where("id IN ?", ids))
+	if err != nil {
+		return err
+	}
+	for _, record := range currentRecords {
+		writes[slices.Index(ids, record["id"])].base = record
+	}
+	payloads := make([]fields, len(writes))
+	for index, write := range writes {
+		payloads[index] = write.buildPayload()
+	}
+	refusals, err := tx.ApplyPayloads(layout.entity, payloads...)
+	for index, refusal := range refusals {
+		if refusal != nil {
+			writes[index].row.addError(refusal)
 		}
 	}
-	return slices.Concat(updates, completeCreates, incompleteCreates)
+	return err
 }
 
-func getReplacedValues(stored, values fields) fields {
-	replaced := fields{}
-	for field, value := range values {
-		if stored[field] != value {
-			replaced[field] = stored[field]
-		}
-	}
-	return replaced
-}
-
-func mergeFields(records ...fields) fields {
-	merged := fields{}
-	for _, record := range records {
-		maps.Copy(merged, record)
-	}
-	return merged
-}
-
-func listStoredRecords[T any](tx *recordsync.Tx) (records []fields, err error) {
+func findRecords[T any](query *gorm.DB) (records []fields, err error) {
 	var stored []T
-	if err := tx.QueryRecords().Find(&stored).Error; err != nil {
+	if err := query.Find(&stored).Error; err != nil {
 		return nil, err
 	}
 	encoded, err := json.Marshal(stored)

@@ -11,7 +11,11 @@ import (
 	"golang.org/x/net/html/charset"
 )
 
-const delimiters = ";,\t|"
+const (
+	delimiters = ";,\t|"
+	// maxDelimiterCount is the width of an Excel sheet, to which Excel may pad a row with empty fields.
+	maxDelimiterCount = 16_384
+)
 
 var lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
@@ -42,7 +46,20 @@ func decodeText(content []byte) (string, error) {
 	return lineEndings.Replace(strings.TrimPrefix(text, "\ufeff")), err
 }
 
+// cutBeforeOversizedLine bounds memory: encoding/csv has no field limit, and allocates about 200 bytes for each.
+func cutBeforeOversizedLine(text string, delimiter rune) (before string, isCut bool) {
+	length := 0
+	for line := range strings.Lines(text) {
+		if strings.Count(line, string(delimiter)) > maxDelimiterCount {
+			return text[:length], true
+		}
+		length += len(line)
+	}
+	return text, false
+}
+
 func readDelimitedTable(text string, delimiter rune, maxRowCount int) *Table {
+	text, isCut := cutBeforeOversizedLine(text, delimiter)
 	reader := csv.NewReader(strings.NewReader(text))
 	// LazyQuotes stays off: it would silently merge the rows after an unclosed quotation mark into one cell.
 	reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
@@ -61,5 +78,6 @@ func readDelimitedTable(text string, delimiter rune, maxRowCount int) *Table {
 		lineNumber, _ := reader.FieldPos(0)
 		table.appendRow(Row{Number: lineNumber, Cells: convertToCells(texts)})
 	}
+	table.IsTruncated = table.IsTruncated || isCut
 	return table
 }

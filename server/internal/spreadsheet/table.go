@@ -17,7 +17,7 @@ const MaxColumnCount = 200
 var (
 	zipSignature = []byte("PK\x03\x04")
 	// Text that is copied from mail and web pages carries these invisible characters.
-	invisibleCharacters = strings.NewReplacer("\u200b", "", "\u200e", "", "\u202a", "", "\u202c", "", "\ufeff", "", "\u00ad", "")
+	invisibleCharacters = strings.NewReplacer("\x00", "", "\u200b", "", "\u200e", "", "\u202a", "", "\u202c", "", "\ufeff", "", "\u00ad", "")
 )
 
 // Cell is the content of one cell.
