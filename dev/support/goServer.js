@@ -45,7 +45,7 @@ export async function startServer(environment) {
       reject,
     );
     createInterface({input: child.stderr}).on('line', line => {
-      if (line.includes('"msg":"listening"')) {
+      if (/"msg":"listening".*"service":"api"/.test(line)) {
         resolve(JSON.parse(line).address);
       } else if (!line.includes('"level":"INFO"')) {
         console.error(line);

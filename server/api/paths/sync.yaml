@@ -72,6 +72,7 @@ Push:
     description: >-
       At most 500 items and 4 MB (413). Each item is validated separately and
       has its own result. A repeated item returns its stored result.
+    x-max-body-bytes: 4194304
     x-handler-validates-body: true
     requestBody:
       required: true

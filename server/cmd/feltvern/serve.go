@@ -49,7 +49,10 @@ func runServer(ctx context.Context, settings config.Server, dependencies applica
 	}
 	defer app.AccountMail.WaitForResets()
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return serveHTTP(ctx, settings.ListenAddress, app.Handler) })
+	group.Go(func() error { return serveHTTP(ctx, "api", settings.ListenAddress, app.Handler) })
+	if settings.MetricsAddress != "" {
+		group.Go(func() error { return serveHTTP(ctx, "metrics", settings.MetricsAddress, app.Metrics.NewHandler()) })
+	}
 	group.Go(func() error { return app.Live.Run(ctx) })
 	group.Go(func() error {
 		return scheduler.RunJobs(ctx, app.Logger,
@@ -59,12 +62,12 @@ func runServer(ctx context.Context, settings config.Server, dependencies applica
 }
 
 // serveHTTP serves until ctx is cancelled, then lets the requests in progress finish.
-func serveHTTP(ctx context.Context, address string, handler http.Handler) error {
+func serveHTTP(ctx context.Context, service, address string, handler http.Handler) error {
 	listener, err := net.Listen("tcp", address)
 	if err != nil {
-		return fmt.Errorf("listen on %q: %w", address, err)
+		return fmt.Errorf("listen for %s requests on %q: %w", service, address, err)
 	}
-	slog.Info("listening", "address", listener.Addr().String())
+	slog.Info("listening", "address", listener.Addr().String(), "service", service)
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: headerTimeout,

@@ -17,6 +17,7 @@ import (
 	"feltvern.no/server/internal/importer"
 	"feltvern.no/server/internal/mail"
 	"feltvern.no/server/internal/media"
+	"feltvern.no/server/internal/metrics"
 	"feltvern.no/server/internal/payroll"
 	"feltvern.no/server/internal/realtime"
 	"feltvern.no/server/internal/recordsync"
@@ -47,11 +48,16 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 	if err != nil {
 		return nil, err
 	}
+	pool, err := dependencies.DB.DB()
+	if err != nil {
+		return nil, err
+	}
 	engine := newEngine(dependencies)
 	authService := auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher)
 	services := httpapi.Services{
 		DB:          dependencies.DB,
 		Logger:      dependencies.Logger,
+		Metrics:     metrics.NewRegistry(pool),
 		Sync:        engine,
 		Live:        realtime.NewHub(settings.Database.URL, engine, dependencies.Logger),
 		Media:       media.NewService(dependencies.DB, dependencies.Now, mediaStore, engine),

@@ -23,6 +23,7 @@ type Server struct {
 	Database       Database
 	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
 	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress string   `env:"METRICS_ADDRESS"`
 	CORSOrigins    []string `env:"CORS_ORIGINS"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	Media          Media

@@ -20,6 +20,7 @@ import (
 	"feltvern.no/server/internal/datasheet"
 	"feltvern.no/server/internal/importer"
 	"feltvern.no/server/internal/media"
+	"feltvern.no/server/internal/metrics"
 	"feltvern.no/server/internal/openapi"
 	"feltvern.no/server/internal/payroll"
 	"feltvern.no/server/internal/realtime"
@@ -30,6 +31,7 @@ import (
 type Services struct {
 	DB          *gorm.DB
 	Logger      *slog.Logger
+	Metrics     *metrics.Registry
 	Auth        *auth.Service
 	Accounts    *account.Service
 	AccountMail *accountmail.Service
@@ -54,7 +56,7 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	handlers := &server{services}
-	router.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
+	router.Use(handlers.logRequest, handlers.measureRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
 	if len(settings.CORSOrigins) > 0 {
 		corsConfig := cors.Config{
 			AllowOrigins: settings.CORSOrigins,
@@ -71,7 +73,7 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 		respondWithError(c, apperror.NewNotFound("no route matches %s %s", c.Request.Method, c.Request.URL.Path))
 	})
 	routes := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024), gzip.WithExcludedPaths([]string{"/media/", "/live"})),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024), gzip.WithExcludedPaths([]string{"/media/", "/live", "/personal-data"})),
 		limitBody, handlers.authenticateRequest, validateRequest)
 	openapi.RegisterHandlersWithOptions(routes, handlers, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
@@ -79,18 +81,4 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 		},
 	})
 	return router, nil
-}
-
-func (s *server) logRequest(c *gin.Context) {
-	startedAt := time.Now()
-	c.Next()
-	attributes := []any{
-		"method", c.Request.Method, "route", c.FullPath(), "status", c.Writer.Status(),
-		"durationMs", time.Since(startedAt).Milliseconds(), "clientIp", c.ClientIP(),
-	}
-	if fault := c.Errors.Last(); fault != nil {
-		s.Logger.Error("request failed", append(attributes, "error", fault.Err)...)
-		return
-	}
-	s.Logger.Info("request", attributes...)
 }

@@ -26,7 +26,8 @@ const (
 )
 
 const (
-	defaultMaxBodyBytes = 4 << 20
+	// defaultMaxBodyBytes is small because public routes use it, and decoded JSON takes many times its size.
+	defaultMaxBodyBytes = 256 << 10
 	actorKey            = "actor"
 )
 
@@ -45,7 +46,11 @@ var getRoutesByPattern = sync.OnceValue(func() map[string]*routers.Route {
 })
 
 func getRoute(c *gin.Context) *routers.Route {
-	return getRoutesByPattern()[c.Request.Method+" "+c.FullPath()]
+	return getRoutesByPattern()[getRoutePattern(c)]
+}
+
+func getRoutePattern(c *gin.Context) string {
+	return c.Request.Method + " " + c.FullPath()
 }
 
 func getActor(c *gin.Context) access.Actor {

@@ -11,7 +11,11 @@ import (
 	"feltvern.no/server/internal/apperror"
 )
 
-var errInternal = apperror.New(http.StatusInternalServerError, "server_error", "", "the server could not process the request")
+var (
+	errInternal = apperror.New(http.StatusInternalServerError, "server_error", "", "the server could not process the request")
+	// errDisconnected keeps a phone that loses coverage out of the server's error log and 5xx rate.
+	errDisconnected = apperror.New(http.StatusRequestTimeout, "server_error", "", "the client closed the connection")
+)
 
 // respondWithJSON sends body with status, or err if it is not nil.
 func respondWithJSON(c *gin.Context, status int, body any, err error) {
@@ -27,6 +31,8 @@ func respondWithError(c *gin.Context, err error) {
 	refusal, isRefusal := apperror.As(err)
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		refusal = apperror.NewTooLarge("the request body exceeds %d bytes", sizeError.Limit)
+	} else if !isRefusal && c.Request.Context().Err() != nil {
+		refusal = errDisconnected
 	} else if !isRefusal {
 		_ = c.Error(err)
 		refusal = errInternal
