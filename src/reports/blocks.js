@@ -21,15 +21,15 @@
 /** @typedef {{type: keyof typeof import('./templates').BLOCK_TEMPLATES}} Block */
 
 /**
- * `note` is a second, smaller line.
+ * `note` is a second, smaller line, and `icons` are small images above the text.
  *
- * @typedef {string | number | {text: string, note?: string, tone?: import('@constants/theme').Tone} | null | undefined} Cell
+ * @typedef {string | number | {text: string, note?: string, icons?: {uri: string, name: string}[], tone?: import('@constants/theme').Tone} | null | undefined} Cell
  */
 
 function toCell(cell) {
-  const {text, note, tone} =
+  const {text, note, icons, tone} =
     cell && typeof cell === 'object' ? cell : {text: cell};
-  return {text: String(text ?? ''), note: note ?? '', tone: tone ?? ''};
+  return {text: String(text ?? ''), note: note ?? '', icons, tone: tone ?? ''};
 }
 
 /** Starts a new page with a large heading. */

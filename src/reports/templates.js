@@ -1,5 +1,5 @@
 export const PARTIALS = {
-  cell: `<span class="text{{#tone}} badge {{tone}}{{/tone}}">{{text}}</span>{{#note}}<div class="text muted">{{note}}</div>{{/note}}`,
+  cell: `{{#icons.length}}<div>{{#icons}}<img src="{{uri}}" alt="{{name}}" width="38" height="38">{{/icons}}</div>{{/icons.length}}<span class="text{{#tone}} badge {{tone}}{{/tone}}">{{text}}</span>{{#note}}<div class="text muted">{{note}}</div>{{/note}}`,
   image: `{{#dataUri}}<img src="{{{dataUri}}}" alt="">{{/dataUri}}{{#missingText}}<div class="missing">{{missingText}}</div>{{/missingText}}`,
 };
 

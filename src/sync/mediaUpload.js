@@ -5,7 +5,8 @@ import {applyPushResults} from './pushResults';
 import {listStrings} from './references';
 import {isAccessError, isContentError} from './requestErrors';
 
-async function uploadFile(
+/** Uploads one file. `position` is the `{number, total}` that the sync status shows. */
+export async function uploadMediaFile(
   {api, events, media, services: {files}},
   key,
   position,
@@ -55,7 +56,10 @@ export async function uploadPendingMedia(workspace) {
   let transientError;
   for (const [index, key] of keys.entries()) {
     try {
-      await uploadFile(workspace, key, {number: index + 1, total: keys.length});
+      await uploadMediaFile(workspace, key, {
+        number: index + 1,
+        total: keys.length,
+      });
     } catch (error) {
       if (isAccessError(error)) {
         throw error;

@@ -1,0 +1,30 @@
+import {applyLabel, hasLabelValues, toChemicalFormValues} from './chemicalForm';
+
+test.each([
+  ['FARE', 'danger'],
+  ['Advarsel', 'warning'],
+  ['Warning', 'warning'],
+  ['', ''],
+])('the stored signal word %j selects %j', (signalWord, expectedValue) => {
+  expect(toChemicalFormValues({signalWord}).signalWord).toBe(expectedValue);
+});
+
+test('an attached file alone is not a value that a sheet would overwrite', () => {
+  const values = toChemicalFormValues({id: 'id', sdsKey: 'key.pdf'});
+
+  expect(hasLabelValues(values)).toBe(false);
+  expect(hasLabelValues({...values, pictograms: ['GHS02']})).toBe(true);
+});
+
+test('a sheet that lacks fields keeps the names, but not the date or the hazards', () => {
+  const values = toChemicalFormValues({
+    product: 'Aceton',
+    supplier: 'Kjemi AS',
+    revisedOn: '2020-01-01',
+    hStatements: ['H225'],
+  });
+
+  expect(
+    applyLabel(values, {product: '', supplier: '', hStatements: []}),
+  ).toEqual({...values, revisedOn: '', hStatements: []});
+});

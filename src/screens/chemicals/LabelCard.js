@@ -1,0 +1,43 @@
+import {StyleSheet} from 'react-native';
+import {Card} from '@components/cards/Card';
+import {Row, Stack} from '@components/layout/Stack';
+import {AppText} from '@components/text/AppText';
+import {ChemicalHeading} from './ChemicalHeading';
+import {useRevisionText} from './chemicalPresenter';
+import {NamedPictogram} from './Pictogram';
+
+// A longer product name may be cut off in the screen's header.
+const MAX_HEADER_TITLE_LENGTH = 32;
+
+export function LabelCard({chemical}) {
+  const {product, supplier, pictograms} = chemical;
+  const revisionText = useRevisionText(chemical);
+  return (
+    <Card>
+      {supplier && product.length > MAX_HEADER_TITLE_LENGTH ? (
+        <AppText selectable variant="heading">
+          {product}
+        </AppText>
+      ) : null}
+      <ChemicalHeading
+        chemical={chemical}
+        title={supplier || product}
+        subtitle={revisionText}
+      />
+      {pictograms.length > 0 && (
+        <Row wraps gap="xs" style={styles.pictograms}>
+          {pictograms.map(code => (
+            <Stack key={code} accessible gap="xs" style={styles.pictogram}>
+              <NamedPictogram code={code} size={78} />
+            </Stack>
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictograms: {alignItems: 'flex-start'},
+  pictogram: {alignItems: 'center', flexBasis: 78, flexGrow: 1, maxWidth: 96},
+});

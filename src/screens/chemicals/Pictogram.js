@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {G, Path} from 'react-native-svg';
+import {AppText} from '@components/text/AppText';
+import {
+  listPictogramShapes,
+  PICTOGRAM_VIEW_BOX,
+} from '@domain/chemicals/pictograms';
+
+function Drawing({code, size}) {
+  return (
+    <Svg width={size} height={size} viewBox={PICTOGRAM_VIEW_BOX}>
+      <G strokeLinecap="round" strokeLinejoin="round">
+        {listPictogramShapes(code).map((shape, index) => (
+          <Path key={index} {...shape} />
+        ))}
+      </G>
+    </Svg>
+  );
+}
+
+/** @param {{code: string, size: number}} props `code` is one of GHS01 to GHS09. */
+export function Pictogram({code, size}) {
+  const {t} = useTranslation();
+  return (
+    <View role="img" aria-label={t(`chemicals.pictogramNames.${code}`)}>
+      <Drawing code={code} size={size} />
+    </View>
+  );
+}
+
+/** A pictogram followed by its name, for a parent that centres them. */
+export function NamedPictogram({code, size}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Drawing code={code} size={size} />
+      <AppText variant="tab" align="center" maxFontSizeMultiplier={1.2}>
+        {t(`chemicals.pictogramNames.${code}`)}
+      </AppText>
+    </>
+  );
+}
