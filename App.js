@@ -9,23 +9,7 @@ import {LanguageProvider} from '@providers/LanguageProvider';
 import {ServicesProvider} from '@providers/ServicesProvider';
 import {ThemeProvider} from '@providers/ThemeProvider';
 import {ToastProvider} from '@providers/ToastProvider';
-import {startApp} from '@redux/session';
-import {createStore} from '@redux/store';
-
-const storesByServices = new WeakMap();
-
-/**
- * Android can recreate the activity, which mounts App again in the same JavaScript runtime. The
- * store is reused then, because a second one would write to the same outbox as the first.
- */
-function getStartedStore(services) {
-  if (!storesByServices.has(services)) {
-    const store = createStore(services);
-    store.dispatch(startApp());
-    storesByServices.set(services, store);
-  }
-  return storesByServices.get(services);
-}
+import {getStartedStore} from '@redux/startedStore';
 
 /** @param {{services: import('./src/services').Services}} props */
 export default function App({services}) {

@@ -55,6 +55,9 @@ const INSTANCE_METHODS = [
 
 const SYNTAX_SELECTORS = {
   'The regular expression flag v': 'Literal[regex.flags=/v/]',
+  // Babel adds the groups in a RegExp subclass, which matchAll in Hermes does not construct.
+  'A named group in a global regular expression':
+    'Literal[regex.flags=/g/][regex.pattern=/[(][?]<[a-zA-Z]/]',
   'An iterator helper':
     'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
   'An iterator helper on matchAll':
