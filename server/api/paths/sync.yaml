@@ -45,6 +45,17 @@ PullPage:
             items: {$ref: '../schemas/common.yaml#/Id'}
     cursor: {type: string}
     hasMore: {type: boolean}
+    lostVersions:
+      type: array
+      description: >-
+        The open intervals of versions that the server's history lacks, as it
+        does after a restore. Present only if `since` is empty.
+      items:
+        type: object
+        required: [after, before]
+        properties:
+          after: {type: integer, format: int64}
+          before: {type: integer, format: int64}
 Pull:
   get:
     operationId: pullChanges
@@ -84,6 +95,12 @@ Push:
             properties:
               deviceId: {type: string, minLength: 1, maxLength: 100}
               sentAt: {$ref: '../schemas/common.yaml#/Instant'}
+              since:
+                type: string
+                maxLength: 1000
+                description: >-
+                  The client's cursor. If it is void, nothing is applied and
+                  the response is that of a pull with it.
               items:
                 type: array
                 maxItems: 500

@@ -21,7 +21,7 @@ import (
 func main() {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	root := &cobra.Command{Use: "feltvern", Short: "The Feltvern server", SilenceUsage: true}
-	root.AddCommand(newServeCommand(), newCreateCompanyCommand(), newInvalidateCursorsCommand())
+	root.AddCommand(newServeCommand(), newCreateCompanyCommand(), newInvalidateCursorsCommand(), newReadDataSheetCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
@@ -81,7 +82,20 @@ func normalizeValue(schema *openapi3.Schema, value any) any {
 		if schema.Format == "uuid" {
 			return strings.ToLower(typed)
 		}
+		if schema.Format == "date-time" {
+			return convertToUTC(typed)
+		}
 		return strings.ReplaceAll(typed, "\x00", "")
 	}
 	return value
+}
+
+// convertToUTC returns invalid text unchanged. time.Parse accepts the offset +24:00,
+// which time.Time cannot encode, and the year limit must apply to the stored value.
+func convertToUTC(text string) string {
+	instant, err := time.Parse(time.RFC3339, text)
+	if err != nil {
+		return text
+	}
+	return instant.UTC().Format(time.RFC3339Nano)
 }

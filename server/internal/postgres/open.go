@@ -2,6 +2,7 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -18,13 +19,16 @@ import (
 // The writers of a company queue on one row lock, so more connections would only add waiters.
 const maxConnectionCount = 10
 
+const defaultConnectTimeout = 10 * time.Second
+
 // Open returns a connection pool for databaseURL. Instants are read in UTC.
 func Open(databaseURL string) (*gorm.DB, error) {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCCodec))
+	connectionConfig.ConnectTimeout = cmp.Or(connectionConfig.ConnectTimeout, defaultConnectTimeout)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	db, err := gorm.Open(gormpostgres.New(gormpostgres.Config{Conn: pool}), &gorm.Config{
@@ -49,11 +53,13 @@ func Close(db *gorm.DB) {
 	}
 }
 
-func registerUTCCodec(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// A replica whose host vanishes in a transaction would hold its company's lock until TCP gives up.
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '30s'")
+	return err
 }

@@ -112,7 +112,8 @@ func (h *Hub) dispatchChanges(ctx context.Context, companyID string, sinceVersio
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for candidate := range h.subscribersByCompanyID[companyID] {
-		if isAffected[candidate.userID] {
+		// If the audience is unknown, a needless pull is better than a missed change.
+		if err != nil || isAffected[candidate.userID] {
 			candidate.signalChanges()
 		}
 	}

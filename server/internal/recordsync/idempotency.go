@@ -53,7 +53,25 @@ func (tx *Tx) findMutationResults(mutations []*mutation) (map[string]*mutationRe
 	}
 	resultsByID := make(map[string]*mutationResult, len(mutations))
 	for _, result := range results {
+		if err := tx.redactReplacedRecord(result); err != nil {
+			return nil, err
+		}
 		resultsByID[result.ID] = result
 	}
 	return resultsByID, nil
+}
+
+// redactReplacedRecord applies the actor's present access to a stored result.
+func (tx *Tx) redactReplacedRecord(result *mutationResult) error {
+	entity, ok := tx.engine.findEntity(result.Entity)
+	if !ok || result.Replaced == nil {
+		return nil
+	}
+	isReadable, err := hasRows(newReadableQuery(tx.DB, entity, tx.Actor).Where("id = ?", result.RecordID))
+	if err != nil || !isReadable {
+		result.Replaced = nil
+		return err
+	}
+	result.Replaced, err = entity.redactJSON(result.Replaced, tx.Actor)
+	return err
 }

@@ -14,6 +14,9 @@ const (
 	opDelete = "delete"
 )
 
+// maxMutationAge keeps the times derived from modifiedAt within the years that the schema accepts.
+const maxMutationAge = 100 * 365 * 24 * time.Hour
+
 // Outcome is the part of a push result that is stored, and returned again for a replay.
 type Outcome struct {
 	Status     int             `json:"status"`
@@ -48,7 +51,7 @@ func parseMutation(item map[string]any, sentAt, now time.Time) (*mutation, error
 	if err != nil {
 		return nil, err
 	}
-	age := max(sentAt.Sub(modifiedAt), 0)
+	age := min(max(sentAt.Sub(modifiedAt), 0), maxMutationAge)
 	baseVersion, _ := item["baseVersion"].(float64)
 	payload := item["payload"].(map[string]any)
 	return &mutation{

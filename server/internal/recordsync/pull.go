@@ -25,6 +25,8 @@ type Page struct {
 	Changes map[string]Changes `json:"changes"`
 	Cursor  string             `json:"cursor"`
 	HasMore bool               `json:"hasMore"`
+	// LostVersions is set only in the response to the empty cursor.
+	LostVersions []versionGap `json:"lostVersions,omitempty"`
 }
 
 // Pull returns the next page of changes that actor may read. The empty cursor starts from the beginning.
@@ -38,6 +40,9 @@ func (e *Engine) Pull(ctx context.Context, actor access.Actor, encodedCursor str
 		position, err := decodeCursor(encodedCursor, actor, &counter)
 		if err != nil {
 			return err
+		}
+		if encodedCursor == "" {
+			page.LostVersions = counter.listLostVersions()
 		}
 		position.Until = cmp.Or(position.Until, counter.Version)
 		reader := pageReader{engine: e, db: db, actor: actor, counter: counter, changes: page.Changes}

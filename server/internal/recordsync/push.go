@@ -16,6 +16,8 @@ type PushRequest struct {
 	DeviceID string    `json:"deviceId" binding:"required,max=100,printascii"`
 	SentAt   time.Time `json:"sentAt" binding:"required"`
 	Items    []any     `json:"items" binding:"required"`
+	// Since is the client's cursor, if it has one. A void cursor refuses the whole request.
+	Since string `json:"since" binding:"max=1000"`
 }
 
 // Result is the answer to one push item.
@@ -39,6 +41,9 @@ func (e *Engine) Push(ctx context.Context, actor access.Actor, request PushReque
 	}
 	var records map[recordKey]Record
 	err = e.RunTransaction(ctx, actor, func(tx *Tx) error {
+		if _, err := decodeCursor(request.Since, actor, tx.counter); err != nil {
+			return err
+		}
 		tx.writer = actor.UserID + "/" + request.DeviceID
 		tx.clearLostBaseVersions(mutations)
 		if err := tx.applyOnce(mutations); err != nil {

@@ -53,9 +53,15 @@ func (c *versionCounter) getEpoch() int64 {
 	return c.Gaps[len(c.Gaps)-1].Before
 }
 
-// isLost reports whether version is absent from the history of this database.
+// listLostVersions returns the intervals that are absent from the history of this database.
+// The last one holds the versions that it has not issued.
+func (c *versionCounter) listLostVersions() []versionGap {
+	const firstUnsafeJSONInteger = 1 << 53
+	return append(slices.Clone(c.Gaps), versionGap{After: c.Version, Before: firstUnsafeJSONInteger})
+}
+
 func (c *versionCounter) isLost(version int64) bool {
-	return version > c.Version || slices.ContainsFunc(c.Gaps, func(gap versionGap) bool {
+	return slices.ContainsFunc(c.listLostVersions(), func(gap versionGap) bool {
 		return gap.After < version && version < gap.Before
 	})
 }

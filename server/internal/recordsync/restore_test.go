@@ -162,3 +162,15 @@ func TestOnlyWriterSubmitsFromALostVersion(t *testing.T) {
 
 	assert.Subset(t, result.Record, object{"note": "Lost", "status": "submitted"})
 }
+
+func TestPushWithAVoidCursorIsRefused(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+	cursor := company.Worker.Pull("").Cursor
+	invalidateCursors(t, company)
+
+	response := company.Worker.SendJSON(http.MethodPost, "/sync/push",
+		object{"deviceId": "phone", "sentAt": company.Now(), "since": cursor, "items": []object{}})
+
+	assert.Equal(t, "cursor_invalidated", response.GetErrorCode())
+}
