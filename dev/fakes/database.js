@@ -20,13 +20,13 @@ function runTransaction(connection, statements) {
 }
 
 /**
- * Opens SQLite through sql.js, and writes the whole database to `disk` after each commit.
+ * Opens SQLite through sql.js, and writes the whole database to `disk`, if given, after each commit.
  *
  * @returns {Promise<import('../../src/services').Database>}
  */
 export async function openFakeDatabase({sqlJs, disk, device}, name) {
   const diskKey = `database/${name}`;
-  const connection = new sqlJs.Database(await disk.get(diskKey));
+  const connection = new sqlJs.Database(await disk?.get(diskKey));
   return {
     async queryRows(sql, parameters) {
       const statement = connection.prepare(sql, parameters);
@@ -41,12 +41,12 @@ export async function openFakeDatabase({sqlJs, disk, device}, name) {
       if (statements.length > 0) {
         throwIfStorageFull(device);
         runTransaction(connection, statements);
-        await disk.set(diskKey, connection.export());
+        await disk?.set(diskKey, connection.export());
       }
     },
     async deleteDatabase() {
       connection.close();
-      await disk.del(diskKey);
+      await disk?.del(diskKey);
     },
   };
 }

@@ -79,8 +79,14 @@ export class MediaStore {
     const sizeBytes = await this.files.getSize(this.getPath(key));
     await this.database.executeBatch([
       [
-        'INSERT OR REPLACE INTO media_files (key, size_bytes, is_uploaded, used_at) VALUES (?, ?, ?, ?)',
-        [key, sizeBytes, Number(isUploaded), this.clock.now()],
+        'INSERT OR REPLACE INTO media_files (key, size_bytes, is_uploaded, is_own, used_at) VALUES (?, ?, ?, ?, ?)',
+        [
+          key,
+          sizeBytes,
+          Number(isUploaded),
+          Number(!isUploaded),
+          this.clock.now(),
+        ],
       ],
     ]);
   }
@@ -90,6 +96,23 @@ export class MediaStore {
       ['UPDATE media_files SET is_uploaded = 1 WHERE key = ?', [key]],
     ]);
     this.unsentKeys.delete(key);
+  }
+
+  async markUnsent(keys) {
+    await this.database.executeBatch(
+      keys.map(key => [
+        'UPDATE media_files SET is_uploaded = 0 WHERE key = ?',
+        [key],
+      ]),
+    );
+    keys.forEach(key => this.unsentKeys.add(key));
+  }
+
+  /** @returns {Promise<{key: string, isOwn: 0 | 1}[]>} `isOwn` is 1 for a file that was added on this phone. */
+  listFiles() {
+    return this.database.queryRows(
+      'SELECT key, is_own AS isOwn FROM media_files',
+    );
   }
 
   async hasFile(key) {

@@ -17,6 +17,8 @@ const MAX_ITEMS_PER_CALL = 900;
  * @property {string} modifiedAt
  * @property {number} [baseVersion]
  * @property {boolean} [isReview] Set for an approval or rejection, which is discarded if refused.
+ * @property {string[]} [restrictedFields] The changed fields that the server may ignore.
+ * @property {import('@sync/recovery/resentItems').Resend} [resend] Set for work that a restore lost.
  * @property {number} attempts The number of refusals.
  * @property {{code: string, message: string, field?: string}} [lastError] Set on a failed item.
  */
@@ -83,6 +85,17 @@ export class Outbox {
       throw error;
     }
     return sequenced;
+  }
+
+  /** Stores new items ahead of all others. Their sequence numbers are negative. */
+  prependItems(items) {
+    const endSequence = Math.min(this.listItems()[0]?.sequence ?? 0, 0);
+    return this.storeItems(
+      items.map((item, index) => ({
+        ...item,
+        sequence: endSequence - items.length + index,
+      })),
+    );
   }
 
   /** Stores each item in place of the one with its sequence number, `MAX_ITEMS_PER_CALL` in a transaction. */

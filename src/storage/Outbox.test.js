@@ -47,3 +47,13 @@ test('an append that fails partway leaves no item', async () => {
 
   expect(await listStoredItems()).toEqual([]);
 });
+
+test('prepended items are loaded before all others', async () => {
+  const outbox = new Outbox(store);
+  await outbox.appendItems(ITEMS.slice(4, 6));
+
+  await outbox.prependItems(ITEMS.slice(2, 4));
+  await outbox.prependItems(ITEMS.slice(0, 2));
+
+  expect(await listStoredItems()).toMatchObject(ITEMS.slice(0, 6));
+});

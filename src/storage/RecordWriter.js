@@ -1,10 +1,11 @@
 import {Mutex} from 'async-mutex';
 import {AppError} from '@domain/AppError';
 import {toIsoString} from '@domain/calendar';
-import {listDistinct} from '@utils/collections';
 import {createId} from '@utils/ids';
+import {listChangeTags} from './changeTags';
 import {getRecordKey, mapLatestItems} from './Outbox';
-import {buildRowStatement, readServerCopy} from './recordRows';
+import {buildRowStatements, readServerCopy} from './recordRows';
+import {listChangedRestrictedFields} from './restrictedFields';
 
 /**
  * @typedef {object} Change
@@ -26,21 +27,29 @@ export function createRetryItem({lastError, ...item}) {
   return {...item, id: createId()};
 }
 
+function throwStorageError(cause) {
+  throw new AppError('storage_failed', cause.message);
+}
+
 /** The one write path to the outbox and the record rows. */
 export class RecordWriter {
   /**
    * @param {object} dependencies
    * @param {import('../services').Database} dependencies.database
+   * @param {import('./RecordReader').RecordReader} dependencies.reader
    * @param {import('./Outbox').Outbox} dependencies.outbox
    * @param {{now: () => number}} dependencies.clock
    * @param {import('mitt').Emitter} dependencies.events
    */
-  constructor({database, outbox, clock, events}) {
+  constructor({database, reader, outbox, clock, events}) {
     this.database = database;
+    this.reader = reader;
     this.outbox = outbox;
     this.clock = clock;
     this.events = events;
     this.mutex = new Mutex();
+    /** Set while the rows may disagree with the outbox: at start-up, and after a failed row write. */
+    this.needsRepair = true;
   }
 
   /** Runs `operation` while no other write runs. */
@@ -56,28 +65,39 @@ export class RecordWriter {
    */
   saveChanges(buildChanges) {
     return this.runExclusive(async () => {
-      const items = (await buildChanges()).map(change =>
-        this.createItem(change),
+      await this.repairRows().catch(throwStorageError);
+      const items = await Promise.all(
+        (await buildChanges()).map(async change => ({
+          ...this.createItem(change),
+          restrictedFields: await listChangedRestrictedFields(
+            this.reader,
+            change,
+          ),
+        })),
       );
-      try {
-        await this.enqueueItems(items);
-      } catch (error) {
-        throw new AppError('storage_failed', error.message);
-      }
+      await this.enqueueItems(items).catch(throwStorageError);
       this.events.emit('itemsQueued');
     });
   }
 
   /** Queues a failed item again. */
   retryItem(itemId) {
-    return this.runExclusive(async () => {
-      const items = this.outbox
-        .listItems()
-        .filter(item => item.id === itemId && item.lastError);
+    return this.runExclusive(() =>
+      this.requeueItems(
+        this.outbox
+          .listItems()
+          .filter(item => item.id === itemId && item.lastError),
+      ),
+    );
+  }
+
+  /** Queues failed items again. The caller holds `runExclusive`. */
+  async requeueItems(items) {
+    if (items.length > 0) {
       await this.outbox.storeItems(items.map(createRetryItem));
       await this.refreshRows(items);
       this.events.emit('itemsQueued');
-    });
+    }
   }
 
   /** Removes the failed items of the record that `failedItem` writes, which restores the server copy. */
@@ -94,9 +114,14 @@ export class RecordWriter {
     });
   }
 
-  /** Makes the rows agree with the outbox, as they may not after a crash between the two writes. */
+  /** Runs at start-up, and never rejects: on full storage the app must still open and send its outbox. */
   replayOutbox() {
-    return this.runExclusive(async () => {
+    return this.runExclusive(() => this.repairRows().catch(() => {}));
+  }
+
+  /** Makes the rows agree with the outbox, if they may not. The caller holds `runExclusive`. */
+  async repairRows() {
+    if (this.needsRepair) {
       const rows = await this.database.queryRows(
         "SELECT entity, id FROM records WHERE sync_state <> 'synced'",
       );
@@ -104,11 +129,12 @@ export class RecordWriter {
         ...rows.map(({entity, id}) => ({entity, payload: {id}})),
         ...this.outbox.listItems(),
       ]);
-    });
+      this.needsRepair = false;
+    }
   }
 
   /**
-   * Stores rows and `statements` in one transaction. The caller holds `runExclusive`.
+   * Runs `statements`, then stores rows, in one transaction. The caller holds `runExclusive`.
    *
    * @param {import('./recordRows').ServerCopy[]} serverCopies
    * @param {object} [options]
@@ -120,23 +146,29 @@ export class RecordWriter {
     {statements = [], items = this.outbox.listItems()} = {},
   ) {
     const latestItems = mapLatestItems(items);
+    const rows = serverCopies.map(copy => ({
+      ...copy,
+      latestItem: latestItems.get(`${copy.entity}/${copy.id}`),
+    }));
     await this.database.executeBatch([
-      ...serverCopies.map(copy =>
-        buildRowStatement(copy, latestItems.get(`${copy.entity}/${copy.id}`)),
-      ),
       ...statements,
+      ...buildRowStatements(rows),
     ]);
-    const entities = listDistinct(serverCopies.map(copy => copy.entity));
-    this.events.emit('changed', [...entities, 'sync']);
+    this.events.emit('changed', [...listChangeTags(rows), 'sync']);
   }
 
   async refreshRows(items) {
-    const serverCopies = await Promise.all(
-      [...mapLatestItems(items).values()].map(({entity, payload}) =>
-        readServerCopy(this.database, entity, payload.id),
-      ),
-    );
-    await this.writeRows(serverCopies);
+    try {
+      const serverCopies = await Promise.all(
+        [...mapLatestItems(items).values()].map(({entity, payload}) =>
+          readServerCopy(this.database, entity, payload.id),
+        ),
+      );
+      await this.writeRows(serverCopies);
+    } catch (error) {
+      this.needsRepair = true;
+      throw error;
+    }
   }
 
   async enqueueItems(items) {
@@ -145,8 +177,14 @@ export class RecordWriter {
       await this.refreshRows(storedItems);
     } catch (error) {
       // The user is told that the save failed and will repeat it, so it must not be sent.
-      await this.outbox.removeItems(storedItems);
-      throw error;
+      // Items that cannot be withdrawn will be sent, so their save counts as done.
+      const isWithdrawn = await this.outbox.removeItems(storedItems).then(
+        () => true,
+        () => false,
+      );
+      if (isWithdrawn) {
+        throw error;
+      }
     }
   }
 

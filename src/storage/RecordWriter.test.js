@@ -83,3 +83,37 @@ test("another user's workspace on the same phone holds none of the user's work",
   expect(outbox.listItems()).toEqual([]);
   expect(await reader.listRecords({entity: 'project'})).toEqual([]);
 });
+
+function failNextCall(object, functionName) {
+  jest
+    .spyOn(object, functionName)
+    .mockRejectedValueOnce(new Error('disk is full'));
+}
+
+test('a save that cannot be withdrawn is not reported as failed', async () => {
+  failNextCall(phone.workspace.database, 'executeBatch');
+  failNextCall(phone.workspace.store, 'removeMany');
+
+  await phone.dispatch(saveRecord('project', PROJECT));
+
+  expect(phone.listOutboxItems()).toMatchObject([{payload: PROJECT}]);
+});
+
+test('a row that could not be written is displayed after the next save', async () => {
+  failNextCall(phone.workspace.database, 'executeBatch');
+  failNextCall(phone.workspace.store, 'removeMany');
+  await phone.dispatch(saveRecord('project', PROJECT));
+
+  await phone.dispatch(saveRecord('job', {id: 'job-1', title: 'Drainage'}));
+
+  expect(await phone.listRecords('project')).toMatchObject([PROJECT]);
+});
+
+test('the app starts on full storage with unsent work', async () => {
+  await phone.dispatch(saveRecord('project', PROJECT));
+  phone.device.setState({isStorageFull: true});
+
+  await phone.restartApp();
+
+  expect(await phone.listRecords('project')).toMatchObject([PROJECT]);
+});

@@ -2,8 +2,8 @@
  * Something that sync decided and the user should see.
  *
  * @typedef {object} Notice
- * @property {string} id The id of the outbox item.
- * @property {'superseded' | 'replaced' | 'reviewRefused'} kind
+ * @property {string} id Derived from the id of the outbox item.
+ * @property {'superseded' | 'replaced' | 'partlyApplied' | 'reviewRefused'} kind
  * @property {string} entity
  * @property {object} ownRecord What this phone sent.
  * @property {boolean} isOwnDelete Set if this phone deleted `ownRecord`.

@@ -1,13 +1,6 @@
 import {getMimeType} from '@domain/media';
+import {processMissingOfflineKeys} from '@storage/offlineKeys';
 import {isContentError} from './requestErrors';
-
-// Data sheets come first, then the newest records. Other people's photos load when they are opened.
-const SELECT_MISSING_KEYS = `
-  SELECT offline_key AS key FROM records
-  WHERE offline_key IS NOT NULL
-    AND offline_key NOT IN (SELECT key FROM media_files)
-    AND (offline_key NOT LIKE '%.jpg' OR user_id IS NULL OR user_id = ?)
-  ORDER BY offline_key LIKE '%.pdf' DESC, sort_key DESC`;
 
 /** Brings files from the server into the media store. */
 export class MediaDownloader {
@@ -31,19 +24,26 @@ export class MediaDownloader {
   }
 
   /** Downloads the files that must be available without coverage. */
-  async downloadOfflineFiles() {
-    const {database, userId} = this.workspace;
-    for (const {key} of await database.queryRows(SELECT_MISSING_KEYS, [
-      userId,
-    ])) {
+  downloadOfflineFiles() {
+    return processMissingOfflineKeys(this.workspace, keys =>
+      this.downloadFiles(keys),
+    );
+  }
+
+  /** Skips a file that the server refuses, and resolves to whether all were stored. */
+  async downloadFiles(keys) {
+    let isComplete = true;
+    for (const key of keys) {
       try {
         await this.loadFile(key);
       } catch (error) {
         if (!isContentError(error)) {
           throw error;
         }
+        isComplete = false;
       }
     }
+    return isComplete;
   }
 
   async downloadIfMissing(key) {

@@ -4,15 +4,18 @@ import {createJsonStore} from '@storage/jsonStore';
 import {MediaStore} from '@storage/MediaStore';
 import {applyMigrations} from '@storage/migrations';
 import {Outbox} from '@storage/Outbox';
+import {RecordEvictor} from '@storage/RecordEvictor';
 import {RecordReader} from '@storage/RecordReader';
 import {RecordWriter} from '@storage/RecordWriter';
 import {createId} from '@utils/ids';
+import {fetchArchivedRecords} from './archive';
 import {LiveConnection} from './LiveConnection';
 import {MediaDownloader} from './MediaDownloader';
-import {evictMedia} from './mediaEviction';
+import {evictMediaDaily} from './mediaEviction';
 import {uploadPendingMedia} from './mediaUpload';
 import {pullChanges} from './pull';
 import {pushOutbox} from './push';
+import {isCursorError} from './requestErrors';
 import {SyncScheduler} from './SyncScheduler';
 
 async function getOrCreateDeviceId(store) {
@@ -30,7 +33,7 @@ async function getOrCreateDeviceId(store) {
  *
  * `events` emits `changed` with the names of the changed entities (`sync` for the outbox and
  * notices, `media` for files), `statusChanged` with part of the sync status, `itemsQueued`,
- * `mediaUploaded` and `recordsPulled`.
+ * `mediaQueued`, `mediaUploaded` and `recordsPulled`.
  */
 export class Workspace {
   /** @param {import('../services').Services} services */
@@ -67,10 +70,14 @@ export class Workspace {
     this.reader = new RecordReader(database);
     this.writer = new RecordWriter({
       database,
+      reader: this.reader,
       outbox: this.outbox,
       clock: services.clock,
       events: this.events,
     });
+    this.evictor = new RecordEvictor(this, period =>
+      fetchArchivedRecords(this, period),
+    );
     this.schedulers = {
       records: new SyncScheduler(
         services,
@@ -87,6 +94,7 @@ export class Workspace {
       status => this.events.emit('statusChanged', status),
     );
     this.events.on('itemsQueued', () => this.requestSync());
+    this.events.on('mediaQueued', () => this.schedulers.uploads.requestRun());
     this.events.on('mediaUploaded', () => this.schedulers.records.requestRun());
     this.events.on('recordsPulled', () =>
       this.schedulers.downloads.requestRun(),
@@ -100,13 +108,25 @@ export class Workspace {
     await records.waitUntilIdle();
   }
 
+  /** Pushes, then pulls. The pull comes first if the cursor is void, or if it may make resent items needless. */
   async syncRecords() {
-    await pushOutbox(this);
-    await pullChanges(this);
+    if (!this.outbox.listPendingItems().some(item => item.resend)) {
+      try {
+        await pushOutbox(this);
+      } catch (error) {
+        if (!isCursorError(error)) {
+          throw error;
+        }
+      }
+    }
+    do {
+      await pullChanges(this);
+    } while (await pushOutbox(this));
+    await this.evictor.evictOldRecords();
   }
 
   async refreshMediaCache() {
-    await evictMedia(this);
+    await evictMediaDaily(this);
     await this.downloader.downloadOfflineFiles();
   }
 

@@ -28,6 +28,7 @@ function storeNewerRecords({database, writer}, entity, records) {
  *   Nothing is fetched if `lastDate` is before `firstDate`.
  */
 export async function fetchArchivedRecords(workspace, period) {
+  workspace.evictor.suspendEviction();
   const {entity, userId, firstDate, lastDate} = period;
   let from = firstDate;
   while (from <= lastDate) {

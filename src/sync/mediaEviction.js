@@ -1,18 +1,22 @@
-import {HOUR_MS} from '@domain/calendar';
+import {getOsloDate, HOUR_MS} from '@domain/calendar';
+import {buildSyncValueStatement, readSyncValue} from '@storage/syncValues';
 import {listStrings} from './references';
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 const ABANDONED_FILE_AGE_MS = 30 * 24 * HOUR_MS;
 
+const IS_NOT_OFFLINE_FILE =
+  'key NOT IN (SELECT offline_key FROM records WHERE offline_key IS NOT NULL)';
+
 const SELECT_KEYS_OVER_LIMIT = `
   SELECT key FROM (
     SELECT key, sum(size_bytes) OVER (ORDER BY used_at DESC, key) AS running_bytes
     FROM media_files
-    WHERE is_uploaded = 1 AND NOT EXISTS (SELECT 1 FROM records WHERE offline_key = key)
+    WHERE is_uploaded = 1 AND ${IS_NOT_OFFLINE_FILE}
   ) WHERE running_bytes > ?`;
 
-const SELECT_OLD_UNSENT_KEYS =
-  'SELECT key FROM media_files WHERE is_uploaded = 0 AND used_at < ?';
+const SELECT_OLD_UNSENT_KEYS = `
+  SELECT key FROM media_files WHERE is_uploaded = 0 AND used_at < ? AND ${IS_NOT_OFFLINE_FILE}`;
 
 async function collectUnsentStrings({drafts, outbox}) {
   const draftValues = await Promise.all(
@@ -40,5 +44,17 @@ export async function evictMedia(workspace, maxCacheBytes = MAX_CACHE_BYTES) {
     await media.deleteFiles(
       rows.map(row => row.key).filter(key => !unsentStrings.has(key)),
     );
+  }
+}
+
+/** Runs `evictMedia`, which reads every file's row, unless it has run today. */
+export async function evictMediaDaily(workspace) {
+  const {database, services} = workspace;
+  const today = getOsloDate(services.clock.now());
+  if ((await readSyncValue(database, 'mediaEvictedOn')) !== today) {
+    await evictMedia(workspace);
+    await database.executeBatch([
+      buildSyncValueStatement('mediaEvictedOn', today),
+    ]);
   }
 }

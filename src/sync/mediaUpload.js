@@ -27,6 +27,13 @@ export async function uploadMediaFile(
       uri: await files.getUri(path),
       onProgress: reportProgress,
     })
+    .catch(error => {
+      // After a restore, another user's phone can have uploaded its copy first.
+      if (error.code !== 'duplicate') {
+        throw error;
+      }
+      return {key};
+    })
     .finally(() => events.emit('statusChanged', {upload: null}));
   if (response?.key !== key) {
     throw createUnexpectedResponseError(200);

@@ -109,3 +109,11 @@ test.each([
     phone.dispatch(addPickedFile({...PICKED_PHOTO, ...fields})),
   ).rejects.toMatchObject({code});
 });
+
+test('a file that another user has uploaded counts as sent', async () => {
+  phone.fetch = async () => createErrorResponse(409, 'duplicate');
+
+  await uploadPendingMedia(phone.workspace);
+
+  expect(phone.workspace.media.unsentKeys).not.toContain(photoKey);
+});

@@ -1,6 +1,9 @@
 import {createUnexpectedResponseError} from '@api/request';
 import {toIsoString} from '@domain/calendar';
 import {buildSyncValueStatement, readSyncValue} from '@storage/syncValues';
+import {queueLostWork} from './recovery/lostWork';
+import {reconcileOutbox} from './recovery/reconciliation';
+import {isCursorError} from './requestErrors';
 
 const PAGE_TIMEOUT_MS = 90_000;
 
@@ -11,43 +14,54 @@ function listServerCopies(page) {
   ]);
 }
 
-/**
- * Starts a full pull. The rows stay until it ends, so that the app remains usable
- * if coverage is lost halfway.
- */
-function restartPull({database, writer}) {
-  return writer.runExclusive(() =>
-    database.executeBatch([
-      ['UPDATE records SET is_stale = 1'],
-      buildSyncValueStatement('cursor', ''),
-    ]),
-  );
-}
-
-async function fetchPage(workspace) {
-  const since = (await readSyncValue(workspace.database, 'cursor')) ?? '';
-  let page;
-  try {
-    page = await workspace.api.sendRequest('GET', '/sync', {
-      params: {query: {since}},
-      timeoutMs: PAGE_TIMEOUT_MS,
-    });
-  } catch (error) {
-    if (error.status !== 410 || !since) {
-      throw error;
-    }
-    await restartPull(workspace);
-    return fetchPage(workspace);
-  }
+async function fetchPage({api}, since) {
+  const page = await api.sendRequest('GET', '/sync', {
+    params: {query: {since}},
+    timeoutMs: PAGE_TIMEOUT_MS,
+  });
   if (typeof page?.cursor !== 'string' || !page.changes) {
     throw createUnexpectedResponseError(200);
   }
   return page;
 }
 
+/** If the server refuses the cursor, the result is the first page of a full pull and has `isRestart`. */
+async function fetchNextPage(workspace) {
+  const since = (await readSyncValue(workspace.database, 'cursor')) ?? '';
+  try {
+    return await fetchPage(workspace, since);
+  } catch (error) {
+    if (!isCursorError(error)) {
+      throw error;
+    }
+    const page = await fetchPage(workspace, '');
+    if (error.code === 'cursor_invalidated') {
+      await queueLostWork(workspace, page.lostVersions);
+    }
+    return {...page, isRestart: true};
+  }
+}
+
+/**
+ * Commits a page together with its cursor, and resolves to its number of changes. A full pull only
+ * marks the old rows, so that the app remains usable if coverage is lost halfway.
+ */
+async function storePage(workspace, page) {
+  const {writer} = workspace;
+  const serverCopies = listServerCopies(page);
+  const statements = [buildSyncValueStatement('cursor', page.cursor)];
+  if (page.isRestart) {
+    statements.push(['UPDATE records SET is_stale = 1']);
+  }
+  await reconcileOutbox(workspace, serverCopies);
+  await writer.runExclusive(() => writer.writeRows(serverCopies, {statements}));
+  return serverCopies.length;
+}
+
 /** Removes the server copies that a full pull did not confirm, and records the time. */
 function finishPull({database, writer, services}) {
   return writer.runExclusive(async () => {
+    await writer.repairRows();
     const staleRows = await database.queryRows(
       'SELECT entity, id FROM records WHERE is_stale = 1',
     );
@@ -60,22 +74,17 @@ function finishPull({database, writer, services}) {
 }
 
 /**
- * Pulls pages until the phone is up to date. Each page commits together with its cursor.
+ * Pulls pages until the phone is up to date.
  *
  * @param {import('./Workspace').Workspace} workspace
  */
 export async function pullChanges(workspace) {
-  const {writer, events} = workspace;
+  const {events} = workspace;
   let pulledCount = 0;
   let page;
   do {
-    page = await fetchPage(workspace);
-    const serverCopies = listServerCopies(page);
-    const statements = [buildSyncValueStatement('cursor', page.cursor)];
-    await writer.runExclusive(() =>
-      writer.writeRows(serverCopies, {statements}),
-    );
-    pulledCount += serverCopies.length;
+    page = await fetchNextPage(workspace);
+    pulledCount += await storePage(workspace, page);
     events.emit('statusChanged', {pulledCount});
   } while (page.hasMore);
   await finishPull(workspace);

@@ -72,3 +72,26 @@ test('a role change keeps unsent work', async () => {
     {syncState: 'pending'},
   ]);
 });
+
+test('a cursor that the server cannot read starts a full pull', async () => {
+  phone.server.storeRecord('project', {...PROJECT, name: 'Remote'});
+  const error = {code: 'malformed', message: 'unreadable', field: 'since'};
+
+  await phone.syncThrough(
+    jest
+      .fn(phone.fetch)
+      .mockResolvedValueOnce(Response.json({error}, {status: 400})),
+  );
+
+  expect(await phone.listRecords('project')).toMatchObject([{name: 'Remote'}]);
+});
+
+test('a record whose index function throws does not block its page', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  phone.server.storeRecord('timeEntry', {id: 'entry-1', start: 'not a time'});
+  phone.server.storeRecord('project', {...PROJECT, name: 'Remote'});
+
+  await pullChanges(phone.workspace);
+
+  expect(await phone.listRecords('project')).toMatchObject([{name: 'Remote'}]);
+});

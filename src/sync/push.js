@@ -1,11 +1,14 @@
 import {createUnexpectedResponseError} from '@api/request';
 import {serializeError} from '@domain/AppError';
 import {toIsoString} from '@domain/calendar';
+import {readSyncValue} from '@storage/syncValues';
 import {applyPushResults} from './pushResults';
 import {listStrings} from './references';
 import {isContentError} from './requestErrors';
 
 const BATCH_SIZE = 100;
+// At 50 kbit/s this many characters take half of the request's timeout.
+const MAX_BATCH_LENGTH = 100_000;
 const RESULT_STATUSES = [200, 403, 409, 422];
 
 /** An item waits for its own files, and for a waiting item whose record it writes or refers to. */
@@ -25,14 +28,28 @@ function listSendableItems({outbox, media}) {
   return sendableItems;
 }
 
+/** It holds the writer's lock, because a save in progress withdraws its items if it fails. */
+function selectBatch(workspace, batchSize) {
+  return workspace.writer.runExclusive(() => {
+    let totalLength = 0;
+    return listSendableItems(workspace)
+      .slice(0, batchSize)
+      .filter((item, index) => {
+        totalLength += JSON.stringify(item.payload).length;
+        return index === 0 || totalLength <= MAX_BATCH_LENGTH;
+      });
+  });
+}
+
 function toPushItem({id, entity, op, modifiedAt, baseVersion, payload}) {
   return {id, entity, op, modifiedAt, baseVersion, payload};
 }
 
-async function sendItems({api, deviceId, services}, items) {
+async function sendItems({api, database, deviceId, services}, items) {
   const response = await api.sendRequest('POST', '/sync/push', {
     body: {
       deviceId,
+      since: (await readSyncValue(database, 'cursor')) ?? '',
       sentAt: toIsoString(services.clock.now()),
       items: items.map(toPushItem),
     },
@@ -51,11 +68,14 @@ async function sendItems({api, deviceId, services}, items) {
  * the batch is halved until the item at fault fails alone.
  *
  * @param {import('./Workspace').Workspace} workspace
+ * @returns {Promise<boolean>} Whether any item was sent.
  */
 export async function pushOutbox(workspace) {
   let batchSize = BATCH_SIZE;
+  let hasSentItems = false;
   let items;
-  while ((items = listSendableItems(workspace).slice(0, batchSize)).length) {
+  while ((items = await selectBatch(workspace, batchSize)).length > 0) {
+    hasSentItems = true;
     try {
       await applyPushResults(workspace, await sendItems(workspace, items));
     } catch (error) {
@@ -72,4 +92,5 @@ export async function pushOutbox(workspace) {
       }
     }
   }
+  return hasSentItems;
 }

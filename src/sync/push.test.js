@@ -198,3 +198,43 @@ test('a refused review is discarded with a notice', async () => {
     {kind: 'reviewRefused'},
   ]);
 });
+
+test('a push that starts during a failing save does not send it', async () => {
+  let pendingSync;
+  jest
+    .spyOn(phone.workspace.database, 'executeBatch')
+    .mockImplementationOnce(async () => {
+      pendingSync = phone.syncRecords();
+      throw new Error('disk is full');
+    });
+
+  await expect(
+    phone.dispatch(saveRecord('project', PROJECT)),
+  ).rejects.toThrow();
+  await pendingSync;
+
+  expect(phone.server.listRecords('project')).toEqual([]);
+});
+
+test('large items are sent in separate requests', async () => {
+  const pushItems = jest.spyOn(phone.server, 'pushItems');
+  const address = 'x'.repeat(150_000);
+  await phone.dispatch(saveRecord('project', {...PROJECT, address}));
+  await phone.dispatch(saveRecord('project', {...OTHER_PROJECT, address}));
+
+  await phone.syncRecords();
+
+  expect(pushItems.mock.calls.map(([items]) => items.length)).toEqual([1, 1]);
+});
+
+test('an item that is refused for a void cursor is sent after the pull', async () => {
+  await phone.dispatch(saveRecord('project', PROJECT));
+
+  await phone.syncThrough(
+    jest
+      .fn(phone.fetch)
+      .mockResolvedValueOnce(createErrorResponse(410, 'role_changed')),
+  );
+
+  expect(phone.server.listRecords('project')).toMatchObject([PROJECT]);
+});

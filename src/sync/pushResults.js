@@ -1,31 +1,37 @@
+import {buildAcceptedWriteStatements} from '@storage/acceptedWrites';
 import {buildNoticeStatement} from '@storage/notices';
 import {getRecordKey, mapLatestItems} from '@storage/Outbox';
 import {readServerCopy} from '@storage/recordRows';
 import {createRetryItem} from '@storage/RecordWriter';
-import {listStrings} from './references';
+import {listPushNotices} from './pushNotices';
+import {ignoreEqualConflict} from './recovery/comparison';
+import {selectItemsToRequeue} from './requeue';
 
 function isAccepted(result) {
   return result?.status === 200;
 }
 
-/** @returns {import('@storage/notices').Notice | null} */
-function createNotice(item, result) {
-  const notice = {
-    id: item.id,
-    entity: item.entity,
-    ownRecord: item.payload,
-    isOwnDelete: item.op === 'delete',
+/** Requeues the failed items whose cause `acceptedItems` may have removed. */
+function requeueDependentItems(items, acceptedItems) {
+  const acceptedIds = new Set(acceptedItems.map(item => item.payload.id));
+  const resentEntities = new Set(
+    acceptedItems.filter(item => item.resend).map(item => item.entity),
+  );
+  const isDependent = ({entity, payload, resend, lastError}, strings) => {
+    const hasAcceptedReference = strings.some(
+      value => value !== payload.id && acceptedIds.has(value),
+    );
+    // A resent record can overlap the backup's version of another one.
+    const mayHaveOverlapped = resend && resentEntities.has(entity);
+    return (
+      lastError.code !== 'awaiting_author' &&
+      (hasAcceptedReference || mayHaveOverlapped)
+    );
   };
-  if (result.superseded) {
-    return {...notice, kind: 'superseded', otherRecord: result.record};
-  }
-  if (result.replaced) {
-    return {...notice, kind: 'replaced', otherRecord: result.replaced};
-  }
-  if (item.isReview && !isAccepted(result)) {
-    return {...notice, kind: 'reviewRefused', error: result.error};
-  }
-  return null;
+  const dependentItems = new Set(selectItemsToRequeue(items, isDependent));
+  return items.map(item =>
+    dependentItems.has(item) ? createRetryItem(item) : item,
+  );
 }
 
 /** Returns what the outbox holds after `resultsById`. Unchanged items keep their identity. */
@@ -34,39 +40,45 @@ function getRemainingItems(items, resultsById) {
     isAccepted(resultsById.get(item.id)),
   );
   const latestAcceptedItems = mapLatestItems(acceptedItems);
-  const acceptedIds = new Set(acceptedItems.map(item => item.payload.id));
-  const latestItems = mapLatestItems(items);
-
   const isSettled = item =>
     item.sequence <= latestAcceptedItems.get(getRecordKey(item))?.sequence ||
     (item.isReview && resultsById.has(item.id));
-  const shouldRequeue = item =>
-    item.lastError &&
-    item.sequence === latestItems.get(getRecordKey(item)).sequence &&
-    listStrings(item.payload).some(
-      value => value !== item.payload.id && acceptedIds.has(value),
-    );
   const recordRefusal = (item, {error}) => ({
     ...item,
     attempts: item.attempts + 1,
     lastError: error ?? {code: 'unknown', message: 'the result has no error'},
   });
-
-  return items
+  const unsettledItems = items
     .filter(item => !isSettled(item))
     .map(item =>
       resultsById.has(item.id)
         ? recordRefusal(item, resultsById.get(item.id))
         : item,
-    )
-    .map(item => (shouldRequeue(item) ? createRetryItem(item) : item));
+    );
+  return requeueDependentItems(unsettledItems, acceptedItems);
 }
 
 /** A refusal without a record says nothing about the server's copy. */
 function getServerCopy(database, {entity, payload}, result) {
-  return result.record || isAccepted(result)
+  return result?.record || isAccepted(result)
     ? {entity, id: payload.id, record: result.record ?? null}
     : readServerCopy(database, entity, payload.id);
+}
+
+/** @returns {import('@storage/acceptedWrites').AcceptedWrite[]} */
+function listAppliedWrites(answeredItems, resultsById) {
+  return answeredItems
+    .filter(({id, isReview}) => {
+      const result = resultsById.get(id);
+      return isAccepted(result) && !result.superseded && !isReview;
+    })
+    .map(({id, entity, op, payload, modifiedAt}) => ({
+      entity,
+      id: payload.id,
+      modifiedAt,
+      version: resultsById.get(id).record?.version,
+      deletedRecord: op === 'delete' ? payload : undefined,
+    }));
 }
 
 /**
@@ -76,32 +88,45 @@ function getServerCopy(database, {entity, payload}, result) {
  * @param {import('./Workspace').Workspace} workspace
  * @param {import('@api/types').Schemas['PushResult'][]} results
  */
-export function applyPushResults({database, outbox, writer, events}, results) {
+export function applyPushResults(workspace, results) {
+  const {database, outbox, writer, events, services} = workspace;
   return writer.runExclusive(async () => {
     const resultsById = new Map(results.map(result => [result.id, result]));
     const items = outbox.listItems();
     const answeredItems = items.filter(item => resultsById.has(item.id));
+    for (const item of answeredItems.filter(({resend}) => resend)) {
+      const result = ignoreEqualConflict(item, resultsById.get(item.id));
+      resultsById.set(item.id, result);
+    }
     const remainingItems = getRemainingItems(items, resultsById);
+    const previousItems = new Set(items);
+    const changedItems = remainingItems.filter(
+      item => !previousItems.has(item),
+    );
+    const requeuedItems = changedItems.filter(item => !item.lastError);
 
     const serverCopies = await Promise.all(
-      answeredItems.map(item =>
+      [...requeuedItems, ...answeredItems].map(item =>
         getServerCopy(database, item, resultsById.get(item.id)),
       ),
     );
-    const statements = answeredItems
-      .map(item => createNotice(item, resultsById.get(item.id)))
-      .filter(Boolean)
-      .map(buildNoticeStatement);
+    const statements = [
+      ...listPushNotices(items, resultsById).map(buildNoticeStatement),
+      ...buildAcceptedWriteStatements(
+        listAppliedWrites(answeredItems, resultsById),
+        services.clock.now(),
+      ),
+    ];
     await writer.writeRows(serverCopies, {statements, items: remainingItems});
 
-    const unchangedItems = new Set(items);
     const sequences = new Set(remainingItems.map(item => item.sequence));
-    await outbox.storeItems(
-      remainingItems.filter(item => !unchangedItems.has(item)),
-    );
+    await outbox.storeItems(changedItems);
     await outbox.removeItems(
       items.filter(item => !sequences.has(item.sequence)),
     );
     events.emit('changed', ['sync']);
+    if (requeuedItems.length > 0) {
+      events.emit('itemsQueued');
+    }
   });
 }

@@ -16,6 +16,20 @@ function useCompanyDescription(company) {
   };
 }
 
+function useUserDescription(user) {
+  const {t} = useTranslation();
+  return {
+    title: user.name,
+    subtitle: t(`roles.${user.role}`),
+    details: [
+      user.email,
+      user.phone,
+      user.employeeNumber,
+      !user.active && t('sync.disabledUser'),
+    ],
+  };
+}
+
 const ADMIN_TILE = {
   accent: 'administration',
   section: 'administration',
@@ -52,6 +66,11 @@ export const administrationFeature = {
       accent: 'administration',
       useDescription: useCompanyDescription,
       getEditDestination: () => [ADMINISTRATION_ROUTES.company],
+    },
+    user: {
+      icon: 'account-outline',
+      accent: 'administration',
+      useDescription: useUserDescription,
     },
   },
 };

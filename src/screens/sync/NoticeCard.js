@@ -50,14 +50,14 @@ export function NoticeCard({notice}) {
   const dispatch = useDispatch();
   const {formatError} = useFormat();
   const {entity, kind, ownRecord, otherRecord, isOwnDelete, error} = notice;
-  const isConflict = kind !== 'reviewRefused';
+  const isConflict = kind === 'superseded' || kind === 'replaced';
   return (
     <Card>
       <RecordSummaryRow isFlush entity={entity} record={ownRecord} />
       <AppText variant="captionStrong" color="warning">
         {t(`sync.notices.${kind}`)} {error && formatError(error)}
       </AppText>
-      {isConflict && (
+      {kind !== 'reviewRefused' && (
         <>
           <Version
             label={t('sync.ownVersion')}
@@ -69,7 +69,7 @@ export function NoticeCard({notice}) {
             label={t('sync.otherVersion')}
             entity={entity}
             record={otherRecord}
-            isKept={kind === 'superseded'}
+            isKept={kind !== 'replaced'}
           />
         </>
       )}

@@ -41,7 +41,15 @@ const INDEXES = {
   ...tripIndexes,
 };
 
-/** An entity that only a newer server knows is stored without an index. */
+/**
+ * An entity that only a newer server knows is stored without an index. So is a record whose
+ * index function throws, since it would otherwise fail its page on every pull.
+ */
 export function getRecordIndex(entity, record) {
-  return INDEXES[entity]?.(record) ?? {};
+  try {
+    return INDEXES[entity]?.(record) ?? {};
+  } catch (error) {
+    console.warn(`Cannot index ${entity} ${record.id}`, error);
+    return {};
+  }
 }
