@@ -1,4 +1,8 @@
-import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  fakeBaseQuery,
+  skipToken,
+} from '@reduxjs/toolkit/query/react';
 import {serializeError} from '@domain/AppError';
 
 /** Caches reads of the phone's storage. */
@@ -30,11 +34,39 @@ export async function runQuery(load) {
   }
 }
 
+/** Leaves out the members that change with each run, such as `isFetching` and the request id. */
+function selectStableResult({
+  data,
+  currentData,
+  error,
+  isError,
+  isSuccess,
+  hasNextPage,
+}) {
+  const isLoading = data === undefined && !isError;
+  return {data, currentData, error, isError, isLoading, isSuccess, hasNextPage};
+}
+
+/** Wraps a query hook so that its component renders only when the outcome changes, and not on each run. */
+export function withStableResult(useQuery) {
+  return function useStableQuery(argument, options) {
+    const isSkipped = argument === skipToken || options?.skip;
+    return useQuery(argument, {
+      selectFromResult: isSkipped ? undefined : selectStableResult,
+      ...options,
+    });
+  };
+}
+
 function injectQuery(api, name, load, options) {
-  const queryFn = (argument, {extra}) =>
-    runQuery(() => load(extra.workspace, argument));
+  const queryFn = async (argument, {extra: {workspace}}) => ({
+    ...(await runQuery(() => load(workspace, argument))),
+    meta: {userId: workspace?.userId},
+  });
   return api.injectEndpoints({
     endpoints: build => ({[name]: build.query({queryFn, ...options})}),
+    // Fast Refresh defines a query again. Anywhere else, a repeated name is a clash.
+    overrideExisting: process.env.NODE_ENV === 'development' ? true : 'throw',
   }).endpoints[name].useQuery;
 }
 
@@ -42,14 +74,16 @@ function injectQuery(api, name, load, options) {
  * Returns a query hook that runs `load` again whenever a record of one of `entities` changes.
  *
  * @param {string} name Unique among local queries.
- * @param {string[] | ((argument: any) => string[])} entities
+ * @param {string[] | ((argument: any, signedInUserId: string) => string[])} entities
+ *   They may include the result of `listEntryTags`.
  * @param {(workspace: import('@sync/Workspace').Workspace, argument: any) => Promise<any>} load
  */
 export function defineLocalQuery(name, entities, load) {
-  return injectQuery(localApi, name, load, {
-    providesTags: (_data, _error, argument) =>
-      toEntityTags(Array.isArray(entities) ? entities : entities(argument)),
-  });
+  const providesTags = (_data, _error, argument, {userId}) =>
+    toEntityTags(
+      Array.isArray(entities) ? entities : entities(argument, userId),
+    );
+  return withStableResult(injectQuery(localApi, name, load, {providesTags}));
 }
 
 /** Returns a query hook for a `load` that calls the API. It runs on each mount. */

@@ -1,5 +1,11 @@
 import {listDistinct} from '@utils/collections';
-import {defineLocalQuery, localApi, runQuery, toEntityTags} from './queries';
+import {
+  defineLocalQuery,
+  localApi,
+  runQuery,
+  toEntityTags,
+  withStableResult,
+} from './queries';
 
 const PAGE_SIZE = 30;
 const NO_RECORDS = {};
@@ -47,8 +53,7 @@ export function useRecordsById(entity, ids) {
   return useRecordsByIdQuery({entity, id}).data ?? NO_RECORDS;
 }
 
-/** Takes a `RecordQuery` and reads it one page at a time. */
-export const useRecordPages = localApi.injectEndpoints({
+const {recordPages} = localApi.injectEndpoints({
   endpoints: build => ({
     recordPages: build.infiniteQuery({
       infiniteQueryOptions: {
@@ -66,7 +71,10 @@ export const useRecordPages = localApi.injectEndpoints({
       providesTags: (_data, _error, {entity}) => toEntityTags([entity]),
     }),
   }),
-}).endpoints.recordPages.useInfiniteQuery;
+}).endpoints;
+
+/** Takes a `RecordQuery` and reads it one page at a time. */
+export const useRecordPages = withStableResult(recordPages.useInfiniteQuery);
 
 /** @param {import('@storage/RecordWriter').Change[]} changes Saved atomically. */
 export const saveChanges =
