@@ -11,6 +11,7 @@ import {useStyles} from '@providers/ThemeProvider';
 import {useRecordsById} from '@redux/records';
 import {EntryTotals} from '@screens/time/EntryTotals';
 import {FlagsBanner} from '@screens/time/FlagsBanner';
+import {MissingHistoryBanner} from '@screens/time/MissingHistoryBanner';
 import {useTimesheet} from '@screens/time/useTimesheet';
 import {listDistinct} from '@utils/collections';
 import {APPROVAL_ROUTES} from './routes';
@@ -34,7 +35,12 @@ export function SubmissionCard({user, week, onApprove, onReject}) {
   const navigation = useNavigation();
   const {formatError} = useFormat();
   const styles = useStyles(createStyles);
-  const {currentData: timesheet, error, refetch} = useTimesheet(user.id, week);
+  const {
+    currentData: timesheet,
+    error,
+    refetch,
+    isHistoryMissing,
+  } = useTimesheet(user.id, week);
   const entries =
     timesheet?.entries.filter(entry => entry.status === 'submitted') ?? [];
   const labels = useEntryLabels(entries);
@@ -57,6 +63,7 @@ export function SubmissionCard({user, week, onApprove, onReject}) {
         <>
           <EntryTotals entries={entries} />
           <FlagsBanner flags={timesheet.flags} />
+          {isHistoryMissing && <MissingHistoryBanner />}
           <ReviewButtons
             isCompact
             onReject={() => onReject({user, week, entries})}

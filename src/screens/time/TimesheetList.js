@@ -6,6 +6,7 @@ import {Stack} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {EntryRow} from './EntryRow';
 import {FlagsBanner} from './FlagsBanner';
+import {MissingHistoryBanner} from './MissingHistoryBanner';
 import {RejectionBanner} from './RejectionBanner';
 import {TIME_ROUTES} from './routes';
 
@@ -53,6 +54,7 @@ export function TimesheetList({
               actionLabel={t('limits.see')}
               onPress={() => navigation.navigate(TIME_ROUTES.limits)}
             />
+            {query.isHistoryMissing && <MissingHistoryBanner />}
             {notice}
           </>
         }

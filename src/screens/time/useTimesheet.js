@@ -9,6 +9,7 @@ import {getArchivedHistory} from '@redux/time/timesheetReads';
 /**
  * Queries a `Timesheet`, and fetches the part of a colleague's hours that the phone does not keep.
  * It waits for that only if the period itself is archived: history alone adds to the 52-week total.
+ * `isHistoryMissing` says that the period has statutory overtime and that this total may be too low.
  */
 export function useTimesheet(userId, {firstDate, lastDate}) {
   const today = useToday();
@@ -21,5 +22,9 @@ export function useTimesheet(userId, {firstDate, lastDate}) {
     isArchivedDate(firstDate, today) &&
     archiveQuery.currentData === undefined;
   const query = useTimesheetQuery(isWaiting ? skipToken : request);
-  return isWaiting ? {...archiveQuery, data: undefined} : query;
+  const isHistoryMissing =
+    archiveQuery.isError && query.data?.days.some(day => day.statutoryMin > 0);
+  return isWaiting
+    ? {...archiveQuery, data: undefined}
+    : {...query, isHistoryMissing};
 }

@@ -1,20 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/feedback/Banner';
-import {isArchivedDate} from '@domain/retention';
 import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useToday} from '@hooks/useNow';
 import {useReviewableTripCountQuery} from '@redux/approval/queries';
-import {useArchiveQuery} from '@redux/archive';
 import {useRecordsQuery} from '@redux/records';
 import {TRIP_ROUTES} from './routes';
 
 /** Points to the trips that the month's list does not show. */
-export function TripListNotices({period}) {
+export function TripListNotices({period, archiveQuery}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const today = useToday();
   const {data: reviewableCount} = useReviewableTripCountQuery();
   const {data: [earlierDraft] = []} = useRecordsQuery({
     entity: 'trip',
@@ -24,10 +20,6 @@ export function TripListNotices({period}) {
     isDescending: true,
     limit: 1,
   });
-  const archiveQuery = useArchiveQuery(
-    {entity: 'trip', ...period},
-    {skip: Boolean(period.userId) || !isArchivedDate(period.firstDate, today)},
-  );
   return (
     <>
       {archiveQuery.isError && (

@@ -2,13 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
 import {EmptyState} from '@components/feedback/EmptyState';
+import {Skeleton} from '@components/feedback/Skeleton';
 import {MonthStepper} from '@components/inputs/MonthStepper';
 import {Screen} from '@components/layout/Screen';
 import {UnderlineTabs} from '@components/layout/UnderlineTabs';
 import {RecordList} from '@components/lists/RecordList';
 import {getMonth} from '@domain/calendar';
+import {isArchivedDate} from '@domain/retention';
 import {useCurrentUser, useHasRole} from '@hooks/useCurrentUser';
 import {useToday} from '@hooks/useNow';
+import {useArchiveQuery} from '@redux/archive';
 import {buildPeriodQuery} from '@redux/trips/tripReads';
 import {MonthTotals} from './MonthTotals';
 import {TRIP_ROUTES} from './routes';
@@ -23,6 +26,13 @@ export function TripsScreen({navigation, route}) {
   const {section = 'mine', date = today} = route.params ?? {};
   const month = getMonth(date);
   const period = {...month, userId: section === 'mine' ? user.id : undefined};
+  const isArchived = !period.userId && isArchivedDate(month.firstDate, today);
+  const archiveQuery = useArchiveQuery(
+    {entity: 'trip', ...month},
+    {skip: !isArchived},
+  );
+  // The phone has only part of an archived month until the server has answered.
+  const isComplete = !isArchived || archiveQuery.currentData !== undefined;
   const tabs = [
     {value: 'mine', label: t('trips.mine')},
     {value: 'everyone', label: t('trips.everyone')},
@@ -58,17 +68,21 @@ export function TripsScreen({navigation, route}) {
                 onChange={value => navigation.setParams({date: value})}
               />
             </Card>
-            <TripListNotices period={period} />
-            <MonthTotals period={period} />
+            <TripListNotices period={period} archiveQuery={archiveQuery} />
+            {isComplete && <MonthTotals period={period} />}
           </>
         }
         empty={
-          <EmptyState
-            icon="car-outline"
-            accent="trips"
-            title={t('trips.empty')}
-            message={t('trips.emptyHint')}
-          />
+          isComplete ? (
+            <EmptyState
+              icon="car-outline"
+              accent="trips"
+              title={t('trips.empty')}
+              message={t('trips.emptyHint')}
+            />
+          ) : (
+            !archiveQuery.isError && <Skeleton />
+          )
         }
       />
     </Screen>
