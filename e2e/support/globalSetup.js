@@ -3,31 +3,16 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import Metro from 'metro';
 import {createStaticMiddleware} from '@dev/preview/staticFiles';
-import {
-  buildServer,
-  PROJECT_DIRECTORY,
-  startServer,
-} from '@dev/support/goServer';
+import {buildServer, startServer} from '@dev/support/goServer';
 import {startMailListener} from '@dev/support/mailListener';
 import {createTemporaryDatabase, dropDatabase} from '@dev/support/postgres';
-
-async function buildPreviewBundle() {
-  const config = await Metro.loadConfig({
-    config: path.join(PROJECT_DIRECTORY, 'dev/preview/metro.config.js'),
-  });
-  const {code} = await Metro.runBuild(
-    {...config, reporter: {update() {}}},
-    {entry: 'dev/preview/index.js', platform: 'web', dev: false, minify: false},
-  );
-  return Buffer.from(code);
-}
+import {buildPreviewBundle} from '@dev/support/previewBundle';
 
 /** Starts the Go server on a temporary database, and serves a production build of the preview. */
 export default async function startEnvironment() {
   buildServer();
-  const bundle = await buildPreviewBundle();
+  const bundle = await buildPreviewBundle('dev/preview/index.js');
   const databaseUrl = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'feltvern-media-'));
   const previewServer = createServer().listen(0, '127.0.0.1');
