@@ -43,7 +43,7 @@ export const MIGRATIONS = [
     'CREATE INDEX records_by_sort_key ON records (entity, sort_key, id)',
     buildFilterIndex('user_id', ['user_id'], ['amount']),
     buildFilterIndex('project_id', ['project_id']),
-    buildFilterIndex('parent_id', ['parent_id']),
+    buildFilterIndex('parent_id', ['parent_id'], ['amount']),
     buildFilterIndex('source_id', ['source_id']),
     buildFilterIndex('assignee_id', ['assignee_id']),
     buildFilterIndex('status', ['status'], ['search_text']),

@@ -11,7 +11,7 @@ import {isLongShift} from '../time/clock';
 
 /** @typedef {import('@api/types').Schemas['CheckIn']} CheckIn */
 
-const MAX_STAY_MS = 16 * HOUR_MS;
+export const MAX_STAY_MS = 16 * HOUR_MS;
 
 /** Reports whether a stay has lasted over 16 hours, which suggests a forgotten check-out. */
 export function isOverlong({inAt, outAt}, now) {

@@ -14,7 +14,7 @@ import {listNewFlags} from './limits';
 import {getContractMinutes} from './overtime';
 import {listOvertimeFlags} from './overtimeFlags';
 import {summarizeEntries} from './summary';
-import {listRestFlags} from './workingTime';
+import {getRestHistoryDate, listRestFlags} from './workingTime';
 import {listStatutoryDays, listWorkPeriods} from './workPeriods';
 
 const MIN_FORECAST_MIN = 60;
@@ -47,10 +47,12 @@ function forecastRunningEntry(running, entries, {user, limits, now}) {
     period => period.startMin < planned.startMin,
   );
   const periods = [...earlier, planned];
+  const restHistoryDate = getRestHistoryDate(date);
+  const recent = earlier.filter(period => period.date >= restHistoryDate);
   const flags = [
     ...listNewFlags(
-      listRestFlags(periods, limits),
-      listRestFlags(earlier, limits),
+      listRestFlags([...recent, planned], limits),
+      listRestFlags(recent, limits),
     ),
     ...listOvertimeFlags(listStatutoryDays(periods), [date], limits),
   ];

@@ -40,9 +40,11 @@ export function listFlags(entries, period, limits) {
   const overtimeDates = days
     .filter(day => day.statutoryMin > 0 && isInPeriod(day.date, period))
     .map(day => day.date);
+  const restHistoryDate = getRestHistoryDate(period.firstDate);
+  const recentPeriods = periods.filter(({date}) => date >= restHistoryDate);
   return [
-    ...listRestFlags(periods, limits),
-    ...listBreakFlags(periods, limits),
+    ...listRestFlags(recentPeriods, limits),
+    ...listBreakFlags(recentPeriods, limits),
     ...listOvertimeFlags(days, overtimeDates, limits),
   ].filter(flag => isInPeriod(flag.date, period));
 }

@@ -6,7 +6,11 @@ import {
 } from '@dev/testing/timeEntries';
 import {getIsoWeek} from '@domain/calendar';
 import {approveRecords, rejectRecords, submitRecords} from '../review';
-import {listEmployeeWeeks, listSubmissions} from './approvalReads';
+import {
+  listMissingUserIds,
+  listSubmissions,
+  readWeekStatus,
+} from './approvalReads';
 import {planBulkApproval} from './bulkApproval';
 
 const WEEK = getIsoWeek('2026-04-27');
@@ -138,8 +142,9 @@ test.each([
       ),
     );
 
-    expect(await listEmployeeWeeks(workspace, WEEK)).toContainEqual(
-      expect.objectContaining({id: userId, status, isMissing}),
-    );
+    const missingIds = await listMissingUserIds(workspace, WEEK);
+
+    expect(await readWeekStatus(workspace, {userId, week: WEEK})).toBe(status);
+    expect(missingIds.includes(userId)).toBe(isMissing);
   },
 );

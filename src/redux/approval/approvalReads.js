@@ -1,8 +1,9 @@
 import {getInstantRange, getIsoWeek} from '@domain/calendar';
 import {canReviewUser} from '@domain/review';
 import {getEntryDate} from '@domain/time/entries';
-import {getWeekStatus, isWeekSubmitted} from '@domain/time/weekStatus';
-import {groupBy, sumBy} from '@utils/collections';
+import {getWeekStatus, UNSUBMITTED_STATUSES} from '@domain/time/weekStatus';
+import {listUserIdsWithoutEntries} from '@storage/time/weekRows';
+import {sumBy} from '@utils/collections';
 
 function getWeekRange({firstDate, lastDate}) {
   return getInstantRange(firstDate, lastDate);
@@ -72,24 +73,29 @@ export async function listSubmissions(workspace, {limit}) {
 }
 
 /**
- * Returns every user in name order with the status of their `week`. A disabled user is missing
- * only if they have hours that are not submitted.
- *
- * @returns {Promise<{id: string, name: string, active: boolean, status: string, isMissing: boolean}[]>}
+ * Returns the ids of the users who have not submitted `week`. A disabled user is among them only
+ * if they have hours that are not submitted.
  */
-export async function listEmployeeWeeks({reader}, week) {
-  const [users, groups] = await Promise.all([
-    reader.listRecords({entity: 'user'}),
-    reader.summarizeGroups({entity: 'timeEntry', ...getWeekRange(week)}, [
-      'userId',
-      'status',
-    ]),
+export async function listMissingUserIds({reader, database}, week) {
+  const range = getWeekRange(week);
+  const [idsWithoutEntries, unsubmittedGroups] = await Promise.all([
+    listUserIdsWithoutEntries(database, range),
+    reader.summarizeGroups(
+      {entity: 'timeEntry', status: UNSUBMITTED_STATUSES, ...range},
+      ['userId'],
+    ),
   ]);
-  const groupsByUser = groupBy(groups, group => group.userId);
-  return users.map(({id, name, active}) => {
-    const statuses = (groupsByUser.get(id) ?? []).map(group => group.status);
-    const status = getWeekStatus(statuses);
-    const isMissing = status === 'empty' ? active : !isWeekSubmitted(status);
-    return {id, name, active, status, isMissing};
-  });
+  return [
+    ...idsWithoutEntries,
+    ...unsubmittedGroups.map(group => group.userId),
+  ];
+}
+
+/** Resolves to the result of `getWeekStatus`. */
+export async function readWeekStatus({reader}, {userId, week}) {
+  const groups = await reader.summarizeGroups(
+    {entity: 'timeEntry', userId, ...getWeekRange(week)},
+    ['status'],
+  );
+  return getWeekStatus(groups.map(group => group.status));
 }

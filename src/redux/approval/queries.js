@@ -1,8 +1,9 @@
 import {defineLocalQuery} from '../queries';
 import {
   countReviewableTrips,
-  listEmployeeWeeks,
+  listMissingUserIds,
   listSubmissions,
+  readWeekStatus,
 } from './approvalReads';
 
 /** Takes `{limit}`. */
@@ -13,10 +14,17 @@ export const useSubmissionsQuery = defineLocalQuery(
 );
 
 /** Takes an ISO week. */
-export const useEmployeeWeeksQuery = defineLocalQuery(
-  'employeeWeeks',
+export const useMissingUserIdsQuery = defineLocalQuery(
+  'missingUserIds',
   ['timeEntry', 'user'],
-  listEmployeeWeeks,
+  listMissingUserIds,
+);
+
+/** Takes `{userId, week}`. */
+export const useWeekStatusQuery = defineLocalQuery(
+  'weekStatus',
+  ['timeEntry'],
+  readWeekStatus,
 );
 
 export const useReviewableTripCountQuery = defineLocalQuery(

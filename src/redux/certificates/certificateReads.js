@@ -7,7 +7,7 @@ import {
   sortByExpiry,
 } from '@domain/certificates/validity';
 import {matchesSearch} from '@domain/text';
-import {listWatchedMachines} from '../machines/machineReads';
+import {listWatchedMachineIds} from '../machines/machineReads';
 import {defineLocalQuery} from '../queries';
 
 // An expired certificate stays on Home for this long, unless it is renewed or deleted.
@@ -18,8 +18,6 @@ const EXPIRED_DAY_COUNT = 30;
  * earliest expiry first. Those of a machine have `machineName`.
  */
 export async function listWatchedCertificates(reader, {user, today}) {
-  const machines = await listWatchedMachines(reader, user);
-  const machineNames = new Map(machines.map(({id, name}) => [id, name]));
   const query = {
     entity: 'certificate',
     from: addDays(today, -EXPIRED_DAY_COUNT),
@@ -28,9 +26,14 @@ export async function listWatchedCertificates(reader, {user, today}) {
     ...(await reader.listRecords({...query, userId: user.id})),
     ...(await reader.listRecords({
       ...query,
-      parentId: [...machineNames.keys()],
+      parentId: await listWatchedMachineIds(reader, user),
     })),
   ];
+  const machines = await reader.listRecords({
+    entity: 'machine',
+    id: certificates.flatMap(certificate => certificate.machineId ?? []),
+  });
+  const machineNames = new Map(machines.map(({id, name}) => [id, name]));
   return sortByExpiry(omitRenewed(certificates)).map(certificate => ({
     ...certificate,
     machineName: machineNames.get(certificate.machineId),
@@ -56,6 +59,10 @@ export async function listCertificatesToRenew(reader, {user, today}) {
   ];
 }
 
+function getExpiringRange(today) {
+  return {from: today, before: addDays(today, EXPIRING_DAY_COUNT + 1)};
+}
+
 /**
  * Selects the certificates of `users`. `search` picks employees if it matches a name, and
  * otherwise courses and issuers.
@@ -74,7 +81,7 @@ export function buildEmployeeQuery(
     operatorClass && toClassSearchTerm(operatorClass),
   ];
   const expiryRanges = {
-    expiring: {from: today, before: addDays(today, EXPIRING_DAY_COUNT + 1)},
+    expiring: getExpiringRange(today),
     expired: {before: today},
   };
   return {
@@ -87,12 +94,16 @@ export function buildEmployeeQuery(
 
 /** Counts the expiring certificates of the active employees other than `user`. */
 export async function countExpiringForOthers(reader, {user, today}) {
-  const users = await reader.listRecords({entity: 'user', status: 'active'});
-  const {count} = await reader.summarizeRecords(
-    buildEmployeeQuery(
-      users.filter(({id}) => id !== user.id),
-      {validity: 'expiring', today},
-    ),
-  );
+  const query = {entity: 'certificate', ...getExpiringRange(today)};
+  const holders = await reader.summarizeGroups(query, ['userId']);
+  const activeHolderIds = await reader.listIds({
+    entity: 'user',
+    status: 'active',
+    id: holders.map(holder => holder.userId).filter(id => id !== user.id),
+  });
+  const {count} = await reader.summarizeRecords({
+    ...query,
+    userId: activeHolderIds,
+  });
   return count;
 }

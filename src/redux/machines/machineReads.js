@@ -50,8 +50,7 @@ export async function readMachineStates({database}, machines, today) {
   });
 }
 
-/** Lists the active machines, or with `responsibleUserId` those of one user. */
-export function listActiveMachines(reader, responsibleUserId) {
+function listUserMachines(reader, responsibleUserId) {
   return reader.listRecords({
     entity: 'machine',
     status: 'active',
@@ -60,18 +59,26 @@ export function listActiveMachines(reader, responsibleUserId) {
 }
 
 /** Lists the machines that `user` is alerted about: all for a supervisor, and otherwise their own. */
-export function listWatchedMachines(reader, user) {
-  return hasRole(user, 'supervisor')
-    ? listActiveMachines(reader)
-    : listActiveMachines(reader, user.id);
+export function listWatchedMachineIds(reader, user) {
+  return reader.listIds({
+    entity: 'machine',
+    status: 'active',
+    assigneeId: hasRole(user, 'supervisor') ? undefined : user.id,
+  });
 }
 
 /**
  * Resolves to the status of each active machine, by id. A machine in service that lacks its
  * required expert inspection has the status `uninspected`, whatever its checks.
+ *
+ * @param {string} [machineId] Limits the result to one machine.
  */
-export async function readMachineStatuses(reader, today) {
-  const machines = await listActiveMachines(reader);
+export async function readMachineStatuses(reader, today, machineId) {
+  const machines = await reader.listRecords({
+    entity: 'machine',
+    status: 'active',
+    id: machineId,
+  });
   const unexpiredCertificates = groupBy(
     await reader.listRecords({
       entity: 'certificate',
@@ -94,7 +101,7 @@ export async function readMachineStatuses(reader, today) {
 
 /** Lists the machines in service that the user is responsible for and must check, each with its `dueCheck`. */
 export async function listMachinesWithDueChecks(reader, {userId, today}) {
-  const machines = await listActiveMachines(reader, userId);
+  const machines = await listUserMachines(reader, userId);
   return (await readMachineStates(reader, machines, today))
     .filter(({status}) => status === 'due' || status === 'overdue')
     .map(({machine, checks}) => ({...machine, dueCheck: findDueCheck(checks)}));
@@ -139,20 +146,20 @@ export async function readTraining(reader, {machine, userId, today}) {
 
 /** Lists the machines that `user` is alerted about and that are out of service. */
 export async function listMachinesOutOfService(reader, user) {
-  const machines = await listWatchedMachines(reader, user);
   const failures = await listUnreleasedFailures(
     reader.database,
-    machines.map(machine => machine.id),
+    await listWatchedMachineIds(reader, user),
   );
-  return machines.filter(({id}) =>
-    failures.some(({machineId}) => machineId === id),
-  );
+  return reader.listRecords({
+    entity: 'machine',
+    id: failures.map(failure => failure.machineId),
+  });
 }
 
 /** Lists the user's machines whose service is due soon or overdue, each with its `nextService`. */
 export async function listMachinesWithDueService(reader, {userId, today}) {
   const machines = await Promise.all(
-    (await listActiveMachines(reader, userId)).map(async machine => {
+    (await listUserMachines(reader, userId)).map(async machine => {
       const {nextService} = await readServiceState(reader, {machine, today});
       return {...machine, nextService};
     }),

@@ -24,6 +24,14 @@ export const useMachineStatusesQuery = defineLocalQuery(
   ({reader}, today) => readMachineStatuses(reader, today),
 );
 
+/** Takes `{machineId, today}`. Its data is the machine's status, or null if it is not active. */
+export const useMachineStatusQuery = defineLocalQuery(
+  'machineStatus',
+  [...MACHINE_STATE_ENTITIES, 'certificate'],
+  async ({reader}, {machineId, today}) =>
+    (await readMachineStatuses(reader, today, machineId))[machineId],
+);
+
 /**
  * Takes `{machine, today}`. Its data is a `MachineState` with `hoursMeter`, `nextService`,
  * `inspection` and the signed-in user's `training`.

@@ -24,7 +24,10 @@ async function buildCheckInChanges(reader, checkIns) {
   const inAtByPersonId = new Map(
     checkIns.map(checkIn => [getPersonId(checkIn), checkIn.inAt]),
   );
-  const closedCheckIns = (await listOpenCheckIns(reader))
+  // Check-ins are not indexed by guest.
+  const userIds = checkIns.map(checkIn => checkIn.userId);
+  const filters = userIds.every(Boolean) ? {userId: userIds} : {};
+  const closedCheckIns = (await listOpenCheckIns(reader, filters))
     .filter(open => inAtByPersonId.has(getPersonId(open)))
     .map(open => closeCheckIn(open, inAtByPersonId.get(getPersonId(open))));
   return [...closedCheckIns, ...checkIns].map(record => ({

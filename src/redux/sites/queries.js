@@ -1,5 +1,4 @@
 import {UNRESOLVED_STATUSES} from '@domain/deviations/deviation';
-import {groupBy} from '@utils/collections';
 import {listMachinesWithDueChecks} from '../machines/machineReads';
 import {MACHINE_STATE_ENTITIES} from '../machines/queries';
 import {defineLocalQuery} from '../queries';
@@ -9,7 +8,6 @@ import {
   findClockOut,
   findOpenCheckIn,
   listActiveSites,
-  listOpenCheckIns,
   listOpenStays,
   readCrew,
 } from './siteReads';
@@ -41,9 +39,12 @@ export const useHeadcountsQuery = defineLocalQuery(
   'headcounts',
   ['checkIn'],
   async ({reader}) => {
-    const groups = groupBy(await listOpenCheckIns(reader), open => open.siteId);
+    const groups = await reader.summarizeGroups(
+      {entity: 'checkIn', status: 'open'},
+      ['parentId'],
+    );
     return Object.fromEntries(
-      [...groups].map(([siteId, checkIns]) => [siteId, checkIns.length]),
+      groups.map(({parentId, count}) => [parentId, count]),
     );
   },
 );

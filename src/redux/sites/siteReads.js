@@ -1,5 +1,10 @@
-import {addDays, getInstantRange} from '@domain/calendar';
-import {getPersonId, isOverlong} from '@domain/sites/checkIns';
+import {
+  addDays,
+  getInstantRange,
+  toIsoString,
+  toTimestamp,
+} from '@domain/calendar';
+import {getPersonId, MAX_STAY_MS} from '@domain/sites/checkIns';
 import {listCrew} from '@domain/sites/crew';
 import {groupBy, listDistinct} from '@utils/collections';
 
@@ -20,9 +25,9 @@ export async function listActiveSites(reader) {
   }));
 }
 
-/** A person has one open check-in at most. Filter the result: a site's index spans all its history. */
-export function listOpenCheckIns(reader) {
-  return reader.listRecords({entity: 'checkIn', status: 'open'});
+/** A person has one open check-in at most. `filters` are those of a `RecordQuery`. */
+export function listOpenCheckIns(reader, filters) {
+  return reader.listRecords({entity: 'checkIn', status: 'open', ...filters});
 }
 
 export function findOpenCheckIn({reader, userId}) {
@@ -61,10 +66,9 @@ export async function attachPeople(reader, checkIns) {
 
 /** Returns who is on a site now, in order of arrival. */
 export async function listOpenStays(reader, siteId) {
-  const checkIns = await listOpenCheckIns(reader);
   return attachPeople(
     reader,
-    checkIns.filter(checkIn => checkIn.siteId === siteId),
+    await listOpenCheckIns(reader, {parentId: siteId}),
   );
 }
 
@@ -85,7 +89,9 @@ export async function readCrew(reader, {siteId, firstDate, lastDate, now}) {
 /** Returns the sites with check-ins older than 16 hours, each with its `overlongCount`. */
 export async function listSitesWithOverlongStays(reader, now) {
   const checkInsBySite = groupBy(
-    (await listOpenCheckIns(reader)).filter(open => isOverlong(open, now)),
+    await listOpenCheckIns(reader, {
+      before: toIsoString(toTimestamp(now) - MAX_STAY_MS),
+    }),
     checkIn => checkIn.siteId,
   );
   const sites = await reader.listRecords({

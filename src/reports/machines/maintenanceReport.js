@@ -10,7 +10,10 @@ export async function buildMaintenanceReport({reader, t, format}, machine) {
     parentId: machine.id,
     isDescending: true,
   });
-  const users = await reader.listRecords({entity: 'user'});
+  const users = await reader.listRecords({
+    entity: 'user',
+    id: records.map(record => record.userId),
+  });
   const userNames = new Map(users.map(({id, name}) => [id, name]));
   const formatHours = hours => (hours ? t('machines.hours', {hours}) : '');
   const totalCost = sumBy(records, record => record.cost ?? 0);

@@ -6,7 +6,7 @@ import {RowGroup} from '@components/cards/RowGroup';
 import {addDays, getIsoWeek} from '@domain/calendar';
 import {useToday} from '@hooks/useNow';
 import {
-  useEmployeeWeeksQuery,
+  useMissingUserIdsQuery,
   useReviewableTripCountQuery,
 } from '@redux/approval/queries';
 import {TRIP_ROUTES} from '@screens/trips/routes';
@@ -17,9 +17,9 @@ export function ApprovalLinks() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const lastWeek = getIsoWeek(addDays(useToday(), -7));
-  const {data: employees} = useEmployeeWeeksQuery(lastWeek);
+  const {data: missingIds} = useMissingUserIdsQuery(lastWeek);
   const {data: tripCount} = useReviewableTripCountQuery();
-  const missingCount = employees?.filter(({isMissing}) => isMissing).length;
+  const missingCount = missingIds?.length;
   const missingText = t(
     missingCount ? 'approval.missingCount' : 'approval.noneMissing',
     {number: lastWeek.number, count: missingCount},
@@ -31,7 +31,7 @@ export function ApprovalLinks() {
           <AccentIcon icon="account-group-outline" accent="administration" />
         }
         title={t('approval.employees')}
-        subtitle={employees ? missingText : t('common.loading')}
+        subtitle={missingIds ? missingText : t('common.loading')}
         onPress={() =>
           navigation.navigate(APPROVAL_ROUTES.employees, {
             date: lastWeek.firstDate,

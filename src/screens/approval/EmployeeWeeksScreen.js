@@ -2,29 +2,28 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
-import {EmptyState, NoSearchResults} from '@components/feedback/EmptyState';
+import {EmptyState} from '@components/feedback/EmptyState';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {Screen} from '@components/layout/Screen';
 import {UnderlineTabs} from '@components/layout/UnderlineTabs';
-import {VirtualList} from '@components/lists/VirtualList';
+import {RecordList} from '@components/lists/RecordList';
 import {isArchivedDate} from '@domain/retention';
-import {isBlank, matchesSearch} from '@domain/text';
 import {useToday} from '@hooks/useNow';
-import {useEmployeeWeeksQuery} from '@redux/approval/queries';
+import {useMissingUserIdsQuery} from '@redux/approval/queries';
 import {useArchiveQuery} from '@redux/archive';
 import {useSelectedWeek} from '@screens/time/useSelectedWeek';
 import {WeekStepper} from '@screens/time/WeekStepper';
 import {EmployeeWeekRow} from './EmployeeWeekRow';
 
 /** A week that the phone does not keep is fetched first, or everyone would appear to be missing. */
-function useEmployeeWeeks(week) {
+function useMissingUserIds(week) {
   const isArchived = isArchivedDate(week.firstDate, useToday());
   const archiveQuery = useArchiveQuery(
     isArchived ? {entity: 'timeEntry', ...week} : skipToken,
   );
   const isWaiting = isArchived && archiveQuery.currentData === undefined;
-  const query = useEmployeeWeeksQuery(isWaiting ? skipToken : week);
+  const query = useMissingUserIdsQuery(isWaiting ? skipToken : week);
   return isWaiting ? {...archiveQuery, data: undefined} : query;
 }
 
@@ -34,19 +33,18 @@ export function EmployeeWeeksScreen({navigation, route}) {
   const section = route.params?.section ?? 'all';
   const {week, moveWeek} = useSelectedWeek();
   const [search, setSearch] = useState('');
-  const query = useEmployeeWeeks(week);
-  const employees = (query.data ?? []).filter(
-    ({name, isMissing}) =>
-      (section === 'all' || isMissing) && matchesSearch(search, name),
-  );
-  const empty = isBlank(search) ? (
+  const query = useMissingUserIds(week);
+  const missingIds = query.data;
+  // The list stays empty until the week is on the phone, and shows the state of `query` instead.
+  const filters = missingIds
+    ? {id: section === 'missing' ? missingIds : undefined, search}
+    : {id: []};
+  const empty = (
     <EmptyState
       icon="check-all"
       accent="checklists"
       title={t('approval.noneMissing', {number: week.number})}
     />
-  ) : (
-    <NoSearchResults />
   );
   return (
     <Screen
@@ -61,9 +59,9 @@ export function EmployeeWeeksScreen({navigation, route}) {
           onChange={value => navigation.setParams({section: value})}
         />
       }>
-      <VirtualList
+      <RecordList
         isGrouped
-        items={employees}
+        query={{entity: 'user', ...filters}}
         renderItem={employee => (
           <EmployeeWeekRow employee={employee} week={week} />
         )}

@@ -5,17 +5,19 @@ import {ListRow} from '@components/cards/ListRow';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {describeMachine, getMachineIcon} from '@domain/machines/machineTypes';
 import {useToday} from '@hooks/useNow';
-import {useMachineStatusesQuery} from '@redux/machines/queries';
+import {useMachineStatusQuery} from '@redux/machines/queries';
 import {MachineStatusBadge} from './MachineStatusBadge';
 import {MACHINE_ROUTES} from './routes';
 
-/** Other props go to `ListRow`. */
-export function MachineRow({machine, ...rowProps}) {
+/** It reads the machine's status, unless its list passes `knownStatus`. Other props go to `ListRow`. */
+export function MachineRow({machine, knownStatus, ...rowProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {status = machine.status} = useMachineStatusesQuery(useToday(), {
-    selectFromResult: ({data}) => ({status: data?.[machine.id]}),
-  });
+  const {currentData: queriedStatus} = useMachineStatusQuery(
+    {machineId: machine.id, today: useToday()},
+    {skip: Boolean(knownStatus)},
+  );
+  const status = knownStatus ?? queriedStatus ?? machine.status;
   return (
     <ListRow
       leading={

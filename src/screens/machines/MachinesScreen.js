@@ -65,7 +65,9 @@ function MachineList({statusesById}) {
           />
         </>
       }
-      renderItem={machine => <MachineRow machine={machine} />}
+      renderItem={machine => (
+        <MachineRow machine={machine} knownStatus={statusesById[machine.id]} />
+      )}
       empty={
         <EmptyState
           icon="excavator"

@@ -25,7 +25,6 @@ export const coreIndexes = {
     userId: entry.userId,
     projectId: entry.projectId,
     status: getReviewStatus(entry),
-    kind: entry.kind,
     amount: getBankMinutes(entry),
   }),
   timeBankAdjustment: adjustment => ({
