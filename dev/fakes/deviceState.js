@@ -5,6 +5,8 @@ export const DEFAULT_DEVICE_STATE = {
   isActive: true,
   isStorageFull: false,
   clockOffsetMs: 0,
+  /** The text size setting. */
+  fontScale: 1,
   /** Null means that there is no fix. */
   position: {lat: 63.3069, lng: 9.8502, accuracyM: 8},
   isCameraAllowed: true,

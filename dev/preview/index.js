@@ -1,5 +1,6 @@
 import * as disk from 'idb-keyval';
 import {AppRegistry} from 'react-native';
+import {TextScalingProvider} from '@providers/TextScalingProvider';
 import App from '../../App';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createDeviceState} from '../fakes/deviceState';
@@ -8,6 +9,7 @@ import {PdfViewer} from './components/PdfViewer';
 import {QrScanner} from './components/QrScanner';
 import {SignaturePad} from './components/SignaturePad';
 import {pickers} from './pickers';
+import {createTextScaling} from './textScaling';
 
 const DEVICE_STATE_KEY = 'deviceState';
 
@@ -42,9 +44,14 @@ async function startPreview() {
     pickers,
     components: {DateTimePicker, PdfViewer, QrScanner, SignaturePad},
   };
-  AppRegistry.registerComponent('preview', () => App);
+  const textScaling = createTextScaling(device);
+  const PreviewApp = () => (
+    <TextScalingProvider value={textScaling}>
+      <App services={services} />
+    </TextScalingProvider>
+  );
+  AppRegistry.registerComponent('preview', () => PreviewApp);
   AppRegistry.runApplication('preview', {
-    initialProps: {services},
     rootTag: document.getElementById('root'),
   });
 }

@@ -1,3 +1,10 @@
+/** Text follows the phone's text size setting up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
+// Widths of the window divided by the font scale.
+const NARROW_WIDTH = 360;
+const LARGE_TEXT_WIDTH = 270;
+
 const fonts = {
   heading: 'Poppins-SemiBold',
   label: 'Poppins-Medium',
@@ -126,4 +133,17 @@ export const darkTheme = {
   },
 };
 
-/** @typedef {typeof lightTheme} Theme */
+/**
+ * Returns the tokens of `colorScheme`, and how much room text has in a window of `width`.
+ * `isNarrow` leaves none for a badge beside a title, and `isTextLarge` none for any second text.
+ */
+export function createTheme({colorScheme, width, fontScale}) {
+  return {
+    ...(colorScheme === 'dark' ? darkTheme : lightTheme),
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    isNarrow: width / fontScale < NARROW_WIDTH,
+    isTextLarge: width / fontScale < LARGE_TEXT_WIDTH,
+  };
+}
+
+/** @typedef {ReturnType<typeof createTheme>} Theme */

@@ -1,16 +1,23 @@
 import {createContext, useContext, useMemo} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {StatusBar, useColorScheme, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
-import {darkTheme, lightTheme} from '@constants/theme';
+import {createTheme} from '@constants/theme';
 import {selectSettings} from '@redux/settingsSlice';
+import {useTextScaling} from './TextScalingProvider';
 
-const ThemeContext = createContext(lightTheme);
+const ThemeContext = createContext(null);
 
 export function ThemeProvider({children}) {
   const preference = useSelector(selectSettings).theme;
   const systemScheme = useColorScheme();
-  const scheme = preference === 'system' ? systemScheme : preference;
-  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  const colorScheme = preference === 'system' ? systemScheme : preference;
+  const {width} = useWindowDimensions();
+  const {useFontScale} = useTextScaling();
+  const fontScale = useFontScale();
+  const theme = useMemo(
+    () => createTheme({colorScheme, width, fontScale}),
+    [colorScheme, fontScale, width],
+  );
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.statusBarStyle} />
@@ -19,6 +26,7 @@ export function ThemeProvider({children}) {
   );
 }
 
+/** @returns {import('@constants/theme').Theme} */
 export function useTheme() {
   return useContext(ThemeContext);
 }

@@ -38,3 +38,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone breaks a word that is wider than its container, wherever the text is aligned. */
+[dir='auto']:not(input, textarea) {
+  overflow-wrap: anywhere;
+}

@@ -37,6 +37,7 @@ label,
   margin: 4px 0;
   text-align: left;
 }
+select,
 input:not([type='checkbox']) {
   margin-left: auto;
 }

@@ -1,17 +1,22 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import Modal from 'react-native-modal';
-import {useReducedMotion} from 'react-native-reanimated';
+import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardEvents,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {useStyles} from '@providers/ThemeProvider';
 import {IconButton} from '../buttons/IconButton';
 import {Row, Stack} from '../layout/Stack';
+import {RevealContext, useReveal} from '../layout/useReveal';
 import {AppText} from '../text/AppText';
+import {SheetModal} from './SheetModal';
 
-const TRANSITION_MS = 180;
+const FIELD_LABEL_HEIGHT = 32;
 
-export function SheetHeader({title, onClose}) {
+/** `children` replace the close button. */
+export function SheetHeader({title, onClose, children}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   return (
@@ -19,59 +24,69 @@ export function SheetHeader({title, onClose}) {
       <AppText role="heading" variant="title" isFlexible>
         {title}
       </AppText>
-      <IconButton
-        icon="close"
-        color="muted"
-        label={t('common.close')}
-        onPress={onClose}
-      />
+      {children || (
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      )}
     </Row>
+  );
+}
+
+function SheetBody({children}) {
+  const styles = useStyles(createStyles);
+  const {scrollRef, contentRef, revealView} = useReveal();
+
+  // The keyboard shrinks the scroll view, and iOS does not keep the focused input inside it.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input && contentRef.current.contains(input)) {
+        revealView(input, FIELD_LABEL_HEIGHT);
+      }
+    });
+    return () => subscription.remove();
+  }, [contentRef, revealView]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      bounces={false}
+      keyboardShouldPersistTaps="handled">
+      <Stack ref={contentRef} collapsable={false} style={styles.content}>
+        <RevealContext value={revealView}>{children}</RevealContext>
+      </Stack>
+    </ScrollView>
   );
 }
 
 /**
  * A modal sheet whose children scroll above a fixed `footer`, and are mounted only while it shows.
- * iOS presents one modal at a time, so open the next one, or a system picker, from `onHidden`.
+ * iOS presents a second modal only from within the first. Render it among `children`, or open it
+ * from `onHidden`, which is also when to navigate or to open a system picker or the share sheet.
  */
-export function BottomSheet({
-  isVisible,
-  title,
-  onClose,
-  onHidden,
-  footer,
-  children,
-}) {
-  const {colors} = useTheme();
+export function BottomSheet({title, footer, children, ...modalProps}) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const transitionMs = useReducedMotion() ? 1 : TRANSITION_MS;
   return (
-    <Modal
-      isVisible={isVisible}
-      aria-label={title}
-      onBackButtonPress={onClose}
-      onBackdropPress={onClose}
-      onModalHide={() => onHidden?.()}
-      animationInTiming={transitionMs}
-      animationOutTiming={transitionMs}
-      backdropTransitionInTiming={transitionMs}
-      backdropTransitionOutTiming={1}
-      backdropColor={colors.backdrop}
-      backdropOpacity={1}
-      statusBarTranslucent
-      navigationBarTranslucent
-      style={styles.modal}>
+    <SheetModal label={title} {...modalProps}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.keyboardArea, {marginTop: insets.top}]}>
-        <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
-          <SheetHeader title={title} onClose={onClose} />
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={modalProps.onClose}
+          style={[
+            styles.sheet,
+            !modalProps.isVisible && styles.closing,
+            {paddingBottom: insets.bottom},
+          ]}>
+          <SheetHeader title={title} onClose={modalProps.onClose} />
+          <SheetBody>{children}</SheetBody>
           {footer ? (
             <Stack gap="sm" style={styles.footer}>
               {footer}
@@ -79,13 +94,12 @@ export function BottomSheet({
           ) : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const createStyles = ({colors, radii, spacing}) =>
   StyleSheet.create({
-    modal: {justifyContent: 'flex-end', margin: 0},
     keyboardArea: {flexShrink: 1, paddingTop: spacing.xl},
     sheet: {
       backgroundColor: colors.surface,
@@ -93,7 +107,8 @@ const createStyles = ({colors, radii, spacing}) =>
       borderTopRightRadius: radii.sheet,
       flexShrink: 1,
     },
+    closing: {pointerEvents: 'none'},
     header: {padding: spacing.sm, paddingLeft: spacing.lg},
-    content: {gap: spacing.md, padding: spacing.lg, paddingTop: 0},
+    content: {padding: spacing.lg, paddingTop: 1},
     footer: {paddingBottom: spacing.md, paddingHorizontal: spacing.lg},
   });

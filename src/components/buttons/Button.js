@@ -1,5 +1,6 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {StyleSheet} from 'react-native';
+import {useStyles} from '@providers/ThemeProvider';
+import {Spinner} from '../feedback/Spinner';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 import {Touchable} from './Touchable';
@@ -33,7 +34,6 @@ export function Button({
   style,
   ...props
 }) {
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const color = CONTENT_COLORS[variant];
   const isText = variant === 'text' || variant === 'dangerText';
@@ -51,7 +51,7 @@ export function Button({
       {({isBusy}) => (
         <>
           {isBusy || isLoading ? (
-            <ActivityIndicator aria-hidden color={colors[color]} />
+            <Spinner color={color} />
           ) : (
             icon && <Icon name={icon} color={color} />
           )}
@@ -75,6 +75,7 @@ const createStyles = ({colors, radii, sizes, spacing}) =>
       flexDirection: 'row',
       gap: spacing.sm,
       justifyContent: 'center',
+      maxWidth: '100%',
       minHeight: sizes.primaryAction,
       minWidth: sizes.touchTarget,
       paddingHorizontal: spacing.md,

@@ -1,11 +1,19 @@
 import {StyleSheet} from 'react-native';
 import {useStyles} from '@providers/ThemeProvider';
+import {MaxFontScaleContext} from '../text/AppText';
 import {Button} from './Button';
+
+// A larger label would wrap, and the button would cover the last row of the list.
+const MAX_FONT_SCALE = 1.3;
 
 /** The primary action of a list on a tab. A stack screen uses its footer instead. */
 export function FloatingButton(props) {
   const styles = useStyles(createStyles);
-  return <Button icon="plus" style={styles.button} {...props} />;
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <Button icon="plus" style={styles.button} {...props} />
+    </MaxFontScaleContext>
+  );
 }
 
 const createStyles = ({radii, spacing}) =>

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
+import {Platform, Pressable, StyleSheet} from 'react-native';
 import {useToast} from '@providers/ToastProvider';
 import {translateError} from '@translations/formatters';
 
@@ -40,7 +40,9 @@ export function Touchable({
 
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      aria-busy={isBusy}
       onPress={handlePress}
       style={({pressed}) => [
         style,

@@ -1,33 +1,32 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useStyles} from '@providers/ThemeProvider';
+import {StyleSheet, View} from 'react-native';
+import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
-const MIN_WIDTH_FOR_TRAILING_BADGES = 360;
-
 /**
- * A title and subtitle between optional `leading` and `trailing` elements.
- * With `onPress` it is a button, and `trailing` defaults to a chevron.
- * `badges` take the place of `trailing`, or go under the text where they would crowd it.
- * `isFlush` removes its padding, for the first row of a `Card`.
+ * A title and subtitle between optional `leading` and `trailing` icons or buttons.
+ * With `onPress` it is a button, and ends in a chevron if nothing else is at its end.
+ * A `value`, such as an amount, and `badges` are at the end, or under the text where they would
+ * crowd it. `isFlush` removes its padding, for the first row of a `Card`.
  */
 export function ListRow({
   title,
   subtitle,
   leading,
   trailing,
+  value,
   badges,
   isFlush,
   ...props
 }) {
+  const {isNarrow, isTextLarge} = useTheme();
   const styles = useStyles(createStyles);
   const Container = props.onPress ? Touchable : View;
-  const chevron = props.onPress && <Icon name="chevron-right" color="muted" />;
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGES;
-  const defaultEnd = badges && !isNarrow ? badges : chevron;
-  const end = trailing === undefined ? defaultEnd : trailing;
+  const endValue = !isTextLarge && value;
+  const endBadges = !isNarrow && badges;
+  const hasChevron =
+    props.onPress && trailing === undefined && !endValue && !endBadges;
   return (
     <Container style={[styles.row, isFlush && styles.flush]} {...props}>
       {leading}
@@ -36,15 +35,25 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={3}>
+          <AppText variant="caption" color="muted" numberOfLines={4}>
             {subtitle}
           </AppText>
         ) : null}
-        {badges && isNarrow ? (
+        {isTextLarge && value}
+        {isNarrow && badges ? (
           <View style={styles.badges}>{badges}</View>
         ) : null}
       </View>
-      {end ? <View style={styles.trailing}>{end}</View> : null}
+      {endValue || endBadges ? (
+        <View style={styles.end}>
+          {endValue}
+          {endBadges}
+        </View>
+      ) : null}
+      {trailing}
+      {hasChevron && !isTextLarge ? (
+        <Icon name="chevron-right" color="muted" />
+      ) : null}
     </Container>
   );
 }
@@ -66,5 +75,5 @@ const createStyles = ({sizes, spacing}) =>
       gap: spacing.xs,
       paddingTop: spacing.xs,
     },
-    trailing: {alignItems: 'flex-end', gap: 2, maxWidth: '45%'},
+    end: {alignItems: 'flex-end', gap: 2, maxWidth: '45%'},
   });

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../text/AppText';
@@ -26,6 +27,7 @@ export function Banner({
 }) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
+  useAnnouncement(props.role === 'alert' && message);
   const Container = props.onPress ? Touchable : View;
   return (
     <Container

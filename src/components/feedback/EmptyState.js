@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {ACCENTS} from '@constants/theme';
 import {useStyles} from '@providers/ThemeProvider';
 import {Button} from '../buttons/Button';
@@ -7,6 +7,8 @@ import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
 /**
+ * Fills its parent, and scrolls if large text makes it higher than that.
+ *
  * @param {object} props
  * @param {string} props.icon
  * @param {keyof typeof ACCENTS} props.accent
@@ -17,7 +19,10 @@ import {Icon} from '../text/Icon';
 export function EmptyState({icon, accent, title, message, action}) {
   const styles = useStyles(createStyles);
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}>
       <View style={[styles.halo, {backgroundColor: `${ACCENTS[accent]}33`}]}>
         <View style={[styles.circle, {backgroundColor: ACCENTS[accent]}]}>
           <Icon name={icon} size={48} color="onAccent" />
@@ -32,7 +37,7 @@ export function EmptyState({icon, accent, title, message, action}) {
         </AppText>
       ) : null}
       {action && <Button style={styles.action} {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -4,7 +4,8 @@ import {useStyles} from '@providers/ThemeProvider';
 /** @param {{fraction: number, label: string}} props `fraction` is between 0 and 1. */
 export function ProgressBar({fraction, label}) {
   const styles = useStyles(createStyles);
-  const percent = Math.round(fraction * 100);
+  // 0 / 0 is NaN, which a native view refuses as its accessibility value.
+  const percent = Math.round(fraction * 100) || 0;
   return (
     <View
       accessible

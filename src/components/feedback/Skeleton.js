@@ -12,6 +12,7 @@ export function Skeleton() {
   const styles = useStyles(createStyles);
   return (
     <Stack
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={styles.container}>

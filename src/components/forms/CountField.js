@@ -21,7 +21,11 @@ export function CountField({name, label, max}) {
           disabled={field.value <= 0}
           onPress={() => field.setValue(field.value - 1)}
         />
-        <AppText aria-live="polite" variant="heading" align="center" isFlexible>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="heading"
+          align="center"
+          isFlexible>
           {field.value}
         </AppText>
         <IconButton

@@ -8,15 +8,8 @@ import {InputButton} from '../inputs/Input';
 import {Row, Stack} from '../layout/Stack';
 import {FieldFrame, useFormField} from './FieldFrame';
 
-/** Its value is YYYY-MM-DD, or the empty string. `dateStyle` is that of `formatDate`. */
-export function DateField({
-  name,
-  label,
-  hint,
-  placeholder,
-  isClearable,
-  dateStyle = 'medium',
-}) {
+/** Its value is YYYY-MM-DD, or the empty string. */
+export function DateField({name, label, hint, placeholder, isClearable}) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const {DateTimePicker} = useServices().components;
@@ -37,7 +30,7 @@ export function DateField({
           <InputButton
             label={label}
             icon="calendar-outline"
-            value={field.value && formatDate(field.value, dateStyle)}
+            value={field.value && formatDate(field.value, 'medium')}
             placeholder={placeholder ?? t('common.chooseDate')}
             hasError={Boolean(field.error)}
             onPress={() => setIsPicking(true)}

@@ -1,9 +1,10 @@
 import {getIn, useFormikContext} from 'formik';
 import {useContext, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from '@hooks/useAnnouncement';
 import {translateError} from '@translations/formatters';
-import {RevealContext} from '../layout/ScrollBody';
 import {Row, Stack} from '../layout/Stack';
+import {RevealContext} from '../layout/useReveal';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
@@ -50,6 +51,7 @@ export function useFormField(name) {
 }
 
 export function FieldError({message}) {
+  useAnnouncement(message);
   return message ? (
     <Row role="alert">
       <Icon name="alert-circle" size={18} color="danger" />

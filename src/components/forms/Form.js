@@ -1,8 +1,10 @@
 import {Formik, getIn, useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {translateError} from '@translations/formatters';
 import {Button} from '../buttons/Button';
 import {Banner} from '../feedback/Banner';
+import {InputOrder} from './InputOrder';
 
 /**
  * Holds the values of the fields inside it. `onSubmit` receives them validated and cast by `schema`.
@@ -13,6 +15,7 @@ import {Banner} from '../feedback/Banner';
  */
 export function Form({initialValues, schema, onSubmit, children}) {
   const submitValues = async (values, {setFieldError, setStatus}) => {
+    Keyboard.dismiss();
     setStatus(undefined);
     try {
       await onSubmit(schema.cast(values));
@@ -25,13 +28,15 @@ export function Form({initialValues, schema, onSubmit, children}) {
     }
   };
   return (
-    <Formik
-      initialValues={initialValues}
-      validationSchema={schema}
-      validateOnBlur={false}
-      onSubmit={submitValues}>
-      {children}
-    </Formik>
+    <InputOrder>
+      <Formik
+        initialValues={initialValues}
+        validationSchema={schema}
+        validateOnBlur={false}
+        onSubmit={submitValues}>
+        {children}
+      </Formik>
+    </InputOrder>
   );
 }
 

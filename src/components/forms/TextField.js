@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../buttons/IconButton';
 import {Input} from '../inputs/Input';
 import {FieldFrame, useFormField} from './FieldFrame';
+import {useReturnKeyProps} from './InputOrder';
 
 /** Other props go to `Input`. */
 export function TextField({name, label, hint, ...inputProps}) {
   const field = useFormField(name);
+  const returnKeyProps = useReturnKeyProps(inputProps);
   return (
     <FieldFrame field={field} label={label} hint={hint}>
       <Input
@@ -14,6 +16,7 @@ export function TextField({name, label, hint, ...inputProps}) {
         value={field.value ?? ''}
         onChangeText={field.setValue}
         hasError={Boolean(field.error)}
+        {...returnKeyProps}
         {...inputProps}
       />
     </FieldFrame>

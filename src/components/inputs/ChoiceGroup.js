@@ -13,7 +13,7 @@ import {Icon} from '../text/Icon';
  * @param {(value: any) => void} props.onChange
  * @param {string} props.label What a screen reader calls the group.
  * @param {boolean} [props.hasIconsOnTop]
- * @param {boolean} [props.isDense] Less padding, so that three options fit across a `Card`.
+ * @param {boolean} [props.isDense] Fits three options across a `Card`, on a narrow screen with icons on top.
  */
 export function ChoiceGroup({
   options,
@@ -58,7 +58,7 @@ export function ChoiceGroup({
   );
 }
 
-const createStyles = ({colors, radii, sizes, spacing}) =>
+const createStyles = ({colors, radii, sizes, spacing, isNarrow}) =>
   StyleSheet.create({
     group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
     option: {
@@ -77,6 +77,11 @@ const createStyles = ({colors, radii, sizes, spacing}) =>
     },
     half: {minWidth: '46%'},
     third: {minWidth: '28%'},
-    dense: {minWidth: '24%', paddingHorizontal: spacing.xs},
+    dense: {
+      flexDirection: isNarrow ? 'column' : 'row',
+      minWidth: '24%',
+      padding: spacing.xs,
+      rowGap: 0,
+    },
     stacked: {flexDirection: 'column', minHeight: 76},
   });

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {useStyles} from '@providers/ThemeProvider';
 import {Touchable} from '../buttons/Touchable';
+import {Row} from '../layout/Stack';
 import {AppText} from '../text/AppText';
 
 /**
@@ -17,29 +18,31 @@ export function FilterChips({options, value, onChange, label}) {
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
-      aria-label={label}
+
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selected]}>
-            <AppText variant="option" color={isSelected ? 'onPrimary' : 'text'}>
-              {option.count
-                ? `${option.label} · ${option.count}`
-                : option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      style={styles.scrollView}>
+      <Row role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.chip, isSelected && styles.selected]}>
+              <AppText
+                variant="option"
+                color={isSelected ? 'onPrimary' : 'text'}>
+                {option.count
+                  ? `${option.label} · ${option.count}`
+                  : option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
     </ScrollView>
   );
 }
@@ -47,7 +50,7 @@ export function FilterChips({options, value, onChange, label}) {
 const createStyles = ({colors, radii, sizes, spacing}) =>
   StyleSheet.create({
     scrollView: {flexGrow: 0, marginHorizontal: -spacing.lg},
-    chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+    chips: {paddingHorizontal: spacing.lg},
     chip: {
       backgroundColor: colors.surface,
       borderColor: colors.border,

@@ -1,12 +1,25 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {MAX_FONT_SCALE} from '@constants/theme';
+import {useTextScaling} from '@providers/TextScalingProvider';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
 /** An outlined `TextInput`, with an optional leading `icon`, `unit` text and `trailing` button. */
-export function Input({icon, unit, trailing, hasError, onBlur, ...props}) {
+export function Input({
+  icon,
+  unit,
+  trailing,
+  hasError,
+  value,
+  onBlur,
+  ...props
+}) {
+  const {t} = useTranslation();
+  const {TextInput} = useTextScaling();
   const {colors, colorScheme} = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -23,6 +36,11 @@ export function Input({icon, unit, trailing, hasError, onBlur, ...props}) {
         </View>
       )}
       <TextInput
+        // A native input shows nothing for a number.
+        value={String(value ?? '')}
+        // iOS would label the button above a number pad in English.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.muted}
         returnKeyType={props.multiline ? 'default' : 'done'}

@@ -1,21 +1,18 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Dropdown} from 'react-native-element-dropdown';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AccessibilityInfo, Keyboard, Platform, View} from 'react-native';
 import {matchesSearch} from '@domain/text';
-import {useStyles, useTheme} from '@providers/ThemeProvider';
-import {SheetHeader} from '../bottomSheets/BottomSheet';
-import {Button} from '../buttons/Button';
-import {NoSearchResults} from '../feedback/EmptyState';
-import {Row} from '../layout/Stack';
-import {AppText} from '../text/AppText';
 import {InputButton} from './Input';
-import {OptionRow} from './OptionRow';
+import {OptionDropdown} from './OptionDropdown';
+import {OptionSheet} from './OptionSheet';
 import {SearchInput} from './SearchInput';
 
+async function isVoiceOverRunning() {
+  return Platform.OS === 'ios' && AccessibilityInfo.isScreenReaderEnabled();
+}
+
 /**
- * Picks one option from a modal list, or several.
+ * Picks one option from a list in a sheet, or several.
  *
  * @param {object} props
  * @param {string} props.label
@@ -41,24 +38,20 @@ export function Select({
   ...buttonProps
 }) {
   const {t} = useTranslation();
-  const {colors, spacing} = useTheme();
-  const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  const listWidth = useWindowDimensions().width - 2 * spacing.md;
   const dropdownRef = useRef(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
 
-  const noneOptions = noneLabel ? [{value: '', label: noneLabel}] : [];
-  // The library writes to its items, so it gets copies.
-  const matchingOptions = [...noneOptions, ...options]
-    .filter(option => matchesSearch(query, option.label))
-    .map(option => ({...option}));
-  const openList = () => {
+  const openList = async () => {
     Keyboard.dismiss();
     setQuery('');
-    dropdownRef.current.open();
+    // The dropdown is one accessibility element, so VoiceOver cannot reach the options inside it.
+    if (searchPlaceholder && !(await isVoiceOverRunning())) {
+      dropdownRef.current.open();
+    } else {
+      setIsSheetOpen(true);
+    }
   };
-  const closeList = () => dropdownRef.current.close();
   const isSelected = option =>
     isMultiple ? value.includes(option.value) : option.value === value;
   const toggleOption = option =>
@@ -67,29 +60,29 @@ export function Select({
         ? value.filter(selected => selected !== option.value)
         : [...value, option.value],
     );
-  const renderHeader = () => (
-    <>
-      {isMultiple ? (
-        <Row style={styles.header}>
-          <AppText role="heading" variant="title" isFlexible>
-            {`${label} (${value.length})`}
-          </AppText>
-          <Button isCompact label={t('common.done')} onPress={closeList} />
-        </Row>
-      ) : (
-        <SheetHeader title={label} onClose={closeList} />
-      )}
-      {searchPlaceholder && (
-        <View style={styles.search}>
-          <SearchInput
-            placeholder={searchPlaceholder}
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
-      )}
-    </>
-  );
+  const noneOptions = noneLabel ? [{value: '', label: noneLabel}] : [];
+  /** @type {import('./OptionSheet').OptionListProps} */
+  const listProps = {
+    title: isMultiple ? `${label} (${value.length})` : label,
+    options: [...noneOptions, ...options].filter(option =>
+      matchesSearch(query, option.label),
+    ),
+    isMultiple,
+    searchInput: searchPlaceholder && (
+      <SearchInput
+        placeholder={searchPlaceholder}
+        value={query}
+        onChangeText={setQuery}
+      />
+    ),
+    getRowProps: option => ({
+      title: option.label,
+      subtitle: option.description,
+      role: isMultiple ? 'checkbox' : 'radio',
+      isSelected: isSelected(option),
+    }),
+    onSelect: isMultiple ? toggleOption : option => onChange(option.value),
+  };
 
   return (
     <View>
@@ -103,65 +96,10 @@ export function Select({
         onPress={openList}
         {...buttonProps}
       />
-      {/* The library's own trigger has no accessibility role, so it is collapsed. */}
-      <Dropdown
-        ref={dropdownRef}
-        mode="modal"
-        search
-        autoScroll={false}
-        dropdownPosition="bottom"
-        data={matchingOptions}
-        labelField="label"
-        valueField="value"
-        placeholder=""
-        selectedTextProps={{'aria-hidden': true}}
-        closeModalWhenSelectedItem={!isMultiple}
-        onChange={isMultiple ? toggleOption : option => onChange(option.value)}
-        renderRightIcon={() => null}
-        renderInputSearch={renderHeader}
-        renderItem={option => (
-          <OptionRow
-            title={option.label}
-            subtitle={option.description}
-            role={isMultiple ? 'checkbox' : 'radio'}
-            isSelected={isSelected(option)}
-          />
-        )}
-        flatListProps={{
-          accessibilityLabel: label,
-          keyboardDismissMode: 'on-drag',
-          ListEmptyComponent: NoSearchResults,
-        }}
-        activeColor={colors.input}
-        backgroundColor={colors.backdrop}
-        style={styles.collapsed}
-        itemContainerStyle={styles.item}
-        containerStyle={[
-          styles.list,
-          searchPlaceholder && styles.searchableList,
-          {
-            width: listWidth,
-            marginTop: insets.top,
-            marginBottom: insets.bottom + spacing.lg,
-          },
-        ]}
-      />
+      {searchPlaceholder && <OptionDropdown ref={dropdownRef} {...listProps} />}
+      {isSheetOpen && (
+        <OptionSheet {...listProps} onClosed={() => setIsSheetOpen(false)} />
+      )}
     </View>
   );
 }
-
-const createStyles = ({colors, radii, spacing}) =>
-  StyleSheet.create({
-    collapsed: {height: 0, overflow: 'hidden'},
-    list: {
-      backgroundColor: colors.surface,
-      borderRadius: radii.sheet,
-      borderWidth: 0,
-      overflow: 'hidden',
-      paddingBottom: spacing.sm,
-    },
-    searchableList: {flex: 1},
-    header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-    search: {paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
-    item: {paddingHorizontal: spacing.lg},
-  });

@@ -1,13 +1,19 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '@providers/ThemeProvider';
 import {IconButton} from '../buttons/IconButton';
-import {AppText} from '../text/AppText';
-import {ScreenFooter} from './ScreenFooter';
+import {AppText, MaxFontScaleContext} from '../text/AppText';
+import {
+  FooterHeightContext,
+  ONE_BUTTON_FOOTER_HEIGHT,
+  ScreenFooter,
+} from './ScreenFooter';
+
+const MAX_HEADER_FONT_SCALE = 1.25;
 
 /**
  * The frame of every screen. `children` is usually a `ScrollBody` or a list.
@@ -34,37 +40,42 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(ONE_BUTTON_FOOTER_HEIGHT);
   return (
     <View style={[styles.screen, isSurface && styles.surface]}>
       <View style={[styles.header, {paddingTop: insets.top}]}>
-        <View style={styles.titleBar}>
-          {!isTab && (
-            <IconButton
-              icon="chevron-left"
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          )}
-          <View style={[styles.titles, isTab && styles.tabTitles]}>
-            {overline ? (
-              <AppText variant="caption" color="muted" numberOfLines={1}>
-                {overline}
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          <View style={styles.titleBar}>
+            {!isTab && (
+              <IconButton
+                icon="chevron-left"
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+              />
+            )}
+            <View style={[styles.titles, isTab && styles.tabTitles]}>
+              {overline ? (
+                <AppText variant="caption" color="muted" numberOfLines={1}>
+                  {overline}
+                </AppText>
+              ) : null}
+              <AppText role="heading" variant="title" numberOfLines={2}>
+                {title}
               </AppText>
-            ) : null}
-            <AppText
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}>
-              {title}
-            </AppText>
+            </View>
+            {actions}
           </View>
-          {actions}
-        </View>
+        </MaxFontScaleContext>
         {tabs}
       </View>
-      <View style={styles.body}>{children}</View>
-      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      <View style={styles.body}>
+        <FooterHeightContext value={footerHeight}>
+          {children}
+        </FooterHeightContext>
+      </View>
+      {footer ? (
+        <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>
+      ) : null}
     </View>
   );
 }

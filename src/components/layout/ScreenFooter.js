@@ -1,13 +1,18 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
+import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '@providers/ThemeProvider';
 import {Stack} from './Stack';
 
+export const ONE_BUTTON_FOOTER_HEIGHT = 80;
+
+/** The height that the screen's footer covers above the keyboard. */
+export const FooterHeightContext = createContext(ONE_BUTTON_FOOTER_HEIGHT);
+
 /** Holds a screen's primary action above the keyboard, the tab bar and the safe area. */
-export function ScreenFooter({children}) {
+export function ScreenFooter({onHeightChange, children}) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -16,7 +21,10 @@ export function ScreenFooter({children}) {
     <KeyboardStickyView
       offset={{opened: tabBarHeight ?? insets.bottom}}
       style={styles.footer}>
-      <Stack gap="sm" style={{marginBottom}}>
+      <Stack
+        gap="sm"
+        onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
+        style={[styles.content, {marginBottom}]}>
         {children}
       </Stack>
     </KeyboardStickyView>
@@ -29,7 +37,6 @@ const createStyles = ({colors, spacing}) =>
       backgroundColor: colors.surface,
       borderTopColor: colors.border,
       borderTopWidth: 1,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
     },
+    content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   });

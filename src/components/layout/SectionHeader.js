@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {Button} from '../buttons/Button';
 import {AppText} from '../text/AppText';
-import {Row} from './Stack';
+import {SplitRow} from './Stack';
 
 /** A heading with an optional link at its end. */
 export function SectionHeader({title, actionLabel, onAction}) {
   return (
-    <Row>
-      <AppText role="heading" variant="heading" isFlexible>
+    <SplitRow>
+      <AppText role="heading" variant="heading">
         {title}
       </AppText>
       {actionLabel ? (
@@ -18,11 +18,11 @@ export function SectionHeader({title, actionLabel, onAction}) {
           style={styles.action}
         />
       ) : null}
-    </Row>
+    </SplitRow>
   );
 }
 
 // The link's touch target extends into the gaps around the heading.
 const styles = StyleSheet.create({
-  action: {marginRight: -12, marginVertical: -10, maxWidth: '60%'},
+  action: {marginHorizontal: -12, marginVertical: -10},
 });

@@ -9,7 +9,7 @@ import {VirtualList} from './VirtualList';
  *
  * @param {{query: import('@storage/RecordReader').RecordQuery}} props Other props go to `VirtualList`.
  */
-export function RecordList({query, empty, ...listProps}) {
+export function RecordList({query, empty, footer, ...listProps}) {
   const pagesQuery = useRecordPages(query);
   const {data, hasNextPage, fetchNextPage} = pagesQuery;
   const records = useMemo(
@@ -22,6 +22,7 @@ export function RecordList({query, empty, ...listProps}) {
         <VirtualList
           items={records}
           empty={query.search?.trim() ? <NoSearchResults /> : empty}
+          footer={hasNextPage ? null : footer}
           onEndReached={() => hasNextPage && fetchNextPage()}
           {...listProps}
         />

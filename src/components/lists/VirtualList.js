@@ -16,6 +16,7 @@ import {Stack} from '../layout/Stack';
  *   Joins the rows of a section into one card. Otherwise each row renders its own card.
  * @param {(item: object) => string} [props.getSectionTitle] A heading appears where this changes.
  * @param {import('react').ReactNode} [props.header]
+ * @param {import('react').ReactElement} [props.footer]
  * @param {import('react').ReactElement} [props.empty]
  * @param {() => void} [props.onEndReached]
  */
@@ -25,6 +26,7 @@ export function VirtualList({
   isGrouped,
   getSectionTitle = () => '',
   header,
+  footer,
   empty,
   onEndReached,
 }) {
@@ -62,6 +64,7 @@ export function VirtualList({
         header ? <Stack style={styles.spaced}>{header}</Stack> : null
       }
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+      ListFooterComponent={footer}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {useMediaUri} from '@hooks/useMediaUri';
-import {useStyles, useTheme} from '@providers/ThemeProvider';
+import {useStyles} from '@providers/ThemeProvider';
+import {Spinner} from '../feedback/Spinner';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
@@ -12,7 +13,6 @@ import {Icon} from '../text/Icon';
  */
 export function MediaImage({mediaKey, resizeMode = 'cover', style}) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const {currentData: uri, isError} = useMediaUri(mediaKey);
   if (uri) {
@@ -40,7 +40,7 @@ export function MediaImage({mediaKey, resizeMode = 'cover', style}) {
           </AppText>
         </>
       ) : (
-        <ActivityIndicator aria-hidden color={colors.muted} />
+        <Spinner color="muted" />
       )}
     </View>
   );

@@ -40,7 +40,7 @@ function SignatureControls({confirmLabel}) {
           />
         </View>
       </FieldFrame>
-      <Row>
+      <Row wraps>
         <Button
           variant="secondary"
           icon="eraser"
@@ -73,6 +73,7 @@ export function SignatureSheet({
   const dispatch = useDispatch();
   return (
     <FormSheet
+      discardsSilently
       title={title}
       initialValues={{pngBase64: ''}}
       schema={SCHEMA}

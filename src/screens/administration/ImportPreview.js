@@ -33,7 +33,7 @@ function ImportRow({entity, row}) {
         isFlush
         title={[number, name].filter(Boolean).join(' ') || t('import.unnamed')}
         subtitle={[email, roleName, address].filter(Boolean).join(' · ')}
-        trailing={
+        badges={
           <StatusBadge
             {...appearance}
             label={t('import.row', {number: row.rowNumber})}

@@ -5,6 +5,7 @@ import {Button} from '@components/buttons/Button';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useConfirmation} from '@providers/ConfirmationProvider';
+import {useTheme} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
 import {planBulkApproval} from '@redux/approval/bulkApproval';
 import {approveRecords} from '@redux/review';
@@ -14,6 +15,7 @@ export function WaitingWeekHeader({week, waitingCount}) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const {isTextLarge} = useTheme();
   const {number} = week;
 
   const approveUnflagged = async () => {
@@ -38,7 +40,7 @@ export function WaitingWeekHeader({week, waitingCount}) {
     }
   };
   return (
-    <Row>
+    <Row wraps={isTextLarge}>
       <Stack gap="none" style={styles.titles}>
         <AppText role="heading" variant="heading">
           {t('time.week', {number})}

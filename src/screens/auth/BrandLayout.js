@@ -24,10 +24,7 @@ export function BrandLayout({title, children}) {
         <View style={[styles.logo, {marginTop: insets.top}]}>
           <Icon name="hard-hat" size={40} color="onAccent" />
         </View>
-        <AppText
-          variant="display"
-          color="onPrimary"
-          maxFontSizeMultiplier={1.3}>
+        <AppText variant="display" color="onPrimary">
           {displayName}
         </AppText>
         <AppText color="onPrimary" style={styles.tagline}>

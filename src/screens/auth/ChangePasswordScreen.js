@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import * as yup from 'yup';
@@ -21,7 +20,6 @@ export function ChangePasswordScreen({navigation}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const passwordRef = useRef(null);
 
   const savePassword = async values => {
     await dispatch(changePassword(values));
@@ -40,11 +38,8 @@ export function ChangePasswordScreen({navigation}) {
         name="currentPassword"
         label={t('auth.currentPassword')}
         autoComplete="current-password"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current.focus()}
       />
-      <NewPasswordField ref={passwordRef} />
+      <NewPasswordField />
       <Banner tone="neutral" message={t('auth.otherPhonesHint')} />
     </FormScreen>
   );

@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
+import {Spinner} from '@components/feedback/Spinner';
 import {Row} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useCompany} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
-import {useTheme} from '@providers/ThemeProvider';
 import {syncNow} from '@redux/outbox';
 import {selectSyncStatus} from '@redux/syncSlice';
 import {SignOutButton} from '@screens/settings/SignOutButton';
@@ -16,7 +15,6 @@ import {BrandLayout} from './BrandLayout';
 export function FirstSyncScreen() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {colors} = useTheme();
   const {formatError, formatNumber} = useFormat();
   const company = useCompany();
   const {error, pulledCount} = useSelector(selectSyncStatus);
@@ -24,7 +22,7 @@ export function FirstSyncScreen() {
     <BrandLayout title={t('auth.loadingCompany', {name: company?.name ?? ''})}>
       <AppText color="muted">{t('auth.firstSyncHint')}</AppText>
       <Row gap="md">
-        {!error && <ActivityIndicator aria-hidden color={colors.link} />}
+        {!error && <Spinner />}
         <AppText variant="strong">
           {t('auth.recordsLoaded', {number: formatNumber(pulledCount)})}
         </AppText>

@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import * as yup from 'yup';
@@ -25,7 +24,6 @@ export function SignInScreen({navigation}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const user = useCurrentUser();
-  const passwordRef = useRef(null);
 
   const submitCredentials = async credentials => {
     await dispatch(signIn(credentials));
@@ -45,12 +43,8 @@ export function SignInScreen({navigation}) {
             name="email"
             label={t('auth.email')}
             autoComplete="username"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordRef.current.focus()}
           />
           <PasswordField
-            ref={passwordRef}
             name="password"
             label={t('auth.password')}
             autoComplete="current-password"

@@ -26,7 +26,7 @@ export function ChecklistRunRow({run, isDateHidden, isTargetHidden}) {
       leading={<ChecklistIcon kind={run.kind} name={run.templateName} />}
       title={translateText(run.templateName)}
       subtitle={target && !isTargetHidden ? `${target}\n${byline}` : byline}
-      trailing={
+      badges={
         <>
           <RunResultBadge run={run} />
           <SyncStateBadge record={run} />

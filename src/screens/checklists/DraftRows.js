@@ -21,7 +21,7 @@ export function DraftRow({draft}) {
       leading={<ChecklistIcon kind={draft.kind} name={draft.templateName} />}
       title={translateText(draft.templateName)}
       subtitle={[target, t('checklists.notSigned')].filter(Boolean).join('\n')}
-      trailing={
+      badges={
         <StatusBadge
           tone="info"
           icon="pencil-outline"

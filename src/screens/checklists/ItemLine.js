@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useStarterText} from './useStarterText';
 
@@ -11,10 +11,12 @@ export function ItemLine({number, text, style, children}) {
       <AppText variant="strong" color="muted" style={styles.number}>
         {number}.
       </AppText>
-      <AppText isFlexible>{translateText(text)}</AppText>
-      <Stack gap="xs" style={styles.badges}>
-        {children}
-      </Stack>
+      <SplitRow isFlexible style={styles.line}>
+        <AppText>{translateText(text)}</AppText>
+        <Stack gap="xs" style={styles.badges}>
+          {children}
+        </Stack>
+      </SplitRow>
     </Row>
   );
 }
@@ -22,5 +24,5 @@ export function ItemLine({number, text, style, children}) {
 const styles = StyleSheet.create({
   line: {alignItems: 'flex-start'},
   number: {flexShrink: 0, minWidth: 24},
-  badges: {alignItems: 'flex-end', maxWidth: '45%'},
+  badges: {alignItems: 'flex-end'},
 });

@@ -26,7 +26,7 @@ export function DeviationRow({deviation, ...rowProps}) {
       leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
       title={deviation.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
+      badges={
         isOverdue(deviation, today) ? (
           <OverdueBadge />
         ) : (

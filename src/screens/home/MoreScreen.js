@@ -1,13 +1,14 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {Card} from '@components/cards/Card';
+import {Grid} from '@components/layout/Grid';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {AppText} from '@components/text/AppText';
-import {useStyles} from '@providers/ThemeProvider';
+import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {groupBy} from '@utils/collections';
 import {useTiles} from './useTiles';
 
@@ -15,6 +16,7 @@ const SECTIONS = ['modules', 'administration', 'account'];
 
 export function MoreScreen({navigation}) {
   const {t} = useTranslation();
+  const {isTextLarge} = useTheme();
   const styles = useStyles(createStyles);
   const tilesBySection = groupBy(useTiles(), tile => tile.section);
   return (
@@ -24,7 +26,7 @@ export function MoreScreen({navigation}) {
           section => (
             <Fragment key={section}>
               <SectionHeader title={t(`more.sections.${section}`)} />
-              <View style={styles.grid}>
+              <Grid columnCount={isTextLarge ? 1 : 2} gap="md">
                 {tilesBySection.get(section).map(tile => (
                   <Card
                     key={tile.labelKey}
@@ -34,7 +36,7 @@ export function MoreScreen({navigation}) {
                     <AppText variant="rowTitle">{t(tile.labelKey)}</AppText>
                   </Card>
                 ))}
-              </View>
+              </Grid>
             </Fragment>
           ),
         )}
@@ -43,13 +45,9 @@ export function MoreScreen({navigation}) {
   );
 }
 
-const createStyles = ({spacing}) =>
+const createStyles = ({spacing, isTextLarge}) =>
   StyleSheet.create({
-    grid: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      rowGap: spacing.md,
-    },
-    tile: {gap: spacing.sm, width: '48.3%'},
+    tile: isTextLarge
+      ? {alignItems: 'center', flexDirection: 'row'}
+      : {flexGrow: 1, gap: spacing.sm},
   });

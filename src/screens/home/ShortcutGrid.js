@@ -4,8 +4,9 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Touchable} from '@components/buttons/Touchable';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {Card} from '@components/cards/Card';
+import {Grid} from '@components/layout/Grid';
 import {AppText} from '@components/text/AppText';
-import {useStyles} from '@providers/ThemeProvider';
+import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {useTiles} from './useTiles';
 
 const MIN_SHORTCUT_WIDTH = 92;
@@ -17,35 +18,35 @@ export function ShortcutGrid() {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const tiles = useTiles().filter(tile => tile.isOnHome);
-  const {width, fontScale} = useWindowDimensions();
+  const {fontScale} = useTheme();
+  const {width} = useWindowDimensions();
   const fittingCount = Math.floor(width / (MIN_SHORTCUT_WIDTH * fontScale));
   const columnCount = Math.min(
     Math.max(fittingCount, MIN_COLUMN_COUNT),
     MAX_COLUMN_COUNT,
   );
   return (
-    <Card style={styles.grid}>
-      {tiles.map(({labelKey, icon, accent, destination}) => (
-        <Touchable
-          key={labelKey}
-          onPress={() => navigation.navigate(...destination)}
-          style={[
-            styles.shortcut,
-            {width: `${Math.floor(100 / columnCount)}%`},
-          ]}>
-          <AccentIcon icon={icon} accent={accent} />
-          <AppText variant="badge" align="center">
-            {t(labelKey)}
-          </AppText>
-        </Touchable>
-      ))}
+    <Card style={styles.card}>
+      <Grid columnCount={columnCount} gap="none">
+        {tiles.map(({labelKey, icon, accent, destination}) => (
+          <Touchable
+            key={labelKey}
+            onPress={() => navigation.navigate(...destination)}
+            style={styles.shortcut}>
+            <AccentIcon icon={icon} accent={accent} />
+            <AppText variant="badge" align="center">
+              {t(labelKey)}
+            </AppText>
+          </Touchable>
+        ))}
+      </Grid>
     </Card>
   );
 }
 
 const createStyles = ({spacing}) =>
   StyleSheet.create({
-    grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.xs},
+    card: {padding: spacing.xs},
     shortcut: {
       alignItems: 'center',
       gap: spacing.xs,

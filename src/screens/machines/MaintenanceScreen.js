@@ -37,7 +37,7 @@ function LockedMaintenance({machine, maintenance}) {
             }
             title={texts.date}
             subtitle={author?.name}
-            trailing={<SyncStateBadge record={maintenance} />}
+            badges={<SyncStateBadge record={maintenance} />}
           />
           <LabelledText
             label={t('machines.maintenance.description')}

@@ -25,19 +25,19 @@ export function NotificationRow({notification}) {
       leading={<AccentIcon {...KIND_APPEARANCES[kind]} />}
       title={getNotificationTitle(t, notification)}
       subtitle={body}
-      trailing={
-        <>
-          <AppText variant="caption" color="muted">
-            {getOsloTime(receivedAt)}
-          </AppText>
-          {!isRead && (
-            <StatusBadge
-              tone="info"
-              icon="circle-medium"
-              label={t('notifications.unread')}
-            />
-          )}
-        </>
+      value={
+        <AppText variant="caption" color="muted">
+          {getOsloTime(receivedAt)}
+        </AppText>
+      }
+      badges={
+        !isRead && (
+          <StatusBadge
+            tone="info"
+            icon="circle-medium"
+            label={t('notifications.unread')}
+          />
+        )
       }
       onPress={openRecord}
     />

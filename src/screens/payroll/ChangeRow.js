@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DateStamp} from '@components/cards/DateStamp';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {getWageUnit} from '@domain/payroll/wageTypes';
 import {useRecord} from '@redux/records';
@@ -42,8 +42,8 @@ export function ChangeRow({change, hasWageTypes}) {
       <Stack isFlexible gap="none">
         <AppText variant="rowTitle">{user?.name}</AppText>
         {differences.map(({label, quantity, text}) => (
-          <Row key={label}>
-            <AppText variant="caption" color="muted" isFlexible>
+          <SplitRow key={label}>
+            <AppText variant="caption" color="muted">
               {label}
             </AppText>
             <AppText
@@ -51,7 +51,7 @@ export function ChangeRow({change, hasWageTypes}) {
               color={quantity < 0 ? 'danger' : 'success'}>
               {text}
             </AppText>
-          </Row>
+          </SplitRow>
         ))}
         {differences.length === 0 && (
           <AppText variant="caption" color="muted">

@@ -64,7 +64,7 @@ export function WageTypeTotals({lines}) {
             accessible
             title={t(`wageKinds.${line.kind}`)}
             subtitle={describeNumber(line.kind)}
-            trailing={
+            value={
               <PayFigures
                 quantity={formatQuantity(line)}
                 kroner={line.amountNok}

@@ -27,7 +27,7 @@ function EmployeeRow({user, totals}) {
       leading={<Avatar name={user.name} />}
       title={user.name}
       subtitle={t('payroll.employeeNumber', {number: user.employeeNumber})}
-      trailing={
+      value={
         <PayFigures
           quantity={formatHours(totals.workedHours)}
           kroner={totals.allowanceNok}

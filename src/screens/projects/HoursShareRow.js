@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Avatar} from '@components/cards/AccentIcon';
 import {ProgressBar} from '@components/feedback/ProgressBar';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useRecord} from '@redux/records';
 import {formatDuration} from '@translations/formatters';
@@ -18,12 +18,10 @@ export function HoursShareRow({
     <Row gap="md" style={styles.row}>
       {entity === 'user' && <Avatar name={name} />}
       <Stack gap="xs" isFlexible>
-        <Row accessible>
-          <AppText variant="rowTitle" isFlexible>
-            {name}
-          </AppText>
+        <SplitRow accessible>
+          <AppText variant="rowTitle">{name}</AppText>
           <AppText variant="heading">{formatDuration(workedMin)}</AppText>
-        </Row>
+        </SplitRow>
         <ProgressBar fraction={fraction} label={t('projects.shareOfHours')} />
       </Stack>
     </Row>

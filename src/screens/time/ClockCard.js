@@ -28,10 +28,7 @@ function ClockState({entry}) {
         <AppText variant="strong" color="onPrimary">
           {t('time.notClockedIn')}
         </AppText>
-        <AppText
-          variant="display"
-          color="onPrimary"
-          maxFontSizeMultiplier={1.3}>
+        <AppText variant="display" color="onPrimary">
           0:00
         </AppText>
       </View>

@@ -26,6 +26,7 @@ export function ClockInSheet({isSwitch, onSubmit, onClosed}) {
   const [lastUsed] = recentProjects;
   return (
     <FormSheet
+      discardsSilently
       title={t(isSwitch ? 'time.switchProject' : 'time.clockIn')}
       initialValues={{
         projectId: lastUsed?.project.id ?? '',

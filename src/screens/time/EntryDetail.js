@@ -32,7 +32,7 @@ function EntryCard({entry}) {
         isFlush
         title={title}
         subtitle={formatTimeRange(entry)}
-        trailing={<ReviewStatusBadge record={entry} />}
+        badges={<ReviewStatusBadge record={entry} />}
       />
       <Row wraps>
         <Figure

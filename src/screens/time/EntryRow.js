@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Touchable} from '@components/buttons/Touchable';
 import {DateStamp} from '@components/cards/DateStamp';
 import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {getOsloTime} from '@domain/calendar';
 import {getMinutesUntil} from '@domain/time/clock';
@@ -44,14 +44,14 @@ export function EntryRow({entry, isDetailed}) {
       style={styles.row}>
       <DateStamp date={getEntryDate(entry)} />
       <Stack isFlexible gap="none">
-        <Row>
-          <AppText isFlexible variant="rowTitle" numberOfLines={2}>
+        <SplitRow>
+          <AppText variant="rowTitle" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="heading">
             {formatDuration(getMinutesUntil(entry, now))}
           </AppText>
-        </Row>
+        </SplitRow>
         <Row wraps gap="xs" style={styles.details}>
           <AppText variant="caption" color="muted">
             {describeTimes(t, entry, isDetailed)}

@@ -43,7 +43,7 @@ function LimitRow({title, limitMin}) {
     <ListRow
       accessible
       title={title}
-      trailing={
+      value={
         <AppText variant="heading">
           {t('limits.hours', {hours: limitMin / 60})}
         </AppText>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Row, Stack} from '@components/layout/Stack';
+import {SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {getContractMinutes, getDayOvertime} from '@domain/time/overtime';
 import {useFormat} from '@hooks/useFormat';
@@ -10,9 +10,8 @@ import {capitalizeText, formatDuration} from '@translations/formatters';
 function Line({label, minutes, isTotal}) {
   const styles = useStyles(createStyles);
   return (
-    <Row accessible style={isTotal && styles.total}>
+    <SplitRow accessible style={isTotal && styles.total}>
       <AppText
-        isFlexible
         variant={isTotal ? 'captionStrong' : 'caption'}
         color={isTotal ? 'text' : 'muted'}>
         {label}
@@ -20,7 +19,7 @@ function Line({label, minutes, isTotal}) {
       <AppText variant={isTotal ? 'heading' : 'option'}>
         {formatDuration(minutes)}
       </AppText>
-    </Row>
+    </SplitRow>
   );
 }
 

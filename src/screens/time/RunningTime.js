@@ -17,7 +17,7 @@ export function RunningTime({entry}) {
       role="timer"
       variant="display"
       color="onPrimary"
-      maxFontSizeMultiplier={1.3}
+
       style={styles.time}>
       {`${formatDuration(Math.floor(secondCount / 60))}:${seconds}`}
     </AppText>

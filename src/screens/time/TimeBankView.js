@@ -27,7 +27,7 @@ function BalanceCard({userId}) {
       <AppText variant="strong" color="onPrimary">
         {t('time.balance')}
       </AppText>
-      <AppText variant="display" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="display" color="onPrimary">
         {formatSignedDuration(balanceMin)}
       </AppText>
       <AppText variant="caption" color="onPrimary">
@@ -45,16 +45,14 @@ function BankLine({line}) {
       leading={<DateStamp date={line.date} />}
       title={t(`time.bankLines.${line.kind}`)}
       subtitle={line.reason}
-      trailing={
-        <>
-          <AppText
-            variant="heading"
-            color={line.amountMin > 0 ? 'success' : 'text'}>
-            {formatSignedDuration(line.amountMin)}
-          </AppText>
-          <SyncStateBadge record={line} />
-        </>
+      value={
+        <AppText
+          variant="heading"
+          color={line.amountMin > 0 ? 'success' : 'text'}>
+          {formatSignedDuration(line.amountMin)}
+        </AppText>
       }
+      badges={<SyncStateBadge record={line} />}
     />
   );
 }

@@ -19,7 +19,7 @@ function OpenWeekRow({item: {week, reasons}}) {
       leading={<AccentIcon icon="clock-outline" accent="hours" />}
       title={t('time.weekHours', {number: week.number})}
       subtitle={isRejected ? reasons.join('\n') : t('time.notSubmittedYet')}
-      trailing={
+      badges={
         <ReviewStatusBadge
           record={{status: isRejected ? 'rejected' : 'draft'}}
         />

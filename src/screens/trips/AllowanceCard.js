@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '@components/cards/Card';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {
   MILEAGE_RATE_FIELDS,
@@ -15,15 +15,15 @@ import {useTripFormat} from './useTripFormat';
 
 function LineRow({label, calculation, amount}) {
   return (
-    <Row accessible>
-      <Stack isFlexible gap="none">
+    <SplitRow accessible>
+      <Stack gap="none">
         <AppText variant="option">{label}</AppText>
         <AppText variant="caption" color="muted">
           {calculation}
         </AppText>
       </Stack>
       <AppText variant="strong">{amount}</AppText>
-    </Row>
+    </SplitRow>
   );
 }
 
@@ -31,12 +31,12 @@ function LineRow({label, calculation, amount}) {
 function Subtotal({label, kroner, lines}) {
   const {formatAmount} = useTripFormat();
   return lines.length > 1 ? (
-    <Row accessible>
-      <AppText variant="caption" color="muted" isFlexible>
+    <SplitRow accessible>
+      <AppText variant="caption" color="muted">
         {label}
       </AppText>
       <AppText variant="captionStrong">{formatAmount(kroner)}</AppText>
-    </Row>
+    </SplitRow>
   ) : null;
 }
 

@@ -26,16 +26,14 @@ export function TripRow({trip, showsOwner}) {
       leading={<DateStamp date={trip.date} />}
       title={formatRoute(trip)}
       subtitle={parts.filter(Boolean).join(' · ')}
-      trailing={
-        <>
-          {trip.rates && (
-            <AppText variant="heading">
-              {formatAmount(sumTotalNok([trip]))}
-            </AppText>
-          )}
-          <ReviewStatusBadge record={trip} />
-        </>
+      value={
+        trip.rates && (
+          <AppText variant="heading">
+            {formatAmount(sumTotalNok([trip]))}
+          </AppText>
+        )
       }
+      badges={<ReviewStatusBadge record={trip} />}
       onPress={() => navigation.navigate(TRIP_ROUTES.detail, {tripId: trip.id})}
     />
   );

@@ -7,6 +7,7 @@ import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {ANSWER_TONES, ANSWER_VALUES} from '@domain/checklists/answers';
+import {useTheme} from '@providers/ThemeProvider';
 import {ANSWER_ICONS, CRITICAL_ICON} from '../appearances';
 import {CriticalBadge} from '../CriticalBadge';
 
@@ -27,6 +28,7 @@ export const AnswerChoice = memo(
     setIsExpanded,
   }) => {
     const {t} = useTranslation();
+    const {isTextLarge} = useTheme();
     return (
       <>
         <Stack gap="xs">
@@ -47,9 +49,9 @@ export const AnswerChoice = memo(
             </View>
           </Row>
           {isCritical && (
-            <Row>
+            <Row wraps={isTextLarge}>
               <CriticalBadge />
-              <AppText variant="caption" color="muted" isFlexible>
+              <AppText variant="caption" color="muted">
                 {t(`checklists.criticalHints.${subject}`)}
               </AppText>
             </Row>

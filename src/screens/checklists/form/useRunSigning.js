@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {SignatureSheet} from '@components/media/SignatureSheet';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
@@ -61,7 +60,6 @@ export function useRunSigning(lastHours) {
   };
 
   const signAndSubmit = async values => {
-    Keyboard.dismiss();
     if (!(await confirmReading(values.hoursMeter, lastHours))) {
       return false;
     }

@@ -35,7 +35,7 @@ export function FailedAnswerCard({run, answer, deviations}) {
             title={t('checklists.deviation')}
             subtitle={assignee?.name}
             leading={<Icon name="alert-outline" color="link" />}
-            trailing={<DeviationStatusBadge status={deviation.status} />}
+            badges={<DeviationStatusBadge status={deviation.status} />}
             onPress={() =>
               navigation.navigate(...getDeviationDestination(deviation.id))
             }

@@ -45,7 +45,7 @@ export function RunSummary({run}) {
               ? machineDetails.filter(Boolean).join(' · ')
               : project?.address
           }
-          trailing={run.status === 'draft' && <RunResultBadge run={run} />}
+          badges={run.status === 'draft' && <RunResultBadge run={run} />}
         />
         <Row wraps>
           {ANSWER_VALUES.map(value => {

@@ -7,7 +7,7 @@ import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
-import {Row} from '@components/layout/Stack';
+import {Row, SplitRow} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useToast} from '@providers/ToastProvider';
@@ -90,12 +90,12 @@ function TemplateView({template}) {
           />
           <ArchiveButton template={template} />
         </Row>
-        <Row>
-          <AppText role="heading" variant="heading" isFlexible>
+        <SplitRow>
+          <AppText role="heading" variant="heading">
             {t('checklists.itemCount', {count: template.items.length})}
           </AppText>
           <SyncStateBadge record={template} />
-        </Row>
+        </SplitRow>
         <TemplateItems items={template.items} />
       </ScrollBody>
     </Screen>

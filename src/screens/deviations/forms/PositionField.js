@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '@components/buttons/Button';
 import {PermissionBanner} from '@components/feedback/PermissionBanner';
-import {Row} from '@components/layout/Stack';
+import {Row, SplitRow} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {useStyles} from '@providers/ThemeProvider';
@@ -14,19 +14,21 @@ export function PositionField() {
   const {position, status, addPosition, removePosition} = usePositionValue();
   return (
     <>
-      <Row style={styles.row}>
-        <Icon
-          name={position ? 'crosshairs-gps' : 'crosshairs-question'}
-          size={20}
-          color={position ? 'success' : 'muted'}
-        />
-        <AppText variant="caption" color="muted" isFlexible>
-          {position?.accuracyM
-            ? t('deviations.positionWithin', {
-                metres: Math.ceil(position.accuracyM),
-              })
-            : t(`deviations.positionStatuses.${status}`)}
-        </AppText>
+      <SplitRow style={styles.row}>
+        <Row>
+          <Icon
+            name={position ? 'crosshairs-gps' : 'crosshairs-question'}
+            size={20}
+            color={position ? 'success' : 'muted'}
+          />
+          <AppText variant="caption" color="muted" isFlexible>
+            {position?.accuracyM
+              ? t('deviations.positionWithin', {
+                  metres: Math.ceil(position.accuracyM),
+                })
+              : t(`deviations.positionStatuses.${status}`)}
+          </AppText>
+        </Row>
         {status !== 'searching' && (
           <Button
             variant="text"
@@ -37,7 +39,7 @@ export function PositionField() {
             onPress={position ? removePosition : addPosition}
           />
         )}
-      </Row>
+      </SplitRow>
       {status === 'denied' && (
         <PermissionBanner
           icon="map-marker-off-outline"
@@ -52,6 +54,7 @@ const createStyles = ({sizes, spacing}) =>
   StyleSheet.create({
     // The button's touch target extends into the gaps around the row.
     row: {
+      alignContent: 'center',
       marginRight: -spacing.md,
       marginVertical: -spacing.sm,
       minHeight: sizes.touchTarget,

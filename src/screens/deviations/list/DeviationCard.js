@@ -21,7 +21,11 @@ import {useDueText} from '../useDueText';
 function PhotoCount({count}) {
   const {t} = useTranslation();
   return (
-    <Row gap="xs" role="img" aria-label={t('deviations.photoCount', {count})}>
+    <Row
+      accessible
+      gap="xs"
+      role="img"
+      aria-label={t('deviations.photoCount', {count})}>
       <Icon name="camera-outline" size={18} color="muted" />
       <AppText variant="caption" color="muted">
         {count}

@@ -20,10 +20,7 @@ export function BacklogCard({overview}) {
             <AppText variant="captionStrong" color="onPrimary">
               {label}
             </AppText>
-            <AppText
-              variant="display"
-              color="onPrimary"
-              maxFontSizeMultiplier={1.3}>
+            <AppText variant="display" color="onPrimary">
               {count}
             </AppText>
           </View>

@@ -18,7 +18,7 @@ export function OverdueRow({deviation}) {
     <DeviationRow
       deviation={deviation}
       subtitle={assignee?.name ?? t('deviations.unassigned')}
-      trailing={<OverdueBadge label={t('safetyOverview.dayCount', {count})} />}
+      badges={<OverdueBadge label={t('safetyOverview.dayCount', {count})} />}
     />
   );
 }
@@ -68,7 +68,7 @@ export function ProjectSummaryRow({summary, periodOffset}) {
         project === null ? t('common.noProject') : getProjectLabel(project)
       }
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={<BacklogBadge {...summary} />}
+      badges={<BacklogBadge {...summary} />}
       onPress={project ? openProject : undefined}
     />
   );

@@ -66,7 +66,7 @@ export function DetailFooter({form, participants, onSign}) {
           <FinalizationErrorBanner formId={form.id} error={error} />
         </View>
       )}
-      <Row>
+      <Row wraps>
         <Button
           isFlexible
           variant={awaitedUser ? 'secondary' : 'primary'}

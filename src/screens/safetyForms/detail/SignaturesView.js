@@ -4,7 +4,7 @@ import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
 import {ProgressBar} from '@components/feedback/ProgressBar';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
-import {Row, Stack} from '@components/layout/Stack';
+import {SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {hasSigned, isAwaitingSignature} from '@domain/safetyForms/attendance';
 import {findContentError} from '@domain/safetyForms/finalization';
@@ -38,15 +38,13 @@ export function SignaturesView({form, participants, onSign}) {
       <Card>
         <FormTitleRow isFlush form={form} />
         <Stack gap="sm">
-          <Row>
-            <AppText variant="heading" isFlexible>
-              {progressText}
-            </AppText>
+          <SplitRow>
+            <AppText variant="heading">{progressText}</AppText>
             <SyncStateBadge
               record={form}
               fallback={<FormStatusBadge form={form} />}
             />
-          </Row>
+          </SplitRow>
           <ProgressBar
             label={progressText}
             fraction={signers.length / Math.max(participants.length, 1)}

@@ -30,7 +30,7 @@ export function EditorFooter({stepIndex, onOpenPage}) {
     await submitForm();
   };
   return (
-    <Row>
+    <Row wraps>
       {values.kind === 'sja' && (
         <Button
           isFlexible

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from '@components/buttons/Touchable';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {
   getRiskLevel,
@@ -71,12 +71,10 @@ export function RiskMatrix({rating, onChange}) {
   const score = getRiskScore(rating);
   return (
     <Stack gap="xs">
-      <Row style={styles.header}>
-        <AppText variant="label" isFlexible>
-          {t('safetyForms.riskMatrix')}
-        </AppText>
+      <SplitRow style={styles.header}>
+        <AppText variant="label">{t('safetyForms.riskMatrix')}</AppText>
         <RiskBadge score={score} />
-      </Row>
+      </SplitRow>
       <Stack
         gap="xs"
         role="radiogroup"
@@ -117,7 +115,7 @@ export function RiskMatrix({rating, onChange}) {
 
 const createStyles = ({colors, radii, sizes, spacing}) =>
   StyleSheet.create({
-    header: {minHeight: 30},
+    header: {alignContent: 'center', minHeight: 30},
     rowTick: {width: spacing.lg},
     columnTick: {flex: 1},
     cell: {

@@ -1,6 +1,6 @@
 import {useContext, useEffect, useRef} from 'react';
-import {RevealContext} from '@components/layout/ScrollBody';
 import {Stack} from '@components/layout/Stack';
+import {RevealContext} from '@components/layout/useReveal';
 
 /** A `Stack` to which the screen scrolls when `isActive` becomes true. */
 export function ScrollAnchor({isActive, children}) {

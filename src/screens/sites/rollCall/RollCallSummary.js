@@ -21,7 +21,10 @@ export function RollCallSummary({rollCall, children}) {
           accent={tone === 'danger' ? 'deviations' : 'checklists'}
         />
         <Stack isFlexible gap="none">
-          <AppText aria-live="polite" variant="figure" color={tone}>
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant="figure"
+            color={tone}>
             {label}
           </AppText>
           <AppText variant="caption" color="muted">
