@@ -48,12 +48,26 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
+function createTemporaryName() {
+  return `feltvern_test_${randomUUID().slice(0, 8)}`;
+}
+
 /** Creates an empty database on the server at DATABASE_URL and returns its URL. */
 export async function createTemporaryDatabase() {
-  const name = `feltvern_test_${randomUUID().slice(0, 8)}`;
+  const name = createTemporaryName();
   const databaseUrl = replaceDatabaseName(process.env.DATABASE_URL, name);
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
+}
+
+/** Copies a database that has no open connections, and returns the URL of the copy. */
+export async function copyDatabase(databaseUrl) {
+  const name = createTemporaryName();
+  await runSql(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`,
+  );
+  return replaceDatabaseName(databaseUrl, name);
 }
 
 export function dropDatabase(databaseUrl) {

@@ -112,6 +112,22 @@ test('a long deviation', async ({company, openPhone}) => {
   await captureReport(phone, 'deviation-long', await shareReport(phone));
 });
 
+test('more assigned deviations than Home shows', async ({
+  company,
+  openPhone,
+}) => {
+  const titles = ['Løst rekkverk', 'Skadet kabel', 'Åpen kum'];
+  for (const title of titles) {
+    await saveDeviation(company.supervisor, {
+      title,
+      assigneeId: company.worker.user.id,
+    });
+  }
+  const phone = await openPhone(company.worker);
+  await phone.tapButton(phone.t('home.seeAll', {total: titles.length}));
+  await captureScreen(phone, 'home-attention');
+});
+
 test('deviations in a new company', async ({company, openPhone}) => {
   const phone = await openPhone(company.supervisor);
   const {t} = phone;

@@ -45,6 +45,9 @@ test('machines as a supervisor', async ({seed, openPhone}) => {
   await phone.tapTab(t('machines.title'));
   await phone.tapButton(/^Kubota KX057/);
   await captureScreen(phone, 'machines-card-photo');
+  await phone.tapButton(t('machines.photo'));
+  await captureScreen(phone, 'photo-viewer');
+  await phone.goBack();
   await phone.tapButton(t('machines.edit'));
   await captureScreen(phone, 'machines-form');
   await phone

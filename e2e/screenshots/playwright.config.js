@@ -1,19 +1,21 @@
 import {defineConfig} from '@playwright/test';
 import baseConfig from '../playwright.config';
 
-function defineProject(locale, width, height) {
-  return {
-    name: `${locale.split('-')[0]}-${width}`,
-    use: {locale, viewport: {width, height}},
-  };
+function defineProject(name, use) {
+  return {name, use, testMatch: '**/*.capture.js', timeout: 300_000};
 }
 
+/** The longest texts on the smallest screen. */
+export const NARROW_PROJECT = defineProject('pl-320', {
+  locale: 'pl-PL',
+  viewport: {width: 320, height: 640},
+});
+
 export default defineConfig(baseConfig, {
-  testMatch: '**/*.capture.js',
-  timeout: 300_000,
   projects: [
-    defineProject('en-GB', 390, 844),
-    defineProject('nb-NO', 390, 844),
-    defineProject('pl-PL', 320, 640),
+    defineProject('en-390', {locale: 'en-GB'}),
+    defineProject('nb-390', {locale: 'nb-NO'}),
+    NARROW_PROJECT,
+    defineProject('nb-390-large-text', {locale: 'nb-NO', fontScale: 2}),
   ],
 });
