@@ -3,6 +3,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 const alias = require('./aliases.config');
+const componentsConfig = require('./eslint.components.config');
 const hermesConfig = require('./eslint.hermes.config');
 
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'providers'];
@@ -74,6 +75,7 @@ module.exports = [
     },
   },
   hermesConfig,
+  componentsConfig,
   forbidLayers(['App.js', 'src/**'], []),
   forbidLayers(['src/components/**', 'src/hooks/**'], ['screens']),
   forbidLayers(['src/redux/**', 'src/reports/**'], UI_LAYERS),

@@ -66,6 +66,15 @@ const SYNTAX_SELECTORS = {
     'Property[key.name=/^(notation|compactDisplay|roundingMode|trailingZeroDisplay|unitDisplay)$/]',
 };
 
+// `count && <View />` renders 0, and React Native throws for a number outside Text. Unlike
+// react/jsx-no-leaked-render, this allows `&&` after a boolean.
+const NUMBER_NAME =
+  '/(^(count|index|length|size|total)|Count|Hours|Index|Min|Ms|Nok)$/';
+const LEAKED_NUMBER = {
+  selector: `:matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"] > .left:matches([name=${NUMBER_NAME}], [property.name=${NUMBER_NAME}], [expression.property.name=${NUMBER_NAME}])`,
+  message: 'Compare the number with 0, or 0 is rendered outside Text.',
+};
+
 module.exports = {
   files: ['App.js', 'index.js', 'src/**'],
   ignores: ['**/*.test.js'],
@@ -87,6 +96,7 @@ module.exports = {
         selector,
         message: `${name} is restricted. ${MESSAGE}`,
       })),
+      LEAKED_NUMBER,
     ],
   },
 };

@@ -66,7 +66,7 @@ function isOverflowing(element, [overflow, start, end]) {
 }
 
 function findBrokenWord(node) {
-  return [...node.data.matchAll(/[\p{L}\d][\p{L}\d:,]+/gu)].find(match => {
+  return [...node.data.matchAll(/[\p{L}\d][\p{L}\d:,.@]+/gu)].find(match => {
     const lines = [
       ...createRange(
         node,

@@ -47,7 +47,7 @@ function useRisingEdge(condition, callback) {
  */
 export function SheetModal({isVisible, label, onClose, onHidden, children}) {
   const {colors} = useTheme();
-  const {height} = useSafeAreaFrame();
+  const {width, height} = useSafeAreaFrame();
   const isScreenFocused = useIsScreenFocused();
   const transitionMs = useReducedMotion() ? 1 : TRANSITION_MS;
   const [isPresented, setIsPresented] = useState(false);
@@ -81,6 +81,7 @@ export function SheetModal({isVisible, label, onClose, onHidden, children}) {
       backdropOpacity={1}
       // The default, the height of the window, can exclude Android's system bars.
       deviceHeight={height}
+      deviceWidth={width}
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}>

@@ -14,6 +14,7 @@ import {
 } from './ScreenFooter';
 
 const MAX_HEADER_FONT_SCALE = 1.25;
+const MAX_TABS_FONT_SCALE = 1.5;
 
 /**
  * The frame of every screen. `children` is usually a `ScrollBody` or a list.
@@ -66,7 +67,9 @@ export function Screen({
             {actions}
           </View>
         </MaxFontScaleContext>
-        {tabs}
+        <MaxFontScaleContext value={MAX_TABS_FONT_SCALE}>
+          {tabs}
+        </MaxFontScaleContext>
       </View>
       <View style={styles.body}>
         <FooterHeightContext value={footerHeight}>
