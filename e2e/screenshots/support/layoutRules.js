@@ -97,9 +97,11 @@ function findTextViolation(node) {
     (text.scrollWidth > text.clientWidth ||
       text.scrollHeight - text.clientHeight >
         parseFloat(getComputedStyle(text).fontSize));
-  // What users have written may end in an ellipsis. The app's own texts may not.
-  if (isTruncated && window.appTexts.has(text.textContent)) {
-    return `truncated-text: ${description}`;
+  if (isTruncated) {
+    // What users have written may end in an ellipsis. Figures and the app's own texts may not.
+    const isUserText =
+      /\p{L}/u.test(text.textContent) && !window.appTexts.has(text.textContent);
+    return !isUserText && `truncated-text: ${description}`;
   }
   const brokenWord = findBrokenWord(node);
   return brokenWord && `broken-word: "${brokenWord}" in ${description}`;

@@ -28,15 +28,16 @@ export function BarChart({bars, minScale = 1}) {
           style={styles.column}>
           <View style={styles.plot}>
             {bar.valueLabel ? (
-              <AppText
-                variant="badge"
-                align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-                style={styles.value}>
-                {bar.valueLabel}
-              </AppText>
+              <View style={styles.value}>
+                <AppText
+                  variant="badge"
+                  align="center"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.3}>
+                  {bar.valueLabel}
+                </AppText>
+              </View>
             ) : null}
             <View style={styles.bar}>
               {bar.segments.map(({value, color}) => (

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -31,7 +31,8 @@ export function OptionDropdown({
   onSelect,
 }) {
   const {t} = useTranslation();
-  const {colors, spacing} = useTheme();
+  const {colors} = useTheme();
+  const {width} = useWindowDimensions();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const closeList = () => ref.current.close();
@@ -78,7 +79,7 @@ export function OptionDropdown({
       backgroundColor={colors.backdrop}
       style={styles.trigger}
       itemContainerStyle={styles.item}
-      containerStyle={[styles.sheet, {top: insets.top + spacing.xl}]}
+      containerStyle={[styles.sheet, {marginTop: insets.top, width}]}
     />
   );
 }
@@ -92,12 +93,8 @@ const createStyles = ({colors, radii, spacing}) =>
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       borderWidth: 0,
-      bottom: 0,
-      left: 0,
-      maxHeight: '100%',
+      flex: 1,
       overflow: 'hidden',
-      position: 'absolute',
-      width: '100%',
     },
     done: {margin: spacing.sm},
     search: {paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},

@@ -13,7 +13,7 @@ import {useRecord} from '@redux/records';
 import {formatDuration} from '@translations/formatters';
 import {useTripFormat} from './useTripFormat';
 
-const ICON_SIZE = 22;
+const ICON_SIZE = 26;
 
 function Place({icon, name}) {
   return (

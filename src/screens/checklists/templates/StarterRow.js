@@ -4,6 +4,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {OptionRow} from '@components/inputs/OptionRow';
 import {Row, Stack} from '@components/layout/Stack';
 import {Icon} from '@components/text/Icon';
+import {useTheme} from '@providers/ThemeProvider';
 import {ChecklistIcon} from '../ChecklistIcon';
 import {useStarterText} from '../useStarterText';
 
@@ -17,7 +18,9 @@ export function StarterRow({
   const {t} = useTranslation();
   const translateText = useStarterText();
   const name = translateText(starter.name);
-  const icon = <ChecklistIcon kind={starter.kind} name={starter.name} />;
+  const icon = !useTheme().isTextLarge && (
+    <ChecklistIcon kind={starter.kind} name={starter.name} />
+  );
   return (
     <Row gap="xs">
       <Stack isFlexible>
