@@ -54,7 +54,9 @@ export function SheetModal({isVisible, label, onClose, onHidden, children}) {
   useRisingEdge(!isVisible && !isPresented, onHidden);
 
   const startPresentation = () => {
-    Keyboard.dismiss();
+    if (KeyboardController.isVisible()) {
+      Keyboard.dismiss();
+    }
     setIsPresented(true);
   };
   const closeKeyboardOrSheet = () => {

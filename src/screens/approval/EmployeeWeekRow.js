@@ -34,7 +34,7 @@ export function EmployeeWeekRow({employee: {id, name, active}, week}) {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={`${t('time.bank')} ${balance}`}
-      trailing={status && <WeekStatusBadge status={status} active={active} />}
+      badges={status && <WeekStatusBadge status={status} active={active} />}
       onPress={() =>
         navigation.navigate(APPROVAL_ROUTES.employeeHours, {
           userId: id,
