@@ -92,10 +92,6 @@ export function buildRowStatements(rows) {
   return [...replacements, ...deletions];
 }
 
-export function buildRowStatement(serverCopy, latestItem) {
-  return buildRowStatements([{...serverCopy, latestItem}])[0];
-}
-
 /**
  * @param {import('../services').Database} database
  * @returns {Promise<ServerCopy>}
