@@ -2,6 +2,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import {act, render, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {HomeScreen} from '@screens/home/HomeScreen';
 import {openDeviceStore} from '@storage/jsonStore';
 import App from '../../App';
@@ -16,6 +17,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's mock lacks this method of native elements. The result keeps inputs in mount order.
+TextInput.prototype.compareDocumentPosition = () => 0;
 
 const FRAME_MS = 20;
 // A frame can mount a component whose query mounts another one.

@@ -1,3 +1,4 @@
+import {listEntryTags} from '@storage/changeTags';
 import {defineLocalQuery} from '../queries';
 import {
   countReviewableTrips,
@@ -23,7 +24,7 @@ export const useMissingUserIdsQuery = defineLocalQuery(
 /** Takes `{userId, week}`. */
 export const useWeekStatusQuery = defineLocalQuery(
   'weekStatus',
-  ['timeEntry'],
+  ({userId}) => listEntryTags(userId),
   readWeekStatus,
 );
 

@@ -1,35 +1,41 @@
+import {listEntryTags} from '@storage/changeTags';
 import {defineLocalQuery} from '../queries';
 import {getBankBalance, listBankLines} from './bankReads';
 import {findRunningEntry, listEntries, listRecentProjects} from './entryReads';
 import {readForecast, readTimesheet} from './timesheetReads';
 
-const BANK_ENTITIES = ['timeEntry', 'timeBank', 'timeBankAdjustment', 'user'];
-const TIMESHEET_ENTITIES = ['timeEntry', 'user', 'company'];
+function listBankTags(userId) {
+  return [...listEntryTags(userId), 'timeBank', 'timeBankAdjustment', 'user'];
+}
+
+function listTimesheetTags(userId) {
+  return [...listEntryTags(userId), 'user', 'company'];
+}
 
 /** Takes `{userId, firstDate, lastDate}`. */
 export const useEntriesQuery = defineLocalQuery(
   'timeEntries',
-  ['timeEntry', 'user'],
+  ({userId}) => [...listEntryTags(userId), 'user'],
   listEntries,
 );
 
 /** Takes `{userId, firstDate, lastDate}`. It reads only what is on the phone. */
 export const useTimesheetQuery = defineLocalQuery(
   'timesheet',
-  TIMESHEET_ENTITIES,
+  ({userId}) => listTimesheetTags(userId),
   readTimesheet,
 );
 
 /** Takes `{now, isClockingIn?}`. */
 export const useForecastQuery = defineLocalQuery(
   'workingTimeForecast',
-  TIMESHEET_ENTITIES,
+  (_options, ownId) => listTimesheetTags(ownId),
   readForecast,
 );
 
 export const useRunningEntryQuery = defineLocalQuery(
   'runningEntry',
-  ['timeEntry'],
+  (_argument, ownId) => listEntryTags(ownId),
   findRunningEntry,
 );
 
@@ -43,19 +49,19 @@ export const useServerEntryQuery = defineLocalQuery(
 /** Takes a user id. Its data is minutes. */
 export const useBankBalanceQuery = defineLocalQuery(
   'bankBalance',
-  BANK_ENTITIES,
+  listBankTags,
   getBankBalance,
 );
 
 /** Takes `{userId, limit}`. */
 export const useBankLinesQuery = defineLocalQuery(
   'bankLines',
-  BANK_ENTITIES,
+  ({userId}) => listBankTags(userId),
   listBankLines,
 );
 
 export const useRecentProjectsQuery = defineLocalQuery(
   'recentProjects',
-  ['timeEntry', 'project', 'job'],
+  (_argument, ownId) => [...listEntryTags(ownId), 'project', 'job'],
   listRecentProjects,
 );

@@ -60,3 +60,35 @@ test("a colleague's clock-in does not render the clock card", async () => {
   expect(await phone.listRecords('timeEntry')).toHaveLength(2);
   expect(names).not.toContain('HeroCard');
 });
+
+test("a colleague's clock-in reads neither the user's time bank nor the machines", async () => {
+  phone.reads.length = 0;
+
+  await pullColleagueClockIn();
+
+  const parameters = phone.reads.flatMap(read => read.parameters);
+  expect(parameters).toContain('timeEntry');
+  expect(parameters).not.toContain('timeBankAdjustment');
+  expect(parameters).not.toContain('machine');
+});
+
+test('the clock stops when its entry is deleted on the server', async () => {
+  const [entry] = await phone.listRecords('timeEntry');
+  phone.server.deleteRecord('timeEntry', entry.id);
+
+  await resumeApp(phone);
+
+  expect(screen.getByText('Not clocked in')).toBeVisible();
+});
+
+test('a pull with no changes visits no record', async () => {
+  phone.reads.length = 0;
+
+  await resumeApp(phone);
+
+  const recordReads = phone.reads.filter(({sql}) =>
+    sql.includes('FROM records'),
+  );
+  expect(recordReads).not.toEqual([]);
+  expect(recordReads.filter(read => read.visitedRowCount > 0)).toEqual([]);
+});
