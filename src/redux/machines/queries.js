@@ -1,4 +1,6 @@
+import {getOsloDate} from '@domain/calendar';
 import {CHECK_KINDS} from '@domain/machines/checks';
+import {isArchivedDate} from '@domain/retention';
 import {defineLocalQuery} from '../queries';
 import {useRecordsQuery} from '../records';
 import {
@@ -65,3 +67,22 @@ export function useCheckTemplatesQuery() {
     kind: CHECK_KINDS,
   });
 }
+
+/**
+ * Takes `{today, machineId?}`. Its data says whether the machine, or without `machineId` any
+ * machine, is old enough to have checks that a first pull leaves out.
+ */
+export const useHasArchivedChecksQuery = defineLocalQuery(
+  'hasArchivedChecks',
+  ['machine'],
+  async ({reader}, {today, machineId}) => {
+    const machines = await reader.listRecords({
+      entity: 'machine',
+      id: machineId,
+    });
+    return machines.some(
+      ({createdAt}) =>
+        createdAt && isArchivedDate(getOsloDate(createdAt), today),
+    );
+  },
+);

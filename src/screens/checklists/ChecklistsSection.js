@@ -10,6 +10,7 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {capitalizeText} from '@translations/formatters';
 import {KIND_APPEARANCES} from './appearances';
+import {ArchivedChecksNote} from './ArchivedChecksNote';
 import {ChecklistRunRow} from './ChecklistRunRow';
 import {DraftRows} from './DraftRows';
 import {CHECKLIST_ROUTES} from './routes';
@@ -50,6 +51,7 @@ export function ChecklistsSection() {
           capitalizeText(formatRelativeDate(getOsloDate(run.submittedAt)))
         }
         renderItem={run => <ChecklistRunRow isDateHidden run={run} />}
+        footer={scope === 'checklists' ? null : <ArchivedChecksNote />}
         empty={
           <EmptyState
             {...KIND_APPEARANCES.checklist}

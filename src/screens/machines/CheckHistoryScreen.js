@@ -4,6 +4,7 @@ import {Screen} from '@components/layout/Screen';
 import {RecordList} from '@components/lists/RecordList';
 import {getOsloDate} from '@domain/calendar';
 import {useFormat} from '@hooks/useFormat';
+import {ArchivedChecksNote} from '@screens/checklists/ArchivedChecksNote';
 import {ChecklistRunRow} from '@screens/checklists/ChecklistRunRow';
 import {capitalizeText} from '@translations/formatters';
 import {MachineBoundary} from './MachineBoundary';
@@ -29,6 +30,7 @@ export function CheckHistoryScreen() {
             renderItem={run => (
               <ChecklistRunRow isDateHidden isTargetHidden run={run} />
             )}
+            footer={<ArchivedChecksNote machineId={machine.id} />}
             empty={
               <EmptyState
                 icon="clipboard-check-outline"

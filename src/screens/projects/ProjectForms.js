@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {FilterChips} from '@components/inputs/FilterChips';
 import {RecordList} from '@components/lists/RecordList';
+import {ArchivedChecksNote} from '@screens/checklists/ArchivedChecksNote';
 import {ChecklistRunRow} from '@screens/checklists/ChecklistRunRow';
 import {SafetyFormRow} from '@screens/safetyForms/SafetyFormRow';
 
@@ -41,6 +42,7 @@ export function ProjectForms({project}) {
           onChange={setEntity}
         />
       }
+      footer={entity === 'checklistRun' ? <ArchivedChecksNote /> : null}
       empty={
         <EmptyState
           {...appearance}
