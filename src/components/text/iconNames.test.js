@@ -2,7 +2,8 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {parseSync, types} from '@babel/core';
 import GLYPHS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 
-const ICON_BINDING = /(^icon|[a-z]Icon|ICONS?)$/;
+// A notification's smallIcon is an Android drawable.
+const ICON_BINDING = /(^icon|(?<!^|small)Icon|ICONS?)$/;
 
 /** Returns the string literals that an expression can evaluate to, or holds as values of an object. */
 function listStrings(node) {

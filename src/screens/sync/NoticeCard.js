@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
 import {StatusBadge} from '@components/feedback/StatusBadge';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useFormat} from '@hooks/useFormat';
 import {useStyles} from '@providers/ThemeProvider';
@@ -27,14 +27,12 @@ function Version({label, entity, record, isKept}) {
   const styles = useStyles(createStyles);
   return (
     <Stack gap="xs" style={styles.version}>
-      <Row>
-        <AppText variant="label" isFlexible>
-          {label}
-        </AppText>
+      <SplitRow>
+        <AppText variant="label">{label}</AppText>
         {isKept && (
           <StatusBadge tone="success" icon="check" label={t('sync.kept')} />
         )}
-      </Row>
+      </SplitRow>
       {record ? (
         <RecordLines entity={entity} record={record} />
       ) : (
