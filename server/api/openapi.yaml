@@ -46,6 +46,8 @@ paths:
     $ref: './paths/records.yaml#/Revisions'
   /media/{key}:
     $ref: './paths/media.yaml#/MediaByKey'
+  /personal-data:
+    $ref: './paths/personal_data.yaml#/PersonalData'
   /payroll/export:
     $ref: './paths/payroll.yaml#/Export'
   /payroll/summary:
