@@ -1,26 +1,15 @@
 import Mustache from 'mustache';
 import QRCode from 'qrcode';
+import {createImageEmbedder} from './imageEmbedder';
 import {STYLE_SHEET} from './styleSheet';
 import {BLOCK_TEMPLATES, PAGE_TEMPLATE, PARTIALS} from './templates';
 
 const MAX_FILE_NAME_LENGTH = 80;
 
-async function loadImage(image, {t, loadDataUri}) {
-  if (!image.key) {
-    return image;
-  }
-  const dataUri = await loadDataUri(image.key);
-  return dataUri
-    ? {...image, dataUri}
-    : {...image, missingText: t('reports.missingImage')};
-}
-
-async function renderBlock(block, options) {
+async function renderBlock(block, embedImages) {
   const view = {...block};
   if (block.images) {
-    view.images = await Promise.all(
-      block.images.map(image => loadImage(image, options)),
-    );
+    view.images = await embedImages(block);
   }
   if (block.type === 'qrCode') {
     // Level Q still scans with a quarter of the code covered in dirt.
@@ -45,9 +34,10 @@ async function renderBlock(block, options) {
  */
 export async function renderReport({title, subtitle, blocks}, options) {
   const {t, language, company, createdText} = options;
+  const embedImages = createImageEmbedder(options);
   const parts = [];
   for (const block of blocks.filter(Boolean)) {
-    parts.push(await renderBlock(block, options));
+    parts.push(await renderBlock(block, embedImages));
   }
   return Mustache.render(PAGE_TEMPLATE, {
     language,

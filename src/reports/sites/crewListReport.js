@@ -15,7 +15,7 @@ import {
   createTable,
 } from '../blocks';
 
-/** @typedef {{site: object, firstDate: string, lastDate: string, now: number}} CrewListScope */
+/** @typedef {{site: object, firstDate: string, lastDate: string, now: number, maxDayCount?: number}} CrewListScope */
 
 function createRequiredCell(t, value) {
   return value || {text: t('sites.crew.missing'), tone: 'warning'};
@@ -66,10 +66,16 @@ function createVisitorBlocks(t, visitors, describePresence) {
   ];
 }
 
-function createDayBlocks({t, format}, crew) {
-  const dates = listDistinct(crew.flatMap(member => member.dates)).sort();
+function createDayBlocks({t, format}, crew, maxDayCount = Infinity) {
+  const allDates = listDistinct(crew.flatMap(member => member.dates)).sort();
+  const dates = allDates.slice(-maxDayCount);
   return [
     createHeading(t('sites.crew.byDay')),
+    dates.length < allDates.length &&
+      createNotice(
+        t('reports.latestDays', {number: dates.length, total: allDates.length}),
+        'neutral',
+      ),
     createTable({
       columns: [t('common.date'), t('sites.onSite')],
       rows: dates.map(date => [
@@ -85,13 +91,16 @@ function createDayBlocks({t, format}, crew) {
 
 /**
  * The crew list of byggherreforskriften § 15. One day shows each person's times;
- * a longer period shows their number of days, then who was there on each day.
+ * a longer period shows their number of days, then who was there on each of the last `maxDayCount`.
  *
  * @param {import('../blocks').ReportContext} context
  * @param {CrewListScope} scope
  * @returns {Promise<import('../blocks').Report['blocks']>}
  */
-export async function buildCrewListBlocks(context, {site, ...period}) {
+export async function buildCrewListBlocks(
+  context,
+  {site, maxDayCount, ...period},
+) {
   const {reader, t} = context;
   const project = await reader.getRecord('project', site.projectId);
   const crew = await readCrew(reader, {siteId: site.id, ...period});
@@ -115,7 +124,7 @@ export async function buildCrewListBlocks(context, {site, ...period}) {
     ...(visitors.length > 0
       ? createVisitorBlocks(t, visitors, describePresence)
       : []),
-    ...(isOneDay ? [] : createDayBlocks(context, crew)),
+    ...(isOneDay ? [] : createDayBlocks(context, crew, maxDayCount)),
   ];
 }
 

@@ -21,7 +21,7 @@ const RECORDS = [
   ['checkIn', createStay('stay-3', TUESDAY, {guestId: 'guest-1'})],
 ];
 
-async function buildBlocks(firstDate, lastDate) {
+async function buildBlocks(firstDate, lastDate, maxDayCount) {
   const phone = await createTestPhone({
     user: {...TEST_USER, birthDate: '1985-03-02'},
   });
@@ -34,7 +34,7 @@ async function buildBlocks(firstDate, lastDate) {
     format: createFormatters(i18n, TUESDAY),
   };
   const now = phone.services.clock.now();
-  const scope = {site: SITE, firstDate, lastDate, now};
+  const scope = {site: SITE, firstDate, lastDate, now, maxDayCount};
   return (await buildCrewListBlocks(context, scope)).filter(Boolean);
 }
 
@@ -78,6 +78,15 @@ test('a visitor is listed apart from the crew', async () => {
 test('a period ends with who was there on each day', async () => {
   expect(listTableTexts(await buildBlocks(MONDAY, TUESDAY)).at(-1)).toEqual([
     ['27/04/2026', 'Kari Nordmann'],
+    ['28/04/2026', 'Kari Nordmann, Liv'],
+  ]);
+});
+
+test('a period over maxDayCount lists the latest days, and says so', async () => {
+  const blocks = await buildBlocks(MONDAY, TUESDAY, 1);
+
+  expect(blocks.at(-2).text).toContain('the latest 1 of 2');
+  expect(listTableTexts(blocks).at(-1)).toEqual([
     ['28/04/2026', 'Kari Nordmann, Liv'],
   ]);
 });
