@@ -38,7 +38,8 @@ export function createFakeServices({
     }
     return fetch(request);
   };
-  const shareText = async file => {
+  const files = createFakeFileService({disk, device, fetch: fetchIfOnline});
+  const addSharedFile = async file => {
     device.setState({sharedFiles: [...device.getState().sharedFiles, file]});
     return true;
   };
@@ -76,18 +77,20 @@ export function createFakeServices({
         Promise.reject(new Error('Location request timed out')),
     },
     push: createFakePushService({device, clock}),
-    files: createFakeFileService({disk, device, fetch: fetchIfOnline}),
+    files,
     share: {
-      shareText,
+      shareText: addSharedFile,
       shareBytes: ({base64, ...file}) =>
-        shareText({
+        addSharedFile({
           ...file,
           text: new TextDecoder('utf-8', {ignoreBOM: true}).decode(
             toByteArray(base64),
           ),
         }),
+      shareStoredFile: async ({path, ...file}) =>
+        addSharedFile({...file, base64: await files.readBase64(path)}),
       sharePdf: ({fileName, html}) =>
-        shareText({
+        addSharedFile({
           fileName: `${fileName}.html`,
           mimeType: 'text/html',
           text: html,

@@ -5,6 +5,7 @@ import {useServices} from '@providers/ServicesProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {selectSession} from '@redux/sessionSlice';
 import {StartupErrorScreen} from '@screens/auth/StartupErrorScreen';
+import {ErrorBoundary} from '@screens/recovery/ErrorBoundary';
 import {SignedInStack, SignedOutStack} from './stacks';
 
 export function RootNavigator() {
@@ -29,8 +30,10 @@ export function RootNavigator() {
     colors: {...DefaultTheme.colors, background: colors.background},
   };
   return (
-    <NavigationContainer key={user?.id} theme={theme}>
-      {user ? <SignedInStack /> : <SignedOutStack />}
-    </NavigationContainer>
+    <ErrorBoundary key={user?.id}>
+      <NavigationContainer theme={theme}>
+        {user ? <SignedInStack /> : <SignedOutStack />}
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

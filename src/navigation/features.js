@@ -7,6 +7,7 @@ import {deviationsFeature} from '@screens/deviations/feature';
 import {machinesFeature} from '@screens/machines/feature';
 import {notificationsFeature} from '@screens/notifications/feature';
 import {payrollFeature} from '@screens/payroll/feature';
+import {privacyFeature} from '@screens/privacy/feature';
 import {projectsFeature} from '@screens/projects/feature';
 import {safetyFeature} from '@screens/safety/feature';
 import {safetyFormsFeature} from '@screens/safetyForms/feature';
@@ -94,6 +95,7 @@ const FEATURES = [
   administrationFeature,
   notificationsFeature,
   settingsFeature,
+  privacyFeature,
 ];
 
 /** Concatenates one list member, such as `tiles`, of every feature. */

@@ -12,7 +12,9 @@ import machines from './machines';
 import media from './media';
 import notifications from './notifications';
 import payroll from './payroll';
+import privacy from './privacy';
 import projects from './projects';
+import recovery from './recovery';
 import safetyForms from './safetyForms';
 import settings from './settings';
 import sites from './sites';
@@ -37,7 +39,9 @@ export const TRANSLATION_BUNDLES = [
   media,
   notifications,
   payroll,
+  privacy,
   projects,
+  recovery,
   safetyForms,
   settings,
   sites,

@@ -42,11 +42,13 @@ function renderControls(device) {
     ),
   );
   document.getElementById('sharedFiles').replaceChildren(
-    ...state.sharedFiles.map(({fileName, mimeType, text}) =>
+    ...state.sharedFiles.map(({fileName, mimeType, text, base64}) =>
       createElement('a', {
         textContent: fileName,
         download: fileName,
-        href: URL.createObjectURL(new Blob([text], {type: mimeType})),
+        href: base64
+          ? `data:${mimeType};base64,${base64}`
+          : URL.createObjectURL(new Blob([text], {type: mimeType})),
       }),
     ),
   );
