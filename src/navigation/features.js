@@ -4,6 +4,7 @@ import {certificatesFeature} from '@screens/certificates/feature';
 import {checklistsFeature} from '@screens/checklists/feature';
 import {chemicalsFeature} from '@screens/chemicals/feature';
 import {deviationsFeature} from '@screens/deviations/feature';
+import {inspectionFeature} from '@screens/inspection/feature';
 import {machinesFeature} from '@screens/machines/feature';
 import {notificationsFeature} from '@screens/notifications/feature';
 import {payrollFeature} from '@screens/payroll/feature';
@@ -92,6 +93,7 @@ const FEATURES = [
   approvalFeature,
   payrollFeature,
   projectsFeature,
+  inspectionFeature,
   administrationFeature,
   notificationsFeature,
   settingsFeature,

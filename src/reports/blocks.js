@@ -37,6 +37,11 @@ export function createChapter(text) {
   return {type: 'chapter', text};
 }
 
+/** Starts one record's part of a chapter. */
+export function createRecordTitle(text, note) {
+  return {type: 'recordTitle', text, note};
+}
+
 export function createHeading(text) {
   return {type: 'heading', text};
 }

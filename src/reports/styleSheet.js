@@ -27,6 +27,10 @@ tr, .field, .photo, .signature, .notice, .qr-code {break-inside: avoid}
 th, td {border-bottom: 0.5pt solid ${colors.border}; max-width: 90mm; padding: 4pt 6pt; text-align: left; vertical-align: top}
 th {background: ${colors.background}; font-size: 8.5pt}
 .chapter {break-before: page; margin-bottom: 10pt}
+@page numbered {@bottom-right {color: ${colors.muted}; content: counter(page) " / " counter(pages); font: 8.5pt sans-serif}}
+body:has(.chapter) {page: numbered}
+.record-title {background: ${colors.infoTint}; border-left: 3pt solid ${colors.primary}; break-inside: avoid; font-size: 14pt; margin: 22pt 0 10pt; padding: 5pt 8pt}
+.record-title .subtitle {color: ${colors.text}; font-weight: normal}
 .company {float: right; margin-left: 16pt; max-width: 40%; text-align: right}
 .subtitle {font-size: 11.5pt}
 .text {white-space: pre-wrap}

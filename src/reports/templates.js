@@ -5,6 +5,7 @@ export const PARTIALS = {
 
 export const BLOCK_TEMPLATES = {
   chapter: `<h1 class="chapter">{{text}}</h1>`,
+  recordTitle: `<h2 class="record-title">{{text}}<div class="subtitle">{{note}}</div></h2>`,
   heading: `<h2>{{text}}</h2>`,
   paragraph: `<section>{{#label}}<h3>{{label}}</h3>{{/label}}<div class="text">{{text}}</div></section>`,
   notice: `<section class="text notice {{tone}}">{{text}}</section>`,

@@ -8,6 +8,7 @@ import common from './common';
 import deviations from './deviations';
 import hazardCodes from './hazardCodes';
 import home from './home';
+import inspection from './inspection';
 import machines from './machines';
 import media from './media';
 import notifications from './notifications';
@@ -35,6 +36,7 @@ export const TRANSLATION_BUNDLES = [
   deviations,
   hazardCodes,
   home,
+  inspection,
   machines,
   media,
   notifications,

@@ -109,10 +109,14 @@ function listTimelineBlocks({t, format}, details) {
 /**
  * @param {import('../blocks').ReportContext} context
  * @param {import('@domain/deviations/deviation').Deviation} deviation
+ * @param {{omitsConfidentialEvents?: boolean}} [options] Omits the events from when it was an incident.
  * @returns {Promise<import('../blocks').Report>}
  */
-export async function buildDeviationReport(context, deviation) {
+export async function buildDeviationReport(context, deviation, options = {}) {
   const details = await readDeviationDetails(context.reader, deviation);
+  if (options.omitsConfidentialEvents) {
+    details.events = details.events.filter(event => !event.isConfidential);
+  }
   return {
     title: getDeviationHeading(context.t, deviation),
     subtitle: deviation.title,

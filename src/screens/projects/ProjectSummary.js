@@ -12,6 +12,7 @@ import {UNRESOLVED_STATUSES} from '@domain/deviations/deviation';
 import {useToday} from '@hooks/useNow';
 import {useProjectHoursQuery} from '@redux/projects/projectHours';
 import {useRecordSummaryQuery} from '@redux/records';
+import {ProjectDeficiencies} from '@screens/inspection/ProjectDeficiencies';
 import {formatDuration} from '@translations/formatters';
 import {PROJECT_APPEARANCE, PROJECT_STATUS_APPEARANCES} from './appearances';
 import {ProjectSites} from './ProjectSites';
@@ -68,6 +69,7 @@ export function ProjectSummary({project, onOpenSection}) {
         </Card>
       </Columns>
       <ProjectSites project={project} />
+      <ProjectDeficiencies projectId={projectId} />
     </>
   );
 }

@@ -12,11 +12,12 @@ import {useRecord} from '@redux/records';
 import {getDraftKey} from '@redux/safetyForms/editorDrafts';
 import {SafetyFormEditor} from './SafetyFormEditor';
 
-function NewFormEditor({kind, sourceFormId}) {
+function NewFormEditor({kind, sourceFormId, initialProjectId}) {
   const {t, i18n} = useTranslation();
   const user = useCurrentUser();
   const date = useToday();
-  const projectId = useDefaultProjectId();
+  const defaultProjectId = useDefaultProjectId();
+  const projectId = initialProjectId ?? defaultProjectId;
   const sourceForm = useRecord('safetyForm', sourceFormId);
   if (projectId === undefined || sourceForm === undefined) {
     return null;
@@ -39,9 +40,15 @@ function NewFormEditor({kind, sourceFormId}) {
 
 export function SafetyFormEditorScreen({route}) {
   const {t} = useTranslation();
-  const {formId, stepIndex, kind, sourceFormId} = route.params;
+  const {formId, stepIndex, kind, sourceFormId, projectId} = route.params;
   if (!formId) {
-    return <NewFormEditor kind={kind} sourceFormId={sourceFormId} />;
+    return (
+      <NewFormEditor
+        kind={kind}
+        sourceFormId={sourceFormId}
+        initialProjectId={projectId}
+      />
+    );
   }
   return (
     <RecordBoundary entity="safetyForm" id={formId} title={t('common.edit')}>

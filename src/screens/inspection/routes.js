@@ -1,0 +1,4 @@
+export const INSPECTION_ROUTES = {
+  /** For supervisors. Params: `{projectId?}`. */
+  report: 'InspectionReport',
+};
