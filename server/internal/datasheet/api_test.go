@@ -67,6 +67,7 @@ func TestUnreadableFileIsRefusedWithItsCause(t *testing.T) {
 		"password":               {printPDF(t, sheet, "secret"), "data_sheet_encrypted"},
 		"truncated":              {printPDF(t, sheet, "")[:200], "data_sheet_unreadable"},
 		"no text within 8 pages": {printPDF(t, strings.Repeat("\n---\n", 8)+sheet, ""), "data_sheet_scanned"},
+		"section 2 past page 8":  {printPDF(t, strings.Repeat("\n---\n", 7)+datasheet.ReadFixture(t, "trailing_codes"), ""), "data_sheet_too_complex"},
 		"too many characters":    {printPDF(t, strings.Repeat(strings.Repeat("word ", 100)+"\n", 50), ""), "data_sheet_too_complex"},
 	}
 	for name, testCase := range cases {

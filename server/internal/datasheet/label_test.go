@@ -69,6 +69,18 @@ func TestParseLabelReadsEachLayout(t *testing.T) {
 	}
 }
 
+func TestVersionNumberIsNotASectionNumber(t *testing.T) {
+	t.Parallel()
+	for _, version := range []string{"1.1", "1.2", "1.3", "1.4", "2.2", "2.3"} {
+		sheet := strings.ReplaceAll(ReadFixture(t, "trailing_codes"), "I samsvar med REACH, vedlegg II", version+"     03.05.2025")
+
+		label, err := parseLabel(layOutText(sheet))
+
+		require.NoError(t, err)
+		assert.Equal(t, expectedLabelsByFixture["trailing_codes"], label, version)
+	}
+}
+
 func TestParseLabelRefusesAnotherKindOfDocument(t *testing.T) {
 	t.Parallel()
 

@@ -73,9 +73,17 @@ func readPages(ctx context.Context, content []byte) ([]page, error) {
 			return nil, errTooComplex
 		}
 		pages = append(pages, layOutWords(words))
-		if len(pages) >= minPageCount && slices.ContainsFunc(slices.Concat(pages...), compositionHeading.matchesLine) {
-			break
+		if len(pages) >= minPageCount && hasHeading(pages, compositionHeading) {
+			return pages, nil
 		}
 	}
+	// Part of a label must not pass for all of it.
+	if counted.PageCount > maxPageCount && hasHeading(pages, hazardsHeading) && !hasHeading(pages, otherHazardsHeading) {
+		return nil, errTooComplex
+	}
 	return pages, nil
+}
+
+func hasHeading(pages []page, expected heading) bool {
+	return slices.ContainsFunc(slices.Concat(pages...), expected.matchesLine)
 }

@@ -22,6 +22,9 @@ var (
 	otherHazardsHeading = newHeading(`2\.3\.? ?\pL|andre farer|other hazards|hazards not otherwise|reduced label|redusert merking`)
 	compositionHeading  = newHeading(sectionWord + `0?3\b[ .:–-]*(?:\w+ ){0,3}(?:sammensetning|composition)`)
 
+	// versionRow matches a page header that starts with a version and a date, such as "1.3 17.09.2024".
+	versionRow = regexp.MustCompile(`^\d+\.\d+ \d`)
+
 	orderedHeadings = []heading{
 		productHeading, usesHeading, supplierHeading, emergencyHeading, hazardsHeading, labelHeading, otherHazardsHeading, compositionHeading,
 	}
@@ -32,7 +35,8 @@ func newHeading(pattern string) heading {
 }
 
 func (h heading) matchesLine(current line) bool {
-	return h.MatchString(current.String())
+	text := current.String()
+	return h.MatchString(text) && !versionRow.MatchString(text)
 }
 
 func isHeading(current line) bool {
