@@ -65,6 +65,7 @@ function moveTrailingCodes(text) {
 export function splitStatements(text) {
   const plainText = moveTrailingCodes(
     text
+      .replace(/[\r\u2028\u2029]/g, '\n')
       .replace(/^[ \t•·*–-]+/gm, '')
       .replace(/\+\s+/g, '+ ')
       .trim(),
@@ -72,7 +73,7 @@ export function splitStatements(text) {
   const statements = CODE_LIST.test(plainText)
     ? plainText.match(new RegExp(CODE_SEQUENCE, 'gi'))
     : plainText
-        .replace(new RegExp(`([.!]) +(?=${CODE})`, 'gi'), '$1\n')
+        .replace(new RegExp(`([.!])\\s+(?=${CODE})`, 'gi'), '$1\n')
         .split(new RegExp(`(?:\n|[,;] *)(?=${CODE})`, 'i'));
   return statements.map(normalizeStatement).filter(Boolean);
 }

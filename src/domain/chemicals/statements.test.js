@@ -23,6 +23,8 @@ test.each([
   ['H225\nTar fyr\nH319\nSvir', ['H225 Tar fyr', 'H319 Svir']],
   ['P305 + P351 +\nP338 Skyll', ['P305+P351+P338 Skyll']],
   ['Tar\nfyr. (H225)\nSvir. (H319)', ['H225 Tar fyr.', 'H319 Svir.']],
+  ['H225 Tar fyr\rH319 Svir', ['H225 Tar fyr', 'H319 Svir']],
+  ['H225 Tar fyr.\u00A0H319 Svir.', ['H225 Tar fyr.', 'H319 Svir.']],
   ['P284 Bruk P100 filter', ['P284 Bruk P100 filter']],
   [' \n', []],
 ])('splits the input %j', (text, expectedStatements) => {

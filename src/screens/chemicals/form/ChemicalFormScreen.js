@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
@@ -48,7 +49,9 @@ function ChemicalForm({chemical, children, ...props}) {
         onExtractingChange={setIsExtracting}
       />
       {isExtracting ? (
-        <Skeleton />
+        <View style={styles.skeleton}>
+          <Skeleton />
+        </View>
       ) : (
         <>
           <LabelFields />
@@ -96,3 +99,6 @@ export function ChemicalFormScreen({route}) {
     </RecordBoundary>
   );
 }
+
+// The skeleton brings the padding of a screen, which the form already has.
+const styles = StyleSheet.create({skeleton: {margin: -16}});
