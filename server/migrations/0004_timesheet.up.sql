@@ -24,7 +24,7 @@ CREATE TABLE time_entries (
     FOREIGN KEY (company_id, project_id, job_id) REFERENCES jobs (company_id, project_id, id)
 );
 CREATE INDEX ON time_entries (user_id, date);
-CREATE INDEX ON time_entries (user_id, sync_version);
+CREATE INDEX ON time_entries (user_id, sync_version) WHERE sync_version IS NOT NULL;
 CREATE INDEX ON time_entries (company_id, date);
 CREATE UNIQUE INDEX time_entries_one_running ON time_entries (user_id) WHERE end_at IS NULL AND NOT deleted;
 
@@ -51,4 +51,4 @@ CREATE TABLE time_bank_adjustments (
     reason text NOT NULL,
     FOREIGN KEY (company_id, user_id) REFERENCES users
 );
-CREATE INDEX ON time_bank_adjustments (user_id);
+CREATE INDEX ON time_bank_adjustments (user_id, sync_version);

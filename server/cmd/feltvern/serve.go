@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -24,6 +25,11 @@ const (
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second
 )
+
+// ballastBytes is allocated and never written, which raises the heap size at which the garbage
+// collector runs. Without it the heap is so small that every large push or pull causes a collection.
+// Unlike a higher GOGC, it adds a constant to the peak memory.
+const ballastBytes = 32 << 20
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -48,6 +54,7 @@ func runServer(ctx context.Context, settings config.Server, dependencies applica
 		return err
 	}
 	defer app.AccountMail.WaitForResets()
+	defer runtime.KeepAlive(make([]byte, ballastBytes))
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, "api", settings.ListenAddress, app.Handler) })
 	if settings.MetricsAddress != "" {

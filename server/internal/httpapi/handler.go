@@ -8,8 +8,9 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"gorm.io/gorm"
 
 	"feltvern.no/server/internal/account"
@@ -72,13 +73,21 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 	router.NoRoute(func(c *gin.Context) {
 		respondWithError(c, apperror.NewNotFound("no route matches %s %s", c.Request.Method, c.Request.URL.Path))
 	})
-	routes := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024), gzip.WithExcludedPaths([]string{"/media/", "/live", "/personal-data"})),
-		limitBody, handlers.authenticateRequest, validateRequest)
+	routes := router.Group("", limitBody, handlers.authenticateRequest, validateRequest)
 	openapi.RegisterHandlersWithOptions(routes, handlers, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
 			respondWithError(c, apperror.NewMalformed("", "%v", err))
 		},
 	})
-	return router, nil
+	return addCompression(router)
+}
+
+func addCompression(handler http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json", "text/csv"}),
+		gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrapHandler(handler), nil
 }

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"bytes"
 	"fmt"
 	"net/http"
 
@@ -21,12 +20,9 @@ func (s *server) ExportPayroll(c *gin.Context, params openapi.ExportPayrollParam
 		respondWithError(c, err)
 		return
 	}
-	// Given a Content-Length below its minimum, gin-contrib/gzip 1.2.6 labels the plain body as compressed.
-	const undeclaredLength = -1
-	c.DataFromReader(http.StatusOK, undeclaredLength, "text/csv; charset=utf-8", bytes.NewReader(content), map[string]string{
-		"Cache-Control":       "private, no-store",
-		"Content-Disposition": fmt.Sprintf(`attachment; filename="payroll_%s_%s.csv"`, params.From, params.To),
-	})
+	c.Header("Cache-Control", "private, no-store")
+	c.Header("Content-Disposition", fmt.Sprintf(`attachment; filename="payroll_%s_%s.csv"`, params.From, params.To))
+	c.Data(http.StatusOK, "text/csv; charset=utf-8", content)
 }
 
 func (s *server) SummarizePayroll(c *gin.Context, params openapi.SummarizePayrollParams) {

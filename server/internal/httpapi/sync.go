@@ -1,6 +1,9 @@
 package httpapi
 
 import (
+	"bufio"
+	"encoding/json"
+	"io"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -12,10 +15,36 @@ import (
 
 func (s *server) PushChanges(c *gin.Context) {
 	var request recordsync.PushRequest
-	if bindJSON(c, &request) {
-		results, err := s.Sync.Push(c.Request.Context(), getActor(c), request)
-		respondWithJSON(c, http.StatusOK, gin.H{"results": results}, err)
+	if !bindJSON(c, &request) {
+		return
 	}
+	results, err := s.Sync.Push(c.Request.Context(), getActor(c), request)
+	if err != nil {
+		respondWithError(c, err)
+		return
+	}
+	c.Header("Content-Type", "application/json; charset=utf-8")
+	if err := writePushResults(c.Writer, results); err != nil && c.Request.Context().Err() == nil {
+		_ = c.Error(err)
+	}
+}
+
+// writePushResults encodes one result at a time, because 500 small items can all name one large record.
+func writePushResults(destination io.Writer, results []recordsync.Result) error {
+	// A bufio.Writer keeps its first error, and Flush returns it.
+	output := bufio.NewWriter(destination)
+	encoder := json.NewEncoder(output)
+	_, _ = output.WriteString(`{"results":[`)
+	for index := range results {
+		if index > 0 {
+			_ = output.WriteByte(',')
+		}
+		if err := encoder.Encode(&results[index]); err != nil {
+			return err
+		}
+	}
+	_, _ = output.WriteString("]}")
+	return output.Flush()
 }
 
 func (s *server) PullChanges(c *gin.Context, params openapi.PullChangesParams) {

@@ -45,8 +45,8 @@ func (e *typedEntity[T, R]) findStoredRecords(tx *Tx, mutations []*mutation) (ma
 	for index, item := range mutations {
 		ids[index] = item.recordID
 	}
-	var records []*T
-	if err := e.newQuery(tx.DB, tx.Actor.CompanyID).Where("id IN ?", ids).Find(&records).Error; err != nil {
+	records, err := FindRecords[T](tx, ids)
+	if err != nil {
 		return nil, fmt.Errorf("read stored %s records: %w", e.name, err)
 	}
 	recordsByID := make(map[string]*T, len(records))

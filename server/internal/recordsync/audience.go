@@ -2,7 +2,6 @@ package recordsync
 
 import (
 	"context"
-	"fmt"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -13,9 +12,9 @@ import (
 // ListAffectedUserIDs returns the users whose pull would deliver a change made after sinceVersion.
 func (e *Engine) ListAffectedUserIDs(ctx context.Context, companyID string, sinceVersion int64) ([]string, error) {
 	db := e.db.WithContext(ctx)
-	counter := versionCounter{CompanyID: companyID}
-	if err := db.Take(&counter).Error; err != nil {
-		return nil, fmt.Errorf("read version counter of company %s: %w", companyID, err)
+	counter, err := readCounter(db, companyID)
+	if err != nil {
+		return nil, err
 	}
 	readerID := gorm.Expr("reader.id")
 	conditions := []clause.Expression{gorm.Expr("FALSE")}
@@ -30,7 +29,7 @@ func (e *Engine) ListAffectedUserIDs(ctx context.Context, companyID string, sinc
 			gorm.Expr("reader.role IN ?", access.ListRolesFrom(read.Role)), gorm.Expr("EXISTS (?)", changes))
 	}
 	var userIDs []string
-	err := db.Table("users AS reader").Where("reader.company_id = ? AND ?", companyID, clause.Or(conditions...)).
+	err = db.Table("users AS reader").Where("reader.company_id = ? AND ?", companyID, clause.Or(conditions...)).
 		Pluck("reader.id", &userIDs).Error
 	return userIDs, err
 }

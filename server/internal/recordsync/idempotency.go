@@ -1,6 +1,10 @@
 package recordsync
 
-import "fmt"
+import (
+	"fmt"
+
+	"feltvern.no/server/internal/postgres"
+)
 
 type mutationResult struct {
 	UserID   string `gorm:"primaryKey"`
@@ -47,8 +51,9 @@ func (tx *Tx) findMutationResults(mutations []*mutation) (map[string]*mutationRe
 	for index, item := range mutations {
 		ids[index] = item.id
 	}
-	var results []*mutationResult
-	if err := tx.DB.Where("user_id = ? AND id IN ?", tx.Actor.UserID, ids).Find(&results).Error; err != nil {
+	query := tx.DB.Model(&mutationResult{}).Where("user_id = ?", tx.Actor.UserID)
+	results, err := postgres.ScanRows[mutationResult](postgres.QueryByIDs(query, ids))
+	if err != nil {
 		return nil, fmt.Errorf("read mutation results: %w", err)
 	}
 	resultsByID := make(map[string]*mutationResult, len(mutations))

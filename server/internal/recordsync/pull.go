@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
-	"fmt"
 
 	"gorm.io/gorm"
 
@@ -31,13 +30,17 @@ type Page struct {
 
 // Pull returns the next page of changes that actor may read. The empty cursor starts from the beginning.
 func (e *Engine) Pull(ctx context.Context, actor access.Actor, encodedCursor string) (Page, error) {
-	page := Page{Changes: map[string]Changes{}}
-	err := e.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		counter := versionCounter{CompanyID: actor.CompanyID}
-		if err := db.Take(&counter).Error; err != nil {
-			return fmt.Errorf("read version counter of company %s: %w", actor.CompanyID, err)
+	db := e.db.WithContext(ctx)
+	page := Page{Changes: map[string]Changes{}, Cursor: encodedCursor}
+	if isCurrent, err := isCursorCurrent(db, actor, encodedCursor); isCurrent || err != nil {
+		return page, err
+	}
+	err := db.Transaction(func(db *gorm.DB) error {
+		counter, err := readCounter(db, actor.CompanyID)
+		if err != nil {
+			return err
 		}
-		position, err := decodeCursor(encodedCursor, actor, &counter)
+		position, err := decodeCursor(encodedCursor, actor, counter)
 		if err != nil {
 			return err
 		}
@@ -57,12 +60,25 @@ func (e *Engine) Pull(ctx context.Context, actor access.Actor, encodedCursor str
 	return page, err
 }
 
+// isCursorCurrent answers the most common pull, which finds nothing, without a transaction.
+func isCursorCurrent(db *gorm.DB, actor access.Actor, encodedCursor string) (bool, error) {
+	if encodedCursor == "" {
+		return false, nil
+	}
+	counter, err := readCounter(db.Select("version", "gaps"), actor.CompanyID)
+	if err != nil {
+		return false, err
+	}
+	position, err := decodeCursor(encodedCursor, actor, counter)
+	return position.Since == counter.Version, err
+}
+
 // pageReader fills changes from one database snapshot.
 type pageReader struct {
 	engine  *Engine
 	db      *gorm.DB
 	actor   access.Actor
-	counter versionCounter
+	counter *versionCounter
 	changes map[string]Changes
 }
 

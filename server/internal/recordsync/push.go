@@ -2,10 +2,12 @@ package recordsync
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
+	"feltvern.no/server/internal/postgres"
 )
 
 // MaxPushItemCount is the largest number of items in one push.
@@ -102,8 +104,9 @@ func (tx *Tx) findCurrentRecords(mutations []*mutation) (map[recordKey]Record, e
 		if !ok {
 			continue
 		}
-		query := newReadableQuery(tx.DB, entity, tx.Actor).Where("id IN ? AND NOT deleted", ids)
-		records, err := entity.findRecords(query, tx.Actor)
+		slices.Sort(ids)
+		query := postgres.QueryByIDs(entity.newQuery(tx.DB, tx.Actor.CompanyID), slices.Compact(ids)).Where("NOT deleted")
+		records, err := entity.findRecords(limitToReadable(query, entity.getReadAccess(), tx.Actor), tx.Actor)
 		if err != nil {
 			return nil, err
 		}

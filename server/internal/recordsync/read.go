@@ -9,7 +9,11 @@ import (
 	"gorm.io/gorm/clause"
 
 	"feltvern.no/server/internal/access"
+	"feltvern.no/server/internal/postgres"
 )
+
+// conflictColumns are the columns of Metadata that only a write needs.
+var conflictColumns = []string{"writer", "writer_version", "previous_writer_version", "modified_at"}
 
 // bindCondition binds @userID in a ReadAccess condition. The empty condition selects nothing.
 func bindCondition(condition string, userID any) clause.Expression {
@@ -21,8 +25,10 @@ func bindCondition(condition string, userID any) clause.Expression {
 
 // newReadableQuery selects the records and tombstones of entity that reader may read.
 func newReadableQuery(db *gorm.DB, entity Entity, reader access.Actor) *gorm.DB {
-	query := entity.newQuery(db, reader.CompanyID)
-	read := entity.getReadAccess()
+	return limitToReadable(entity.newQuery(db, reader.CompanyID).Omit(conflictColumns...), entity.getReadAccess(), reader)
+}
+
+func limitToReadable(query *gorm.DB, read ReadAccess, reader access.Actor) *gorm.DB {
 	if reader.HasRole(read.Role) {
 		return query
 	}
@@ -35,8 +41,8 @@ func (e *typedEntity[T, R]) newQuery(db *gorm.DB, companyID string) *gorm.DB {
 
 // findRecords runs query and redacts the records for reader.
 func (e *typedEntity[T, R]) findRecords(query *gorm.DB, reader access.Actor) ([]Record, error) {
-	var rows []*T
-	if err := query.Find(&rows).Error; err != nil {
+	rows, err := postgres.ScanRows[T](query)
+	if err != nil {
 		return nil, fmt.Errorf("read %s records: %w", e.name, err)
 	}
 	records := make([]Record, len(rows))

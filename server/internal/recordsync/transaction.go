@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"feltvern.no/server/internal/access"
+	"feltvern.no/server/internal/postgres"
 )
 
 // insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
@@ -21,6 +22,14 @@ type versionCounter struct {
 	EntityVersions map[string]int64 `gorm:"serializer:json"`
 	// Gaps holds one element for each restore, oldest first.
 	Gaps []versionGap `gorm:"serializer:json"`
+}
+
+func readCounter(db *gorm.DB, companyID string) (*versionCounter, error) {
+	counter := &versionCounter{CompanyID: companyID}
+	if err := db.Take(counter).Error; err != nil {
+		return nil, fmt.Errorf("read version counter of company %s: %w", companyID, err)
+	}
+	return counter, nil
 }
 
 // Tx is a writing transaction. It holds the lock on the company's version counter,
@@ -68,6 +77,12 @@ func FindRecord[T any](tx *Tx, id string) (*T, error) {
 		return nil, err
 	}
 	return records[0], nil
+}
+
+// FindRecords returns the company's records and tombstones with the given distinct ids.
+func FindRecords[T any](tx *Tx, ids []string) ([]*T, error) {
+	query := tx.DB.Model(new(T)).Where("company_id = ?", tx.Actor.CompanyID)
+	return postgres.ScanRows[T](postgres.QueryByIDs(query, ids))
 }
 
 // SaveRecords stores records that the server derived, each under a new version.

@@ -34,11 +34,11 @@ func newAdjustmentEntity() recordsync.Entity {
 		},
 		Apply: applyAdjustment,
 		AfterSave: func(tx *recordsync.Tx, writes []*recordsync.Write[TimeBankAdjustment]) error {
-			var userIDs []string
+			minutesByUserID := map[string]int{}
 			for _, write := range writes {
-				userIDs = append(userIDs, write.Next.UserID)
+				minutesByUserID[write.Next.UserID] += write.Next.AmountMin
 			}
-			return recalculateBanks(tx, userIDs)
+			return addToBanks(tx, minutesByUserID)
 		},
 	})
 }

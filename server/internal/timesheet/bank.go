@@ -2,6 +2,8 @@ package timesheet
 
 import (
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"feltvern.no/server/internal/access"
@@ -25,27 +27,30 @@ func newBankEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[TimeBank]{Read: bankReadAccess})
 }
 
-const changedBalancesQuery = `
-	SELECT users.id, users.id AS user_id, entries.minutes + adjustments.minutes AS balance_min
-	FROM users
-	LEFT JOIN time_banks USING (company_id, id)
-	CROSS JOIN LATERAL (
-		SELECT coalesce(sum(CASE kind WHEN 'timeOff' THEN -duration_min ELSE overtime_min END), 0) AS minutes
-		FROM time_entries WHERE user_id = users.id AND NOT deleted
-	) entries
-	CROSS JOIN LATERAL (
-		SELECT coalesce(sum(amount_min), 0) AS minutes
-		FROM time_bank_adjustments WHERE user_id = users.id AND NOT deleted
-	) adjustments
-	WHERE users.id IN ? AND time_banks.balance_min IS DISTINCT FROM entries.minutes + adjustments.minutes`
+// getBankedMinutes returns what the entry adds to its owner's balance.
+func (e *TimeEntry) getBankedMinutes() int {
+	if e.Kind == KindTimeOff {
+		return -e.DurationMin
+	}
+	return e.OvertimeMin
+}
 
-// recalculateBanks saves the time bank of each given user whose balance has changed.
-func recalculateBanks(tx *recordsync.Tx, userIDs []string) error {
-	var banks []*TimeBank
-	if err := tx.DB.Raw(changedBalancesQuery, userIDs).Scan(&banks).Error; err != nil {
-		return fmt.Errorf("calculate time bank balances: %w", err)
+// addToBanks changes the balances, so that a write does not sum its owner's whole history.
+func addToBanks(tx *recordsync.Tx, minutesByUserID map[string]int) error {
+	maps.DeleteFunc(minutesByUserID, func(_ string, minutes int) bool { return minutes == 0 })
+	if len(minutesByUserID) == 0 {
+		return nil
+	}
+	userIDs := slices.Sorted(maps.Keys(minutesByUserID))
+	banks, err := recordsync.FindRecords[TimeBank](tx, userIDs)
+	if err != nil {
+		return fmt.Errorf("read time banks: %w", err)
+	}
+	if len(banks) != len(userIDs) {
+		return fmt.Errorf("found %d time banks for %d users", len(banks), len(userIDs))
 	}
 	for _, bank := range banks {
+		bank.BalanceMin += minutesByUserID[bank.UserID]
 		bank.UpdatedAt = tx.Now
 	}
 	return recordsync.SaveRecords(tx, banks...)

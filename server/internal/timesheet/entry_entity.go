@@ -27,9 +27,6 @@ func newEntryEntity() recordsync.Entity {
 		ResolveConflict: resolveEntryConflict,
 		Apply:           applyEntry,
 		BeforeSave:      recalculateWrittenDays,
-		AfterSave: func(tx *recordsync.Tx, writes []*entryWrite) error {
-			return recalculateBanks(tx, listOwnerIDs(writes))
-		},
 		ConstraintErrors: map[string]*apperror.Error{
 			"time_entries_one_running": apperror.NewConflict("already_running", "status", "the user already has a running entry"),
 			"time_entries_no_overlap":  apperror.NewConflict("entry_overlap", "start", "start and end overlap another entry of the user"),
@@ -67,12 +64,4 @@ func applyEntry(tx *recordsync.Tx, write *entryWrite) error {
 		write.Next.setContent(write.Payload.EntryContent)
 	}
 	return validateEntry(write.Next)
-}
-
-func listOwnerIDs(writes []*entryWrite) []string {
-	userIDs := make([]string, len(writes))
-	for index, write := range writes {
-		userIDs[index] = write.Next.UserID
-	}
-	return listDistinct(userIDs)
 }

@@ -7,6 +7,7 @@ import (
 
 	"feltvern.no/server/internal/calendar"
 	"feltvern.no/server/internal/company"
+	"feltvern.no/server/internal/postgres"
 	"feltvern.no/server/internal/recordsync"
 	"feltvern.no/server/internal/review"
 )
@@ -24,46 +25,61 @@ func getUserDay(entry *TimeEntry) userDay {
 // entries from today on.
 func RecalculateUsers(tx *recordsync.Tx, writes []*recordsync.Write[company.User]) error {
 	var userIDs []string
+	var newBanks []*TimeBank
 	for _, write := range writes {
-		userIDs = append(userIDs, write.Next.ID)
+		userID := write.Next.ID
+		userIDs = append(userIDs, userID)
+		if write.IsCreate() {
+			newBanks = append(newBanks, &TimeBank{Metadata: recordsync.Metadata{ID: userID}, UserID: userID, UpdatedAt: tx.Now})
+		}
+	}
+	if err := recordsync.SaveRecords(tx, newBanks...); err != nil {
+		return err
 	}
 	var entries []*TimeEntry
 	if err := tx.QueryRecords().Where("user_id IN ? AND date >= ?", userIDs, calendar.GetDate(tx.Now)).Find(&entries).Error; err != nil {
 		return fmt.Errorf("read entries under the current contract: %w", err)
 	}
-	if err := recalculateOvertime(tx, userIDs, entries, nil); err != nil {
-		return err
-	}
-	return recalculateBanks(tx, userIDs)
+	return recalculateDays(tx, userIDs, entries, nil)
 }
+
+// entriesOfDaysQuery reads each day with one index lookup; OFFSET keeps the subquery from being
+// flattened into a join. The company is compared last, since all of its entries of a date are many.
+const entriesOfDaysQuery = `
+	SELECT entries.* FROM (SELECT DISTINCT * FROM unnest(?::uuid[], ?::date[]) AS written (user_id, date)) days,
+		LATERAL (SELECT * FROM time_entries WHERE user_id = days.user_id AND date = days.date OFFSET 0) entries
+	WHERE company_id = ? AND NOT deleted`
 
 // recalculateWrittenDays recalculates every day that writes add an entry to or remove one from.
 func recalculateWrittenDays(tx *recordsync.Tx, writes []*entryWrite) error {
-	var dates []calendar.Date
+	var userIDs, dates []string
 	for _, write := range writes {
-		dates = append(dates, write.Next.Date)
-		if !write.IsCreate() {
-			dates = append(dates, write.Current.Date)
+		for _, entry := range []*TimeEntry{write.Current, write.Next} {
+			if entry != nil {
+				userIDs, dates = append(userIDs, entry.UserID), append(dates, string(entry.Date))
+			}
 		}
 	}
-	userIDs := listOwnerIDs(writes)
-	var entries []*TimeEntry
-	if err := tx.QueryRecords().Where("user_id IN ? AND date IN ?", userIDs, listDistinct(dates)).Find(&entries).Error; err != nil {
+	query := tx.DB.Raw(entriesOfDaysQuery, postgres.NewArray(userIDs), postgres.NewArray(dates), tx.Actor.CompanyID)
+	entries, err := postgres.ScanRows[TimeEntry](query)
+	if err != nil {
 		return fmt.Errorf("read entries of the written days: %w", err)
 	}
-	return recalculateOvertime(tx, userIDs, entries, writes)
+	return recalculateDays(tx, listDistinct(userIDs), entries, writes)
 }
 
-// recalculateOvertime takes storedEntries, which cover whole days, and the writes about to be saved
-// on those days. It sets the overtime of the writes and saves the other entries whose overtime changes.
-func recalculateOvertime(tx *recordsync.Tx, userIDs []string, storedEntries []*TimeEntry, writes []*entryWrite) error {
+// recalculateDays takes storedEntries, which cover whole days, and the writes about to be saved on
+// those days. It sets the overtime of the writes, and saves the other entries and the banks that change.
+func recalculateDays(tx *recordsync.Tx, userIDs []string, storedEntries []*TimeEntry, writes []*entryWrite) error {
 	usersByID, err := findUsers(tx, userIDs)
 	if err != nil {
 		return err
 	}
 	approvedOvertimeByID := map[string]*int{}
 	entriesByID := map[string]*TimeEntry{}
+	bankedMinutesByUserID := map[string]int{}
 	for _, entry := range storedEntries {
+		bankedMinutesByUserID[entry.UserID] -= entry.getBankedMinutes()
 		entriesByID[entry.ID] = entry
 		if entry.Status == review.Approved {
 			approvedOvertimeByID[entry.ID] = new(entry.OvertimeMin)
@@ -91,9 +107,13 @@ func recalculateOvertime(tx *recordsync.Tx, userIDs []string, storedEntries []*T
 				changedEntries = append(changedEntries, entry)
 			}
 			entry.OvertimeMin = overtimeMin
+			bankedMinutesByUserID[entry.UserID] += entry.getBankedMinutes()
 		}
 	}
-	return recordsync.SaveRecords(tx, changedEntries...)
+	if err := recordsync.SaveRecords(tx, changedEntries...); err != nil {
+		return err
+	}
+	return addToBanks(tx, bankedMinutesByUserID)
 }
 
 // groupByDay returns the entries that are not deleted, each day's in order of start.
@@ -111,8 +131,8 @@ func groupByDay(entriesByID map[string]*TimeEntry) map[userDay][]*TimeEntry {
 }
 
 func findUsers(tx *recordsync.Tx, userIDs []string) (map[string]*company.User, error) {
-	var users []*company.User
-	if err := tx.QueryRecords().Where("id IN ?", userIDs).Find(&users).Error; err != nil {
+	users, err := recordsync.FindRecords[company.User](tx, userIDs)
+	if err != nil {
 		return nil, fmt.Errorf("read contracts: %w", err)
 	}
 	usersByID := map[string]*company.User{}
