@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
+import {Spinner} from '@components/feedback/Spinner';
 import {Columns} from '@components/layout/Stack';
-import {useTheme} from '@providers/ThemeProvider';
 import {chooseDataSheet} from '@redux/chemicals/dataSheets';
 import {CHEMICAL_ROUTES} from '../routes';
 import {ChooseSheetTile} from './ChooseSheetTile';
@@ -18,7 +17,6 @@ import {useLabelExtraction} from './useLabelExtraction';
 /** Attaches a PDF as `sdsKey`, and fills in the other fields from it. */
 export function DataSheetField({isExtracting, onExtractingChange}) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {values, setValues} = useFormikContext();
@@ -49,11 +47,7 @@ export function DataSheetField({isExtracting, onExtractingChange}) {
               ? 'chemicals.extraction.running'
               : 'chemicals.sheet.attached',
           )}
-          trailing={
-            isExtracting && (
-              <ActivityIndicator aria-hidden color={colors.link} />
-            )
-          }
+          trailing={isExtracting && <Spinner />}
         />
         {isExtracting ? (
           <Button
