@@ -2,7 +2,8 @@ const HOUR_MS = 3_600_000;
 
 const panel = document.getElementById('panel');
 const checkboxes = [...panel.querySelectorAll('[type=checkbox]')];
-const {lat, lng, accuracyM, clockOffsetHours, scannedCode} = panel.elements;
+const {lat, lng, accuracyM, clockOffsetHours, scannedCode, fontScale} =
+  panel.elements;
 
 function createElement(tagName, properties) {
   return Object.assign(document.createElement(tagName), properties);
@@ -19,6 +20,7 @@ function readControls() {
     position: lat.value && lng.value ? position : null,
     clockOffsetMs: Number(clockOffsetHours.value) * HOUR_MS,
     scannedCode: scannedCode.value,
+    fontScale: Number(fontScale.value),
   };
 }
 
@@ -32,6 +34,7 @@ function renderControls(device) {
   }
   clockOffsetHours.value = state.clockOffsetMs / HOUR_MS;
   scannedCode.value = state.scannedCode;
+  fontScale.value = state.fontScale;
   document.getElementById('notifications').replaceChildren(
     ...state.notifications.map(({id, date, text}) =>
       createElement('button', {

@@ -21,6 +21,16 @@
         <label
           ><input type="checkbox" name="isStorageFull" /> Storage full</label
         >
+        <label
+          >Text size
+          <select name="fontScale">
+            <option value="1">100 %</option>
+            <option value="1.15">115 %</option>
+            <option value="1.3">130 %</option>
+            <option value="1.5">150 %</option>
+            <option value="2">200 %</option>
+          </select></label
+        >
       </fieldset>
       <fieldset>
         <legend>Permissions</legend>

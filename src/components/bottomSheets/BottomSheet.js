@@ -10,29 +10,32 @@ import {useStyles} from '@providers/ThemeProvider';
 import {IconButton} from '../buttons/IconButton';
 import {Row, Stack} from '../layout/Stack';
 import {RevealContext, useReveal} from '../layout/useReveal';
-import {AppText} from '../text/AppText';
+import {AppText, MaxFontScaleContext} from '../text/AppText';
 import {SheetModal} from './SheetModal';
 
 const FIELD_LABEL_HEIGHT = 32;
+const MAX_HEADER_FONT_SCALE = 1.5;
 
 /** `children` replace the close button. */
 export function SheetHeader({title, onClose, children}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   return (
-    <Row style={styles.header}>
-      <AppText role="heading" variant="title" isFlexible>
-        {title}
-      </AppText>
-      {children || (
-        <IconButton
-          icon="close"
-          color="muted"
-          label={t('common.close')}
-          onPress={onClose}
-        />
-      )}
-    </Row>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <Row style={styles.header}>
+        <AppText role="heading" variant="title" isFlexible>
+          {title}
+        </AppText>
+        {children || (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        )}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -16,6 +16,8 @@ export function SearchInput({value, onChangeText, placeholder, ...props}) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
+      // A placeholder cannot wrap.
+      maxFontSizeMultiplier={1.3}
       maxLength={MAX_QUERY_LENGTH}
       returnKeyType="search"
       trailing={

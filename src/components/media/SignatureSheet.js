@@ -42,6 +42,7 @@ function SignatureControls({confirmLabel}) {
       </FieldFrame>
       <Row wraps>
         <Button
+          isFlexible
           variant="secondary"
           icon="eraser"
           label={t('media.clearSignature')}

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Card} from '@components/cards/Card';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
+import {useStyles} from '@providers/ThemeProvider';
 import {ChemicalHeading} from './ChemicalHeading';
 import {useRevisionText} from './chemicalPresenter';
 import {NamedPictogram} from './Pictogram';
@@ -11,6 +12,7 @@ const MAX_HEADER_TITLE_LENGTH = 32;
 
 export function LabelCard({chemical}) {
   const {product, supplier, pictograms} = chemical;
+  const styles = useStyles(createStyles);
   const revisionText = useRevisionText(chemical);
   return (
     <Card>
@@ -37,7 +39,14 @@ export function LabelCard({chemical}) {
   );
 }
 
-const styles = StyleSheet.create({
-  pictograms: {alignItems: 'flex-start'},
-  pictogram: {alignItems: 'center', flexBasis: 78, flexGrow: 1, maxWidth: 96},
-});
+const createStyles = ({fontScale}) =>
+  StyleSheet.create({
+    pictograms: {alignItems: 'flex-start'},
+    pictogram: {
+      alignItems: 'center',
+      flexBasis: 78 * fontScale,
+      flexGrow: 1,
+      maxWidth: 96 * fontScale,
+      minWidth: 78,
+    },
+  });

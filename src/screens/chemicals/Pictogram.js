@@ -23,7 +23,10 @@ function Drawing({code, size}) {
 export function Pictogram({code, size}) {
   const {t} = useTranslation();
   return (
-    <View role="img" aria-label={t(`chemicals.pictogramNames.${code}`)}>
+    <View
+      accessible
+      role="img"
+      aria-label={t(`chemicals.pictogramNames.${code}`)}>
       <Drawing code={code} size={size} />
     </View>
   );
@@ -35,7 +38,7 @@ export function NamedPictogram({code, size}) {
   return (
     <>
       <Drawing code={code} size={size} />
-      <AppText variant="tab" align="center" maxFontSizeMultiplier={1.2}>
+      <AppText variant="tab" align="center">
         {t(`chemicals.pictogramNames.${code}`)}
       </AppText>
     </>

@@ -33,13 +33,19 @@ export function StatementRow({statement, ...props}) {
   );
 }
 
-const createStyles = ({spacing}) =>
+const createStyles = ({spacing, isTextLarge}) =>
   StyleSheet.create({
     row: {
       alignItems: 'flex-start',
+      columnGap: spacing.md,
       flexDirection: 'row',
-      gap: spacing.md,
+      flexWrap: 'wrap',
       paddingVertical: spacing.md,
     },
-    texts: {flex: 1, gap: 2, paddingTop: 2},
+    texts: {
+      flexBasis: isTextLarge ? '80%' : 0,
+      flexGrow: 1,
+      gap: 2,
+      paddingTop: 2,
+    },
   });

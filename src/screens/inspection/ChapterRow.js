@@ -12,7 +12,7 @@ export function ChapterRow({chapter: {name, count}}) {
       leading={<AccentIcon {...CHAPTER_APPEARANCES[name]} />}
       title={t(`inspection.chapters.${name}`)}
       subtitle={name === 'deviations' && t('inspection.withoutInjuries')}
-      trailing={
+      value={
         count > 0 ? (
           <AppText variant="heading">{count}</AppText>
         ) : (

@@ -45,7 +45,7 @@ export function PictogramField({name}) {
   );
 }
 
-const createStyles = ({colors, radii, spacing}) =>
+const createStyles = ({colors, radii, spacing, fontScale}) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
     option: {
@@ -56,6 +56,7 @@ const createStyles = ({colors, radii, spacing}) =>
       flexBasis: '30%',
       flexGrow: 1,
       gap: spacing.xs,
+      minWidth: 84 * fontScale,
       paddingHorizontal: 2,
       paddingVertical: spacing.sm,
     },
