@@ -18,6 +18,7 @@ type Engine struct {
 	db       *gorm.DB
 	now      func() time.Time
 	entities []Entity
+	writers  writerQueues
 }
 
 // NewEngine returns an engine that pulls entities in the given order.

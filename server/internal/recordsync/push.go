@@ -41,19 +41,19 @@ func (e *Engine) Push(ctx context.Context, actor access.Actor, request PushReque
 	if err != nil {
 		return nil, err
 	}
-	var records map[recordKey]Record
 	err = e.RunTransaction(ctx, actor, func(tx *Tx) error {
 		if _, err := decodeCursor(request.Since, actor, tx.counter); err != nil {
 			return err
 		}
 		tx.writer = actor.UserID + "/" + request.DeviceID
 		tx.clearLostBaseVersions(mutations)
-		if err := tx.applyOnce(mutations); err != nil {
-			return err
-		}
-		records, err = tx.findCurrentRecords(mutations)
-		return err
+		return tx.applyOnce(mutations)
 	})
+	if err != nil {
+		return nil, err
+	}
+	// This read follows the commit, so that the next writer does not wait for it.
+	records, err := e.findCurrentRecords(ctx, actor, mutations)
 	if err != nil {
 		return nil, err
 	}
@@ -93,20 +93,20 @@ type recordKey struct {
 	id         string
 }
 
-func (tx *Tx) findCurrentRecords(mutations []*mutation) (map[recordKey]Record, error) {
+func (e *Engine) findCurrentRecords(ctx context.Context, actor access.Actor, mutations []*mutation) (map[recordKey]Record, error) {
 	idsByEntity := map[string][]string{}
 	for _, item := range mutations {
 		idsByEntity[item.entityName] = append(idsByEntity[item.entityName], item.recordID)
 	}
 	recordsByKey := map[recordKey]Record{}
 	for entityName, ids := range idsByEntity {
-		entity, ok := tx.engine.findEntity(entityName)
+		entity, ok := e.findEntity(entityName)
 		if !ok {
 			continue
 		}
 		slices.Sort(ids)
-		query := postgres.QueryByIDs(entity.newQuery(tx.DB, tx.Actor.CompanyID), slices.Compact(ids)).Where("NOT deleted")
-		records, err := entity.findRecords(limitToReadable(query, entity.getReadAccess(), tx.Actor), tx.Actor)
+		query := postgres.QueryByIDs(entity.newQuery(e.db.WithContext(ctx), actor.CompanyID), slices.Compact(ids)).Where("NOT deleted")
+		records, err := entity.findRecords(limitToReadable(query, entity.getReadAccess(), actor), actor)
 		if err != nil {
 			return nil, err
 		}

@@ -47,6 +47,11 @@ type Tx struct {
 
 // RunTransaction runs operation in a writing transaction of the actor's company.
 func (e *Engine) RunTransaction(ctx context.Context, actor access.Actor, operation func(tx *Tx) error) error {
+	releaseSlot, err := e.writers.acquireSlot(ctx, actor.CompanyID)
+	if err != nil {
+		return err
+	}
+	defer releaseSlot()
 	return e.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		counter := &versionCounter{CompanyID: actor.CompanyID, EntityVersions: map[string]int64{}}
 		if err := db.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).FirstOrCreate(counter).Error; err != nil {
