@@ -1,6 +1,7 @@
 package recordsync
 
 import (
+	"cmp"
 	"encoding/json"
 	"time"
 
@@ -52,8 +53,8 @@ func parseMutation(item map[string]any, sentAt, now time.Time) (*mutation, error
 		return nil, err
 	}
 	age := min(max(sentAt.Sub(modifiedAt), 0), maxMutationAge)
-	baseVersion, _ := item["baseVersion"].(float64)
 	payload := item["payload"].(map[string]any)
+	baseVersion, _ := cmp.Or(item["baseVersion"], payload["version"]).(float64)
 	return &mutation{
 		id:          item["id"].(string),
 		entityName:  item["entity"].(string),

@@ -119,6 +119,16 @@ func TestSupersededWriteAppendsARevision(t *testing.T) {
 	assert.Subset(t, revisions[2], object{"superseded": true, "userId": company.Supervisor.UserID})
 }
 
+func TestVersionOfThePayloadIsTheDefaultBaseVersion(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+	entry := company.Worker.MustSave("timeEntry", saveDraft(company).With(object{"status": "submitted"}))
+	item := company.Supervisor.NewItem("timeEntry", entry.With(object{"status": "approved"}))
+	delete(item, "baseVersion")
+
+	assert.Equal(t, http.StatusOK, company.Supervisor.Push(item)[0].Status)
+}
+
 func TestPushOverALimitIsRefused(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
