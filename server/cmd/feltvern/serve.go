@@ -26,10 +26,10 @@ const (
 	shutdownTimeout = 20 * time.Second
 )
 
-// ballastBytes is allocated and never written, which raises the heap size at which the garbage
+// ballastBytes is allocated and never used, which raises the heap size at which the garbage
 // collector runs. Without it the heap is so small that every large push or pull causes a collection.
 // Unlike a higher GOGC, it adds a constant to the peak memory.
-const ballastBytes = 32 << 20
+const ballastBytes = 16 << 20
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{

@@ -24,7 +24,7 @@ const retainedRunCondition = `machine_id IS NULL OR status = 'draft' OR has_fail
 
 func newRunEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[Run]{
-		Read:            recordsync.ReadAccess{Role: access.Worker, DateColumn: "date", RetainedCondition: retainedRunCondition},
+		Read:            recordsync.ReadAccess{Role: access.Worker, DateColumn: "date", RetainedCondition: retainedRunCondition, HasLargeRecords: true},
 		WriteRole:       access.Worker,
 		CheckLock:       checkRunLock,
 		Authorize:       authorizeRun,

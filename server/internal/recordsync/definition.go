@@ -53,6 +53,8 @@ type ReadAccess struct {
 	RetainedCondition string
 	// OwnerColumn, if set, lets ListRecords select the records of one user.
 	OwnerColumn string
+	// HasLargeRecords lowers the number of records in a page, to bound the memory of a pull.
+	HasLargeRecords bool
 }
 
 // Write is one pushed change to one record.

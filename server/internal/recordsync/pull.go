@@ -13,6 +13,9 @@ import (
 // PageSize is the largest number of records and tombstones in one page.
 const PageSize = 2000
 
+// largeRecordPageSize keeps a page of typical checklists near 1 MB, like a full page of time entries.
+const largeRecordPageSize = 500
+
 // Changes holds the changed records of one entity.
 type Changes struct {
 	Records    []Record `json:"records"`
@@ -93,11 +96,16 @@ func (r pageReader) readWindow(position cursor) (cursor, error) {
 		if r.counter.EntityVersions[entity.Name()] <= position.After {
 			continue
 		}
-		records, err := r.readEntity(entity, position, remainingCount)
+		limit := remainingCount
+		if entity.getReadAccess().HasLargeRecords {
+			limit = min(limit, largeRecordPageSize)
+		}
+		records, err := r.readEntity(entity, position, limit)
 		if err != nil {
 			return cursor{}, err
 		}
-		if remainingCount -= len(records); remainingCount == 0 {
+		remainingCount -= len(records)
+		if len(records) == limit {
 			position.After = records[len(records)-1].GetMetadata().Version
 			return position, nil
 		}

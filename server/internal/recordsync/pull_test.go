@@ -38,6 +38,22 @@ func TestPagesDeliverEveryRecordOnce(t *testing.T) {
 	assert.Len(t, company.Worker.PullRecords("timeEntry"), recordsync.PageSize+1)
 }
 
+func TestLargeRecordsAreDeliveredInSmallerPages(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+	rollCall := company.NewRollCall()
+	items := make([]object, recordsync.MaxPushItemCount)
+	for index := range items {
+		items[index] = company.Admin.NewItem("rollCall", rollCall)
+	}
+	company.Admin.Push(items...)
+	lastRecord := company.Admin.MustSave("rollCall", rollCall)
+
+	secondPage := company.Admin.Pull(company.Admin.Pull("").Cursor)
+
+	assert.Equal(t, []object{lastRecord}, secondPage.Changes["rollCall"].Records)
+}
+
 func TestRecordChangedBetweenPagesIsDeliveredAgain(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)

@@ -59,7 +59,7 @@ func (f *Form) authorizeEditor(actor access.Actor) error {
 
 func newFormEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[Form]{
-		Read:            recordsync.ReadAccess{Role: access.Worker},
+		Read:            recordsync.ReadAccess{Role: access.Worker, HasLargeRecords: true},
 		WriteRole:       access.Worker,
 		CheckLock:       checkFormLock,
 		Authorize:       authorizeForm,

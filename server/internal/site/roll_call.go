@@ -37,7 +37,7 @@ func (*RollCall) GetEntityName() string { return "rollCall" }
 
 func newRollCallEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[RollCall]{
-		Read:      recordsync.ReadAccess{Role: access.Supervisor},
+		Read:      recordsync.ReadAccess{Role: access.Supervisor, HasLargeRecords: true},
 		WriteRole: access.Supervisor,
 		CheckLock: func(_ access.Actor, current *RollCall) error {
 			return apperror.NewConflict("record_locked", "", "roll call %s is immutable", current.ID)
