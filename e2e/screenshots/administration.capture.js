@@ -61,6 +61,8 @@ test('a new company', async ({server, openPhone}) => {
   await phone.goBack();
   await phone.openTile(t('company.title'));
   await captureScreen(phone, 'company');
+  await phone.goBack();
+  await captureScreen(phone, 'more-administrator');
 });
 
 test('employees and their import', async ({seed, openPhone}) => {

@@ -16,7 +16,7 @@ const SECTIONS = ['modules', 'administration', 'account'];
 
 export function MoreScreen({navigation}) {
   const {t} = useTranslation();
-  const {isTextLarge} = useTheme();
+  const {isNarrow, isTextLarge} = useTheme();
   const styles = useStyles(createStyles);
   const tilesBySection = groupBy(useTiles(), tile => tile.section);
   return (
@@ -33,7 +33,9 @@ export function MoreScreen({navigation}) {
                     onPress={() => navigation.navigate(...tile.destination)}
                     style={styles.tile}>
                     <AccentIcon icon={tile.icon} accent={tile.accent} />
-                    <AppText variant="rowTitle">{t(tile.labelKey)}</AppText>
+                    <AppText variant={isNarrow ? 'option' : 'rowTitle'}>
+                      {t(tile.labelKey)}
+                    </AppText>
                   </Card>
                 ))}
               </Grid>
@@ -49,5 +51,5 @@ const createStyles = ({spacing, isTextLarge}) =>
   StyleSheet.create({
     tile: isTextLarge
       ? {alignItems: 'center', flexDirection: 'row'}
-      : {flexGrow: 1, gap: spacing.sm},
+      : {flexGrow: 1, gap: spacing.sm, paddingRight: spacing.xs},
   });
