@@ -17,3 +17,11 @@ test('an overwritten item is requeued if another record needs it first', () => {
     DRAFT,
   );
 });
+
+test('an overwritten item is requeued if it was sent back after a restore', () => {
+  const resentDraft = {...DRAFT, resend: {ignoredFields: []}};
+
+  expect(selectItemsToRequeue([resentDraft, FINAL], () => true)).toContain(
+    resentDraft,
+  );
+});
