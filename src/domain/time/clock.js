@@ -8,6 +8,9 @@ import {findEntryError, getDurationMinutes} from './entries';
 
 export const LONG_SHIFT_MINUTES = 16 * 60;
 
+// A longer break that is still open at clock-out was probably not ended when work resumed.
+const LONG_BREAK_MINUTES = 60;
+
 /** @returns {import('./entries').TimeEntry} */
 export function startEntry({id, userId, projectId, jobId}, now) {
   return {
@@ -53,6 +56,10 @@ export function isLongShift(entry, now) {
   return getElapsedMinutes(entry.start, now) > LONG_SHIFT_MINUTES;
 }
 
+function isLongBreak({breakStartedAt}, now) {
+  return getElapsedMinutes(breakStartedAt ?? now, now) > LONG_BREAK_MINUTES;
+}
+
 /**
  * Decides what clocking out at `now` does with the running `entry`.
  *
@@ -64,6 +71,9 @@ export function planClockOut(entry, now, otherEntries) {
   }
   if (isLongShift(entry, now)) {
     return {outcome: 'needsEndTime', entry, reason: 'longShift'};
+  }
+  if (isLongBreak(entry, now)) {
+    return {outcome: 'needsEndTime', entry, reason: 'longBreak'};
   }
   const stopped = {
     ...endBreak(entry, now),

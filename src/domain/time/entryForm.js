@@ -10,7 +10,6 @@ import {
 } from '../calendar';
 import {decimal, reference, text, timeOfDay} from '../validation';
 import {isWorkingDay} from '../workingDays';
-import {endBreak} from './clock';
 import {getDurationMinutes, getEntryDate} from './entries';
 import {getContractMinutes} from './overtime';
 
@@ -37,6 +36,12 @@ const schema = yup.object({
           listEntryDates(parent).length > 0),
     ),
   breakMin: decimal.integer().min(0).default(0),
+  openBreakMin: decimal
+    .integer()
+    .min(0)
+    .when(['isOnBreak', 'end'], ([isOnBreak, end], field) =>
+      isOnBreak && end ? field.required('errors.open_break_required') : field,
+    ),
   note: text,
 });
 
@@ -73,6 +78,8 @@ export function toEntryFormValues(entry) {
     start: getOsloTime(entry.start),
     end: entry.end ? getOsloTime(entry.end) : '',
     breakMin: String(entry.breakMin),
+    isOnBreak: Boolean(entry.breakStartedAt),
+    openBreakMin: '',
     projectId: entry.projectId ?? '',
     jobId: entry.jobId ?? '',
     note: entry.note,
@@ -96,17 +103,19 @@ function resolveInstant(date, time, storedInstant) {
 
 /**
  * Applies form values, cast by `createEntryFormSchema`, to `entry`.
- * An end time before the start time is on the next day.
+ * An end time before the start time is on the next day. `openBreakMin` ends a break in progress.
  */
 export function applyEntryFormValues(entry, values) {
-  const {id, version, kind, date, breakMin, note} = values;
+  const {id, version, kind, date, breakMin, openBreakMin, note} = values;
   const isWork = kind === 'work';
   const edited = {
     ...entry,
     id,
     version,
     kind,
-    breakMin,
+    breakMin: breakMin + (openBreakMin ?? 0),
+    breakStartedAt:
+      openBreakMin === undefined ? entry.breakStartedAt : undefined,
     note,
     projectId: isWork ? values.projectId : undefined,
     jobId: isWork ? values.jobId : undefined,
@@ -118,7 +127,7 @@ export function applyEntryFormValues(entry, values) {
   const endDate = values.end < values.start ? addDays(date, 1) : date;
   const end = resolveInstant(endDate, values.end, entry.end);
   const status = entry.status === 'running' ? 'draft' : entry.status;
-  return {...endBreak(edited, end), end, status};
+  return {...edited, end, status};
 }
 
 /** Returns what the typed values would save, or null while they are incomplete or invalid. */

@@ -54,12 +54,26 @@ test('a running entry keeps running without an end time', () => {
   expect(submitForm(RUNNING_ENTRY, {start: '6'}).status).toBe('running');
 });
 
-test('an end time stops a running entry and its break', () => {
-  const entry = {...RUNNING_ENTRY, breakStartedAt: toInstant(MONDAY, '14:30')};
+describe('a break in progress', () => {
+  const breakStartedAt = toInstant(MONDAY, '11:00');
+  const entry = {...RUNNING_ENTRY, breakMin: 10, breakStartedAt};
 
-  expect(submitForm(entry, {end: '15'})).toMatchObject({
-    status: 'draft',
-    breakMin: 30,
+  test('needs its length when the entry ends', () => {
+    expect(() => submitForm(entry, {end: '15'})).toThrow(
+      'errors.open_break_required',
+    );
+  });
+
+  test('lasts the typed minutes, not until the end time', () => {
+    expect(submitForm(entry, {end: '15', openBreakMin: '30'})).toMatchObject({
+      status: 'draft',
+      breakMin: 40,
+      breakStartedAt: undefined,
+    });
+  });
+
+  test('continues when only the note is edited', () => {
+    expect(submitForm(entry, {note: 'Rock'})).toMatchObject({breakStartedAt});
   });
 });
 

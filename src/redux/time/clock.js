@@ -66,7 +66,8 @@ export async function buildClockOutChanges(workspace, entry, next) {
   const {userId} = workspace;
   const now = workspace.services.clock.now();
   const adjacent = await listAdjacentEntries(workspace, userId, entry.date);
-  const plan = planClockOut(entry, now, adjacent);
+  // Switching project resumes work, so it ends a break of any length.
+  const plan = planClockOut(next ? endBreak(entry, now) : entry, now, adjacent);
   await removeTimesFromDraft(workspace, entry);
   if (plan.outcome === 'needsEndTime') {
     return {plan, changes: []};

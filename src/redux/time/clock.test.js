@@ -197,6 +197,26 @@ describe('breaks', () => {
       {end: toInstant(MONDAY, '11:20'), breakMin: 20},
     ]);
   });
+
+  test('of over an hour are not deducted at clock-out without a question', async () => {
+    await startBreakAfter(4 * HOUR_MS, HOUR_MS + MINUTE_MS);
+
+    expect(await phone.dispatch(clockOut())).toMatchObject({
+      outcome: 'needsEndTime',
+      reason: 'longBreak',
+    });
+  });
+
+  test('of any length end at a project switch', async () => {
+    await startBreakAfter(4 * HOUR_MS, 2 * HOUR_MS);
+
+    await phone.dispatch(clockOut({projectId: 'project-2'}));
+
+    expect(await listEntries()).toMatchObject([
+      {breakMin: 120},
+      {status: 'running'},
+    ]);
+  });
 });
 
 describe('switching project', () => {

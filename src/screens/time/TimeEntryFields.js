@@ -7,6 +7,7 @@ import {ProjectField} from '@components/forms/ProjectField';
 import {NumberField, TextField} from '@components/forms/TextField';
 import {TimeField} from '@components/forms/TimeField';
 import {Columns} from '@components/layout/Stack';
+import {getOsloTime} from '@domain/calendar';
 import {ENTRY_KINDS} from '@domain/time/entries';
 import {previewEntryFormValues} from '@domain/time/entryForm';
 import {formatDuration} from '@translations/formatters';
@@ -37,6 +38,29 @@ function DurationSummary({entry, values}) {
       icon={endsNextDay ? 'weather-night' : 'timer-outline'}
       message={parts.filter(Boolean).join(' · ')}
     />
+  );
+}
+
+function BreakFields({entry: {breakStartedAt}}) {
+  const {t} = useTranslation();
+  const unit = t('common.minutesUnit');
+  return (
+    <>
+      {breakStartedAt && (
+        <NumberField
+          isInteger
+          name="openBreakMin"
+          label={t('time.openBreak', {time: getOsloTime(breakStartedAt)})}
+          unit={unit}
+        />
+      )}
+      <NumberField
+        isInteger
+        name="breakMin"
+        label={t(breakStartedAt ? 'time.otherBreaks' : 'time.break')}
+        unit={unit}
+      />
+    </>
   );
 }
 
@@ -73,12 +97,7 @@ export function TimeEntryFields({entry, isNew}) {
         <TimeField name="start" label={t('time.start')} />
         <TimeField name="end" label={t('time.end')} />
       </Columns>
-      <NumberField
-        isInteger
-        name="breakMin"
-        label={t('time.break')}
-        unit={t('common.minutesUnit')}
-      />
+      <BreakFields entry={entry} />
       <DurationSummary entry={entry} values={values} />
       {isWork && (
         <>
