@@ -6,7 +6,13 @@ PushItem:
     entity: {type: string, maxLength: 100}
     op: {type: string, enum: [create, update, delete]}
     modifiedAt: {$ref: '../schemas/common.yaml#/Instant'}
-    baseVersion: {type: integer, minimum: 0, maximum: 9007199254740991}
+    baseVersion:
+      type: integer
+      minimum: 0
+      maximum: 9007199254740991
+      description: >-
+        The version that the writer saw; by default the payload's `version`. Without either, the write
+        is concurrent with every other writer's, so it cannot review their record.
     payload:
       type: object
       description: The whole record. A delete needs only its id.

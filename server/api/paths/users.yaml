@@ -9,6 +9,7 @@ UserFields:
     phone: {$ref: '../schemas/common.yaml#/Text'}
     employeeNumber: {$ref: '../schemas/company.yaml#/EmployeeNumber'}
     contractHoursPerDay: {$ref: '../schemas/company.yaml#/ContractHours'}
+    contractStartsOn: {$ref: '../schemas/company.yaml#/ContractStart'}
     birthDate: {type: string, format: date, nullable: true}
     hmsCardNumber: {$ref: '../schemas/common.yaml#/Text'}
     active: {type: boolean}

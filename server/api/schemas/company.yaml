@@ -8,6 +8,13 @@ Language:
 Email: {type: string, maxLength: 320}
 EmployeeNumber: {type: string, maxLength: 50}
 ContractHours: {type: number, format: double, minimum: 0.25, maximum: 24}
+ContractStart:
+  type: string
+  format: date
+  x-go-type: string
+  description: >-
+    The first date to which `contractHoursPerDay` applies: today by default, and at most 366 days ago.
+    Overtime is recalculated from it, on approved entries too. It is never returned.
 Company:
   type: object
   required: [id, name, orgNumber]
@@ -38,6 +45,7 @@ User:
     email: {$ref: '#/Email'}
     employeeNumber: {$ref: '#/EmployeeNumber'}
     contractHoursPerDay: {$ref: '#/ContractHours'}
+    contractStartsOn: {$ref: '#/ContractStart'}
     birthDate: {$ref: './common.yaml#/Date'}
     hmsCardNumber: {$ref: './common.yaml#/Text'}
     language: {$ref: '#/Language'}

@@ -31,6 +31,7 @@ type PersonalDetails struct {
 	Email               string             `json:"email,omitempty"`
 	EmployeeNumber      string             `json:"employeeNumber,omitempty"`
 	ContractHoursPerDay float64            `json:"contractHoursPerDay,omitempty"`
+	ContractStartsOn    calendar.Date      `json:"contractStartsOn,omitempty" gorm:"-"` // Only read from a payload.
 	PreviousContracts   []PreviousContract `json:"previousContracts,omitempty" gorm:"serializer:json"`
 	BirthDate           calendar.Date      `json:"birthDate,omitempty"`
 	HMSCardNumber       string             `json:"hmsCardNumber,omitempty"`
@@ -48,21 +49,26 @@ func (*User) GetEntityName() string { return "user" }
 
 // GetContractMinutes returns the length of the working day under the contract in force on date.
 func (u *User) GetContractMinutes(date calendar.Date) int {
-	hours := u.ContractHoursPerDay
-	for _, contract := range u.PreviousContracts {
-		if date < contract.EndsBefore {
-			hours = contract.HoursPerDay
-			break
-		}
-	}
-	return int(math.Round(hours * 60))
+	return int(math.Round(u.getContractHours(date) * 60))
 }
 
-// setContractHours starts a contract on firstDate and keeps the replaced one for earlier dates.
+func (u *User) getContractHours(date calendar.Date) float64 {
+	for _, contract := range u.PreviousContracts {
+		if date < contract.EndsBefore {
+			return contract.HoursPerDay
+		}
+	}
+	return u.ContractHoursPerDay
+}
+
+// setContractHours applies hoursPerDay to every date from firstDate on. Earlier dates keep their hours.
 func (u *User) setContractHours(hoursPerDay float64, firstDate calendar.Date) {
-	if u.ContractHoursPerDay != 0 && u.ContractHoursPerDay != hoursPerDay {
-		replaced := PreviousContract{EndsBefore: firstDate, HoursPerDay: u.ContractHoursPerDay}
-		u.PreviousContracts = append(slices.Clone(u.PreviousContracts), replaced)
+	replaced := PreviousContract{EndsBefore: firstDate, HoursPerDay: u.getContractHours(firstDate.AddDays(-1))}
+	u.PreviousContracts = slices.DeleteFunc(slices.Clone(u.PreviousContracts), func(contract PreviousContract) bool {
+		return contract.EndsBefore >= firstDate
+	})
+	if replaced.HoursPerDay != 0 && replaced.HoursPerDay != hoursPerDay {
+		u.PreviousContracts = append(u.PreviousContracts, replaced)
 	}
 	u.ContractHoursPerDay = hoursPerDay
 }

@@ -14,6 +14,9 @@ import (
 	"feltvern.no/server/internal/recordsync"
 )
 
+// maxContractBackdatingDays bounds the number of entries that one write recalculates.
+const maxContractBackdatingDays = 366
+
 // numericPattern matches the employee numbers that fit in 64 bits.
 var numericPattern = regexp.MustCompile(`^[0-9]{1,18}$`)
 
@@ -69,8 +72,14 @@ func applyUser(tx *recordsync.Tx, write *recordsync.Write[User]) error {
 	next.BirthDate, next.HMSCardNumber = payload.BirthDate, strings.TrimSpace(payload.HMSCardNumber)
 	next.Language = cmp.Or(payload.Language, next.Language, defaultLanguage)
 	contractHours := cmp.Or(payload.ContractHoursPerDay, next.ContractHoursPerDay, DefaultContractHours)
-	next.setContractHours(contractHours, calendar.GetDate(tx.Now))
+	today := calendar.GetDate(tx.Now)
+	contractStartsOn := cmp.Or(payload.ContractStartsOn, today)
+	next.setContractHours(contractHours, contractStartsOn)
 
+	if earliestDate := today.AddDays(-maxContractBackdatingDays); contractStartsOn < earliestDate || contractStartsOn > today {
+		return apperror.NewInvalid("invalid_contract_start", "contractStartsOn", "contractStartsOn is %s, expected %s to %s",
+			contractStartsOn, earliestDate, today)
+	}
 	if !IsValidEmail(next.Email) {
 		return apperror.NewInvalid("invalid_email", "email", "email %q is not an e-mail address", payload.Email)
 	}
@@ -78,6 +87,15 @@ func applyUser(tx *recordsync.Tx, write *recordsync.Write[User]) error {
 		return apperror.NewInvalid("invalid_birth_date", "birthDate", "birthDate %s is in the future", next.BirthDate)
 	}
 	return nil
+}
+
+// GetEarliestContractStart returns the first date whose contract hours writes can have changed.
+func GetEarliestContractStart(tx *recordsync.Tx, writes []*recordsync.Write[User]) calendar.Date {
+	earliestDate := calendar.GetDate(tx.Now)
+	for _, write := range writes {
+		earliestDate = min(earliestDate, cmp.Or(write.Payload.ContractStartsOn, earliestDate))
+	}
+	return earliestDate
 }
 
 // requireActiveAdmin refuses writes that have left the company without an active administrator.

@@ -21,6 +21,7 @@ export function createUserFormSchema(today) {
       .required()
       .min(0.25)
       .max(24, 'errors.invalid_hours_per_day'),
+    contractStartsOn: yup.string().transform(date => date || undefined),
     birthDate: createBirthDateSchema(today),
     hmsCardNumber: text,
   });
@@ -39,6 +40,7 @@ export function toUserFormValues(user, formatNumberInput) {
     language: user.language,
     employeeNumber: user.employeeNumber ?? '',
     contractHoursPerDay: formatNumberInput(user.contractHoursPerDay),
+    contractStartsOn: '',
     birthDate: formatBirthDate(user.birthDate),
     hmsCardNumber: user.hmsCardNumber ?? '',
   };

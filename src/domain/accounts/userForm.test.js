@@ -39,6 +39,12 @@ test('only a changed field is sent', () => {
   });
 });
 
+test('a new user is sent without a contract start', () => {
+  expect(getChangedUserFields(schema.cast(formValues))).not.toHaveProperty(
+    'contractStartsOn',
+  );
+});
+
 test('a cleared birth date is sent as null', () => {
   expect(getRequestFields({birthDate: ''})).toEqual({birthDate: null});
 });

@@ -2,6 +2,7 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {BirthDateField} from '@components/forms/BirthDateField';
 import {ChoiceField} from '@components/forms/ChoiceField';
+import {DateField} from '@components/forms/DateField';
 import {EmailField, NumberField, TextField} from '@components/forms/TextField';
 import {Columns} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
@@ -47,8 +48,16 @@ export function UserFields({isNew}) {
         <NumberField {...bindField('contractHoursPerDay')} />
       </Columns>
       <AppText variant="caption" color="muted">
-        {t(isNew ? 'users.contractHint' : 'users.contractChangeHint')}
+        {t('users.contractHint')}
       </AppText>
+      {!isNew && (
+        <DateField
+          {...bindField('contractStartsOn')}
+          isClearable
+          placeholder={t('users.fromToday')}
+          hint={t('users.contractChangeHint')}
+        />
+      )}
       <Columns>
         <BirthDateField />
         <TextField {...bindField('hmsCardNumber')} inputMode="numeric" />
