@@ -1,5 +1,6 @@
 // The texts that the detail screen and the PDF share.
 import {translateStarterText} from '../checklists/starterTexts';
+import {translatePresetSentences} from '../presets';
 import {getProjectLabel} from '../projects';
 import {hasPosition} from './deviation';
 
@@ -64,7 +65,10 @@ export function listReportTexts(t, deviation) {
   const {injury} = deviation;
   return [
     [t('deviations.description'), deviation.description],
-    [t('deviations.immediateAction'), deviation.immediateAction],
+    [
+      t('deviations.immediateAction'),
+      translatePresetSentences(t, deviation.immediateAction),
+    ],
     [t('deviations.injury'), injury && t(`deviations.injuries.${injury}`)],
     [t('deviations.injuryDetails'), deviation.injuryDetails],
   ];
@@ -106,6 +110,7 @@ export function listTimelineEntries(t, {deviation, events, userNames}) {
     return {
       ...event,
       action,
+      text: translatePresetSentences(t, event.text),
       title: t(`deviations.events.${action}`, {
         name: userNames[event.assigneeId],
       }),

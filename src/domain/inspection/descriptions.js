@@ -1,5 +1,6 @@
 // The texts that the screens and the PDF share.
 import {isIncident} from '../deviations/deviation';
+import {translatePresetTitle} from '../presets';
 import {getFormTitle} from '../safetyForms/form';
 import {DEFICIENCY_STATUSES} from './deficiencies';
 
@@ -7,7 +8,7 @@ import {DEFICIENCY_STATUSES} from './deficiencies';
 export function getPublicTitle(t, deviation) {
   const title = isIncident(deviation)
     ? t('deviations.types.incident')
-    : deviation.title;
+    : translatePresetTitle(t, deviation.title);
   return deviation.number ? `#${deviation.number} ${title}` : title;
 }
 
@@ -21,9 +22,9 @@ const DESCRIBERS = {
     operatorClass: machine.operatorClass,
     machine: machine.name,
   }),
-  expiredCertificate: ({format}, {subject, holder}) => ({
+  expiredCertificate: ({t, format}, {subject, holder}) => ({
     title: holder.name,
-    name: subject.name,
+    name: translatePresetTitle(t, subject.name),
     date: format.formatDate(subject.expiresOn),
   }),
   overdueDeviation: ({t, format}, {subject}) => ({

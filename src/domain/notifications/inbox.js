@@ -1,4 +1,5 @@
 import {toIsoString} from '../calendar';
+import {translatePresetSentences, translatePresetTitle} from '../presets';
 
 export const MAX_NOTIFICATION_COUNT = 100;
 
@@ -66,4 +67,11 @@ export function markAsRead(notifications, isSelected) {
 /** @param {Notification} notification */
 export function getNotificationTitle(t, {kind, values}) {
   return t(`notifications.titles.${kind}`, values);
+}
+
+/** @param {Notification} notification */
+export function getNotificationBody(t, {entity, body}) {
+  return entity === 'deviation'
+    ? translatePresetTitle(t, body)
+    : translatePresetSentences(t, body);
 }

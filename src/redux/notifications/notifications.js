@@ -1,5 +1,6 @@
 import {
   EMPTY_INBOX,
+  getNotificationBody,
   getNotificationTitle,
   markAsRead,
   updateInbox,
@@ -46,7 +47,10 @@ export const raiseNotifications =
     const added = await storeNewNotifications(workspace);
     if (added.length > 0 && (await push.requestPermission())) {
       for (const notification of added) {
-        const text = [getNotificationTitle(t, notification), notification.body]
+        const text = [
+          getNotificationTitle(t, notification),
+          getNotificationBody(t, notification),
+        ]
           .filter(Boolean)
           .join(': ');
         await push.scheduleLocal(notification.id, new Date(clock.now()), text);

@@ -3,6 +3,8 @@ import {ANSWER_VALUES, countAnswersWithValue} from '@domain/checklists/answers';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
 import {translateStarterText} from '@domain/checklists/starterTexts';
 import {isIncident} from '@domain/deviations/deviation';
+import {getPublicTitle} from '@domain/inspection/descriptions';
+import {translatePresetSentences} from '@domain/presets';
 import {getProjectLabel} from '@domain/projects';
 import {
   createFieldList,
@@ -28,10 +30,8 @@ async function listDeviationBlocks({reader, t}, run) {
   const rows = await Promise.all(
     deviations.map(async deviation => [
       {
-        text: deviation.number
-          ? `#${deviation.number} ${deviation.title}`
-          : deviation.title,
-        note: deviation.correctiveAction,
+        text: getPublicTitle(t, deviation),
+        note: translatePresetSentences(t, deviation.correctiveAction),
       },
       (await reader.getRecord('user', deviation.assigneeId))?.name,
       t(`deviations.statuses.${deviation.status}`),

@@ -11,6 +11,7 @@ import {
   isOverdue,
   STATUS_TONES,
 } from '@domain/deviations/deviation';
+import {translatePresetSentences, translatePresetTitle} from '@domain/presets';
 import {readDeviationDetails} from '@redux/deviations/deviationReads';
 import {
   createFieldList,
@@ -70,7 +71,7 @@ function listFollowUpBlocks({t, format, today}, {deviation, userNames}) {
       [t('deviations.closedAt'), closedAt && format.formatDateTime(closedAt)],
     ]),
     createParagraph(
-      deviation.correctiveAction,
+      translatePresetSentences(t, deviation.correctiveAction),
       t('deviations.correctiveAction'),
     ),
   ];
@@ -119,7 +120,7 @@ export async function buildDeviationReport(context, deviation, options = {}) {
   }
   return {
     title: getDeviationHeading(context.t, deviation),
-    subtitle: deviation.title,
+    subtitle: translatePresetTitle(context.t, deviation.title),
     blocks: [
       ...listReportBlocks(context, details),
       ...listFollowUpBlocks(context, details),

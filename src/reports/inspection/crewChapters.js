@@ -1,4 +1,5 @@
 import {getValidity, omitRenewed} from '@domain/certificates/validity';
+import {translatePresetTitle} from '@domain/presets';
 import {groupBy} from '@utils/collections';
 import {createParagraph, createRecordTitle, createTable} from '../blocks';
 import {buildCrewListBlocks} from '../sites/crewListReport';
@@ -66,7 +67,10 @@ export function buildCertificateChapter(context, {records}) {
   const rows = employees.flatMap(user =>
     (certificatesByUser.get(user.id) ?? []).map(certificate => [
       user.name,
-      {text: certificate.name, note: certificate.operatorClasses.join(', ')},
+      {
+        text: translatePresetTitle(t, certificate.name),
+        note: certificate.operatorClasses.join(', '),
+      },
       {text: certificate.issuer, note: certificate.number},
       format.formatDate(certificate.issuedOn, 'numeric'),
       createValidityCell(context, certificate),

@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {translatePresetTitle} from '@domain/presets';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useForegroundEffect} from '@hooks/useForegroundEffect';
 import {useToday} from '@hooks/useNow';
@@ -20,7 +21,9 @@ export function CertificateAlerts() {
     useCallback(() => {
       const formatAlert = ({certificate: {name, machineName}, dayCount}) =>
         t('certificates.alert', {
-          name: machineName ? `${name} (${machineName})` : name,
+          name:
+            translatePresetTitle(t, name) +
+            (machineName ? ` (${machineName})` : ''),
           days: dayCount,
         });
       if (certificates) {

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {Gradient} from '@components/layout/Gradient';
@@ -6,6 +7,7 @@ import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {ACCENTS} from '@constants/theme';
 import {getValidity} from '@domain/certificates/validity';
+import {translatePresetTitle} from '@domain/presets';
 import {useToday} from '@hooks/useNow';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {useHolder, useValidityText} from './certificatePresenter';
@@ -13,6 +15,7 @@ import {ValidityBadge} from './ValidityBadge';
 
 /** The certificate drawn as a card, which is red once it has expired. */
 export function CertificateCard({certificate}) {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const holder = useHolder(certificate);
@@ -34,7 +37,7 @@ export function CertificateCard({certificate}) {
       </Row>
       <View>
         <AppText variant="figure" color={color}>
-          {certificate.name}
+          {translatePresetTitle(t, certificate.name)}
         </AppText>
         <AppText variant="strong" color={color}>
           {holder?.name}

@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {AccentIcon, Avatar} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {getValidity} from '@domain/certificates/validity';
+import {translatePresetTitle} from '@domain/presets';
 import {useToday} from '@hooks/useNow';
 import {useValidityText} from './certificatePresenter';
 import {CERTIFICATE_ROUTES} from './routes';
@@ -10,6 +12,7 @@ import {ValidityBadge} from './ValidityBadge';
 
 /** Pass `holderName` where the list has more than one holder. */
 export function CertificateRow({certificate, holderName}) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const isExpired = getValidity(certificate, useToday()) === 'expired';
   const lines = [
@@ -30,7 +33,7 @@ export function CertificateRow({certificate, holderName}) {
           />
         )
       }
-      title={certificate.name}
+      title={translatePresetTitle(t, certificate.name)}
       subtitle={lines.filter(Boolean).join('\n')}
       badges={
         <>

@@ -8,6 +8,7 @@ import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {LabelledText} from '@components/text/LabelledText';
 import {getValidity} from '@domain/certificates/validity';
+import {translatePresetTitle} from '@domain/presets';
 import {useCompany} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
@@ -56,7 +57,7 @@ function Presentation({certificate}) {
     ? t('certificates.born', {date: formatDate(birthDate, 'full')})
     : serial;
   return (
-    <Screen isSurface title={certificate.name}>
+    <Screen isSurface title={translatePresetTitle(t, certificate.name)}>
       <ScrollBody style={{paddingBottom: insets.bottom}}>
         <ValidityHeader certificate={certificate} />
         {certificate.photoKey && <CardPhoto photoKey={certificate.photoKey} />}

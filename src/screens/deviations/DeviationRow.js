@@ -4,6 +4,7 @@ import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {getOsloDate} from '@domain/calendar';
 import {isOverdue} from '@domain/deviations/deviation';
+import {translatePresetTitle} from '@domain/presets';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {TYPE_APPEARANCES} from './appearances';
@@ -24,7 +25,7 @@ export function DeviationRow({deviation, ...rowProps}) {
   return (
     <ListRow
       leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
-      title={deviation.title}
+      title={translatePresetTitle(t, deviation.title)}
       subtitle={details.filter(Boolean).join(' · ')}
       badges={
         isOverdue(deviation, today) ? (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {listReportTexts} from '@domain/deviations/descriptions';
+import {translatePresetSentences, translatePresetTitle} from '@domain/presets';
 import {useRecord} from '@redux/records';
 import {DEVIATION_ROUTES, getDeviationDestination} from './routes';
 import {useDueText} from './useDueText';
@@ -9,7 +10,7 @@ function useDeviationDescription(deviation) {
   const {type, status, photoKeys} = deviation;
   const assignee = useRecord('user', deviation.assigneeId);
   return {
-    title: deviation.title,
+    title: translatePresetTitle(t, deviation.title),
     subtitle: `${t(`deviations.types.${type}`)} · ${t(`deviations.statuses.${status}`)}`,
     details: [
       ...listReportTexts(t, deviation).map(([, text]) => text),
@@ -18,7 +19,7 @@ function useDeviationDescription(deviation) {
         t('deviations.photoCount', {count: photoKeys.length}),
       assignee?.name,
       useDueText(deviation),
-      deviation.correctiveAction,
+      translatePresetSentences(t, deviation.correctiveAction),
     ].filter(Boolean),
   };
 }

@@ -6,7 +6,10 @@ import {ListRow} from '@components/cards/ListRow';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {AppText} from '@components/text/AppText';
 import {getOsloTime} from '@domain/calendar';
-import {getNotificationTitle} from '@domain/notifications/inbox';
+import {
+  getNotificationBody,
+  getNotificationTitle,
+} from '@domain/notifications/inbox';
 import {markNotificationsAsRead} from '@redux/notifications/notifications';
 import {KIND_APPEARANCES, KIND_ROUTES} from './kinds';
 
@@ -15,7 +18,7 @@ export function NotificationRow({notification}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const {id, kind, recordId, body, receivedAt, isRead} = notification;
+  const {id, kind, recordId, receivedAt, isRead} = notification;
   const openRecord = () => {
     navigation.navigate(...KIND_ROUTES[kind](recordId));
     return dispatch(markNotificationsAsRead([id]));
@@ -24,7 +27,7 @@ export function NotificationRow({notification}) {
     <ListRow
       leading={<AccentIcon {...KIND_APPEARANCES[kind]} />}
       title={getNotificationTitle(t, notification)}
-      subtitle={body}
+      subtitle={getNotificationBody(t, notification)}
       value={
         <AppText variant="caption" color="muted">
           {getOsloTime(receivedAt)}

@@ -4,6 +4,7 @@ import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {Banner} from '@components/feedback/Banner';
 import {LabelledText} from '@components/text/LabelledText';
+import {translatePresetSentences} from '@domain/presets';
 import {getProjectLabel} from '@domain/projects';
 import {formatTimeRange} from '@domain/time/entries';
 import {useFormat} from '@hooks/useFormat';
@@ -88,7 +89,10 @@ export function EntryEventCard({event}) {
         />
       )}
       {action === 'rejected' && (
-        <LabelledText label={t('review.reason')} value={record.rejectReason} />
+        <LabelledText
+          label={t('review.reason')}
+          value={translatePresetSentences(t, record.rejectReason)}
+        />
       )}
       {event.changes.map(change => (
         <FieldChange key={change.field} {...change} />

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/feedback/Banner';
+import {translatePresetSentences} from '@domain/presets';
 import {listRejectReasons} from '@domain/time/weekStatus';
 
 /** Shows why any of `entries` were sent back. */
@@ -10,7 +11,9 @@ export function RejectionBanner({entries}) {
     <Banner
       tone="danger"
       icon="undo-variant"
-      message={t('time.rejected', {reason})}
+      message={t('time.rejected', {
+        reason: translatePresetSentences(t, reason),
+      })}
     />
   ) : null;
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
+import {translatePresetSentences} from '@domain/presets';
 import {getTabDestination, TAB_ROUTES} from '@navigation/routes';
 import {listOpenWeeks} from '@redux/time/entryReads';
 
@@ -18,7 +19,11 @@ function OpenWeekRow({item: {week, reasons}}) {
     <ListRow
       leading={<AccentIcon icon="clock-outline" accent="hours" />}
       title={t('time.weekHours', {number: week.number})}
-      subtitle={isRejected ? reasons.join('\n') : t('time.notSubmittedYet')}
+      subtitle={
+        isRejected
+          ? translatePresetSentences(t, reasons.join('\n'))
+          : t('time.notSubmittedYet')
+      }
       badges={
         <ReviewStatusBadge
           record={{status: isRejected ? 'rejected' : 'draft'}}

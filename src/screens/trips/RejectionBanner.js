@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/feedback/Banner';
+import {translatePresetSentences} from '@domain/presets';
 
 export function RejectionBanner({trip}) {
   const {t} = useTranslation();
@@ -7,7 +8,9 @@ export function RejectionBanner({trip}) {
     <Banner
       tone="danger"
       icon="undo-variant"
-      message={t('trips.rejectedBecause', {reason: trip.rejectReason})}
+      message={t('trips.rejectedBecause', {
+        reason: translatePresetSentences(t, trip.rejectReason),
+      })}
     />
   ) : null;
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
+import {translatePresetSentences} from '@domain/presets';
 import {hasRole} from '@domain/roles';
 import {listMissingRateYears} from '@domain/trips/rates';
 import {formatRoute} from '@domain/trips/trips';
@@ -24,10 +25,11 @@ function TripAttentionRow({icon = 'car-outline', destination, ...rowProps}) {
 }
 
 function RejectedTripRow({item: trip}) {
+  const {t} = useTranslation();
   return (
     <TripAttentionRow
       title={formatRoute(trip)}
-      subtitle={trip.rejectReason}
+      subtitle={translatePresetSentences(t, trip.rejectReason)}
       badges={<ReviewStatusBadge record={trip} />}
       destination={[TRIP_ROUTES.detail, {tripId: trip.id}]}
     />

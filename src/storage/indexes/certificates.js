@@ -1,5 +1,6 @@
 import {toClassSearchTerm} from '@domain/certificates/operatorClasses';
 import {getLastValidDate} from '@domain/certificates/validity';
+import {listTitleVariants} from '@domain/presets';
 import {toSearchText} from '@domain/text';
 
 export const certificateIndexes = {
@@ -8,7 +9,7 @@ export const certificateIndexes = {
     userId: certificate.userId,
     parentId: certificate.machineId,
     searchText: toSearchText(
-      certificate.name,
+      ...listTitleVariants(certificate.name),
       certificate.issuer,
       ...(certificate.operatorClasses ?? []).map(toClassSearchTerm),
     ),

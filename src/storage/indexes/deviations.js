@@ -1,5 +1,6 @@
 import {toIsoString} from '@domain/calendar';
 import {UNASSIGNED} from '@domain/deviations/deviation';
+import {listTitleVariants} from '@domain/presets';
 import {toSearchText, toSortKey} from '@domain/text';
 
 export const deviationIndexes = {
@@ -14,7 +15,7 @@ export const deviationIndexes = {
     kind: deviation.type,
     searchText: toSearchText(
       deviation.number && `#${deviation.number}`,
-      deviation.title,
+      ...listTitleVariants(deviation.title),
       deviation.description,
       deviation.locationText,
       deviation.immediateAction,

@@ -5,6 +5,7 @@ import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {LabelledText} from '@components/text/LabelledText';
+import {translatePresetSentences} from '@domain/presets';
 import {useHasRole} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {capitalizeText} from '@translations/formatters';
@@ -49,7 +50,7 @@ export function FollowUpSection({details: {deviation, userNames}}) {
         />
         <LabelledText
           label={t('deviations.correctiveAction')}
-          value={deviation.correctiveAction}
+          value={translatePresetSentences(t, deviation.correctiveAction)}
         />
         <LabelledText
           label={t('deviations.closedAt')}

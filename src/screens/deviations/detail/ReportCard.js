@@ -9,6 +9,7 @@ import {AppText} from '@components/text/AppText';
 import {LabelledText} from '@components/text/LabelledText';
 import {listReportTexts} from '@domain/deviations/descriptions';
 import {isIncident, isOverdue} from '@domain/deviations/deviation';
+import {translatePresetTitle} from '@domain/presets';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {TYPE_APPEARANCES} from '../appearances';
@@ -27,7 +28,7 @@ export function ReportCard({deviation}) {
         <AccentIcon {...TYPE_APPEARANCES[type]} />
         <Stack isFlexible gap="none">
           <AppText selectable role="heading" variant="heading">
-            {deviation.title}
+            {translatePresetTitle(t, deviation.title)}
           </AppText>
           <AppText variant="caption" color="muted">
             {`${t(`deviations.types.${type}`)} · ${formatRelativeDateTime(occurredAt)}`}

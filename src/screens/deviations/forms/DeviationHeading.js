@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {getDeviationHeading} from '@domain/deviations/descriptions';
+import {translatePresetTitle} from '@domain/presets';
 import {TYPE_APPEARANCES} from '../appearances';
 
 /** Names the deviation that a form is about. */
@@ -12,7 +13,7 @@ export function DeviationHeading({deviation}) {
       accessible
       isFlush
       leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
-      title={deviation.title}
+      title={translatePresetTitle(t, deviation.title)}
       subtitle={getDeviationHeading(t, deviation)}
     />
   );

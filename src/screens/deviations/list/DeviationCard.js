@@ -10,6 +10,7 @@ import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {getOsloTime} from '@domain/calendar';
 import {isOverdue} from '@domain/deviations/deviation';
+import {translatePresetTitle} from '@domain/presets';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
@@ -73,7 +74,7 @@ export function DeviationCard({deviation}) {
       <ListRow
         isFlush
         leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
-        title={deviation.title}
+        title={translatePresetTitle(t, deviation.title)}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={photoCount > 0 && <PhotoCount count={photoCount} />}
       />
