@@ -1,6 +1,7 @@
 Format:
   name: format
   in: query
+  allowEmptyValue: true
   x-go-type-skip-optional-pointer: true
   schema: {$ref: '../schemas/payroll.yaml#/PayrollFormat'}
 Scope:

@@ -4,14 +4,28 @@ UserFields:
     name: {$ref: '../schemas/common.yaml#/RequiredText'}
     email: {$ref: '../schemas/company.yaml#/Email'}
     role: {$ref: '../schemas/company.yaml#/Role'}
-    password: {$ref: './passwords.yaml#/NewPassword'}
-    language: {$ref: '../schemas/company.yaml#/Language'}
-    phone: {$ref: '../schemas/common.yaml#/Text'}
-    employeeNumber: {$ref: '../schemas/company.yaml#/EmployeeNumber'}
-    contractHoursPerDay: {$ref: '../schemas/company.yaml#/ContractHours'}
-    contractStartsOn: {$ref: '../schemas/company.yaml#/ContractStart'}
+    password:
+      nullable: true
+      allOf: [{$ref: './passwords.yaml#/NewPassword'}]
+    language:
+      nullable: true
+      allOf: [{$ref: '../schemas/company.yaml#/Language'}]
+    phone:
+      nullable: true
+      allOf: [{$ref: '../schemas/common.yaml#/Text'}]
+    employeeNumber:
+      nullable: true
+      allOf: [{$ref: '../schemas/company.yaml#/EmployeeNumber'}]
+    contractHoursPerDay:
+      nullable: true
+      allOf: [{$ref: '../schemas/company.yaml#/ContractHours'}]
+    contractStartsOn:
+      nullable: true
+      allOf: [{$ref: '../schemas/company.yaml#/ContractStart'}]
     birthDate: {type: string, format: date, nullable: true}
-    hmsCardNumber: {$ref: '../schemas/common.yaml#/Text'}
+    hmsCardNumber:
+      nullable: true
+      allOf: [{$ref: '../schemas/common.yaml#/Text'}]
     active: {type: boolean}
 UserResponse:
   description: The stored user.

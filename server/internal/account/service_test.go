@@ -23,6 +23,13 @@ func TestCreateUserAppliesDefaults(t *testing.T) {
 	assert.Subset(t, user, object{"active": true, "contractHoursPerDay": 7.5, "employeeNumber": "4"})
 }
 
+func TestCreateUserTreatsNullAsAbsent(t *testing.T) {
+	t.Parallel()
+	fields := object{"password": nil, "phone": nil, "employeeNumber": nil, "contractHoursPerDay": nil}
+
+	assert.Subset(t, createUser(apitest.NewCompany(t).Admin, fields).GetObject(), object{"contractHoursPerDay": 7.5, "employeeNumber": "4"})
+}
+
 func TestCreateUserRequiresAnAdministrator(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, http.StatusForbidden, createUser(apitest.NewCompany(t).Supervisor, nil).Code)

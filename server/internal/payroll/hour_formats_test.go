@@ -23,6 +23,12 @@ func TestStandardFileHasOnlyApprovedWork(t *testing.T) {
 	assert.Equal(t, "employeeId,date,projectNumber,hours,overtimeHours\n3,2026-03-02,100,8.50,1.00\n", company.exportFile(march))
 }
 
+func TestEmptyFormatIsTheStandardOne(t *testing.T) {
+	company := newFixture(t)
+
+	assert.Equal(t, company.exportFile(march), company.exportFile(march.With(object{"format": ""})))
+}
+
 func TestMinutesAreSummedBeforeRounding(t *testing.T) {
 	company := newFixture(t)
 	for _, start := range []string{"2026-03-02 07:00", "2026-03-02 08:00", "2026-03-02 09:00", "2026-03-03 07:00", "2026-03-03 08:00"} {
