@@ -1,12 +1,18 @@
 import * as yup from 'yup';
 import {addDays, countDaysBetween} from '../calendar';
-import {decimal, reference, requiredText, text, timeOfDay} from '../validation';
+import {
+  largeDecimal,
+  reference,
+  requiredText,
+  text,
+  timeOfDay,
+} from '../validation';
 import {toTenths} from './allowance';
 import {getPerDiemBasis, MAX_NIGHT_COUNT} from './trips';
 
 export const MAX_PASSENGER_COUNT = 50;
 
-const distance = decimal
+const distance = largeDecimal
   .min(0)
   .max(20_000)
   .transform(km => km && toTenths(km) / 10);

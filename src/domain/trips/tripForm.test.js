@@ -41,6 +41,7 @@ test('typed values are cast to a trip', () => {
 
 test.each([
   [{km: ''}, 'errors.distance_required'],
+  [{km: '1.250'}, 'errors.thousands_separator'],
   [{km: '12 mil'}, 'errors.not_number'],
   [{km: '10', forestRoadKm: '10,1'}, 'errors.exceeds_distance'],
   [{overnight: true}, 'errors.lodging_required'],
