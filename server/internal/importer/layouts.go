@@ -63,7 +63,7 @@ var userLayout = &layout{
 		{field: "hmsCardNumber", parseCell: parseIdentifier,
 			headings: strings.Fields("hmskortnr hmskortnummer hmskort hmscardnumber hmscardno hmscard hsecardnumber hsecard")},
 		{field: "role", headings: strings.Fields("rolle role tilgang"), parseCell: newChoiceParser("unknown_role", map[any]string{
-			"worker":     "feltarbeider arbeider fagarbeider medarbeider ansatt worker fieldworker employee",
+			"worker":     "feltarbeider arbeider fagarbeider medarbeider ansatt lærling maskinfører sjåfør worker fieldworker employee apprentice operator driver",
 			"supervisor": "arbeidsleder leder formann bas prosjektleder anleggsleder supervisor foreman projectlead",
 			"admin":      "administrator admin",
 		})},
