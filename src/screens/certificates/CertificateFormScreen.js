@@ -45,7 +45,7 @@ export function CertificateFormScreen({route}) {
   const {t} = useTranslation();
   const today = useToday();
   const [id] = useState(createId);
-  const {certificateId, isRenewal, userId, machineId} = route.params;
+  const {certificateId, isRenewal, userId, machineId, fields} = route.params;
   if (!certificateId) {
     const holderId = userId ?? machineId;
     return (
@@ -57,6 +57,7 @@ export function CertificateFormScreen({route}) {
           userId,
           machineId,
           issuedOn: today,
+          ...fields,
         })}>
         {!holderId && (
           <EmployeeField name="userId" label={t('common.employee')} />

@@ -3,7 +3,7 @@ export const CERTIFICATE_ROUTES = {
   list: 'Certificates',
   /** Params: `{certificateId}`. */
   detail: 'Certificate',
-  /** Params: `{certificateId, isRenewal?}` to edit, or `{userId}` or `{machineId}` to add. With none, it asks for the employee. */
+  /** Params: `{certificateId, isRenewal?}` to edit, or `{userId}` or `{machineId}` to add, with initial `fields`. With none, it asks for the employee. */
   form: 'CertificateForm',
   /** Params: `{certificateId}`. */
   presentation: 'CertificatePresentation',

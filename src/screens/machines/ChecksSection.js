@@ -8,6 +8,7 @@ import {SectionHeader} from '@components/layout/SectionHeader';
 import {getOsloDate} from '@domain/calendar';
 import {translateStarterText} from '@domain/checklists/starterTexts';
 import {CHECK_KINDS} from '@domain/machines/checks';
+import {useHasRole} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useCheckTemplatesQuery} from '@redux/machines/queries';
 import {CheckStatusBadge} from './MachineStatusBadge';
@@ -56,15 +57,24 @@ function ScheduledChecks({checks, onStart}) {
 }
 
 /** A machine without templates of its own can be checked with any of the company's. */
-function UnscheduledChecks({onStart}) {
+function UnscheduledChecks({machineId, onStart}) {
   const {t, i18n} = useTranslation();
+  const navigation = useNavigation();
+  const actionProps = useHasRole('supervisor') && {
+    actionLabel: t('machines.checks.chooseTemplates'),
+    onPress: () => navigation.navigate(MACHINE_ROUTES.form, {machineId}),
+  };
   const {data: templates = []} = useCheckTemplatesQuery();
   const orderedTemplates = CHECK_KINDS.flatMap(kind =>
     templates.filter(template => template.kind === kind),
   );
   return (
     <>
-      <Banner tone="info" message={t('machines.checks.unscheduled')} />
+      <Banner
+        tone="info"
+        message={t('machines.checks.unscheduled')}
+        {...actionProps}
+      />
       <RowGroup>
         {orderedTemplates.map(({id, kind, name}) => (
           <ListRow
@@ -109,7 +119,7 @@ export function ChecksSection({machine, checks}) {
       {checks.length > 0 ? (
         <ScheduledChecks checks={checks} onStart={startCheck} />
       ) : (
-        <UnscheduledChecks onStart={startCheck} />
+        <UnscheduledChecks machineId={machine.id} onStart={startCheck} />
       )}
     </>
   );

@@ -2,48 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {IconButton} from '@components/buttons/IconButton';
-import {Banner} from '@components/feedback/Banner';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
 import {Row} from '@components/layout/Stack';
-import {isLongShift} from '@domain/time/clock';
 import {useHasRole} from '@hooks/useCurrentUser';
-import {useNow} from '@hooks/useNow';
 import {usePullToRefresh} from '@hooks/usePullToRefresh';
 import {getTabDestination, TAB_ROUTES} from '@navigation/routes';
 import {useRecord} from '@redux/records';
-import {useRunningEntryQuery} from '@redux/time/queries';
-import {TIME_ROUTES} from '@screens/time/routes';
 import {SITE_ROUTES} from '../routes';
 import {ArrivalCard} from './ArrivalCard';
 import {BriefingSections} from './BriefingSections';
 import {CheckInSyncBanner} from './CheckInSyncBanner';
 import {CheckOutButton} from './CheckOutButton';
-
-function ForgottenClockBanner() {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const now = useNow();
-  const {data: entry} = useRunningEntryQuery();
-  if (!entry || !isLongShift(entry, now)) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="warning"
-      icon="clock-alert-outline"
-      message={t('sites.briefing.forgottenClock')}
-      actionLabel={t('sites.briefing.enterEndTime')}
-      onPress={() =>
-        navigation.navigate(TIME_ROUTES.entry, {
-          entryId: entry.id,
-          endTimeReason: 'longShift',
-        })
-      }
-    />
-  );
-}
+import {ClockBanner} from './ClockBanner';
 
 function Briefing({checkIn}) {
   const {t} = useTranslation();
@@ -87,7 +59,7 @@ function Briefing({checkIn}) {
       <ScrollBody refreshControl={refreshControl}>
         <ArrivalCard checkIn={checkIn} site={site} />
         <CheckInSyncBanner checkIn={checkIn} />
-        <ForgottenClockBanner />
+        {site && !checkIn.outAt && <ClockBanner projectId={site.projectId} />}
         {site && <BriefingSections projectId={site.projectId} />}
       </ScrollBody>
     </Screen>
