@@ -19,6 +19,18 @@ func saveApprovedDay(company *apitest.Company, date string) apitest.Object {
 	return company.Admin.MustSave("timeEntry", entry.With(apitest.Object{"userId": company.Worker.UserID, "status": "approved"}))
 }
 
+func TestBackdatedContractRecalculatesOvertimeFromItsStart(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+	dayBefore, firstDay := saveApprovedDay(company, "2026-05-31"), saveApprovedDay(company, "2026-06-01")
+
+	changeContract(company, apitest.Object{"contractHoursPerDay": 6, "contractStartsOn": "2026-06-01"})
+
+	assert.EqualValues(t, 30, company.Worker.PullRecord("timeEntry", dayBefore.ID())["overtimeMin"])
+	assert.EqualValues(t, 120, company.Worker.PullRecord("timeEntry", firstDay.ID())["overtimeMin"])
+	assert.EqualValues(t, 150, company.Worker.PullRecord("timeBank", company.Worker.UserID)["balanceMin"])
+}
+
 func TestBackdatedContractReplacesLaterContracts(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)

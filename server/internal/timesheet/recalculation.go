@@ -22,7 +22,7 @@ func getUserDay(entry *TimeEntry) userDay {
 }
 
 // RecalculateUsers creates the time bank of a new user, and applies a changed contract to the
-// entries from today on.
+// entries from its start on.
 func RecalculateUsers(tx *recordsync.Tx, writes []*recordsync.Write[company.User]) error {
 	var userIDs []string
 	var newBanks []*TimeBank
@@ -37,7 +37,8 @@ func RecalculateUsers(tx *recordsync.Tx, writes []*recordsync.Write[company.User
 		return err
 	}
 	var entries []*TimeEntry
-	if err := tx.QueryRecords().Where("user_id IN ? AND date >= ?", userIDs, calendar.GetDate(tx.Now)).Find(&entries).Error; err != nil {
+	firstDate := company.GetEarliestContractStart(tx, writes)
+	if err := tx.QueryRecords().Where("user_id IN ? AND date >= ?", userIDs, firstDate).Find(&entries).Error; err != nil {
 		return fmt.Errorf("read entries under the current contract: %w", err)
 	}
 	return recalculateDays(tx, userIDs, entries, nil)
