@@ -13,8 +13,8 @@ import (
 
 const (
 	delimiters = ";,\t|"
-	// maxDelimiterCount is the width of an Excel sheet, to which Excel may pad a row with empty fields.
-	maxDelimiterCount = 16_384
+	// maxLineBytes bounds memory: encoding/csv has no field limit, and allocates about 200 bytes for each.
+	maxLineBytes = 128 << 10
 )
 
 var lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n")
@@ -46,11 +46,10 @@ func decodeText(content []byte) (string, error) {
 	return lineEndings.Replace(strings.TrimPrefix(text, "\ufeff")), err
 }
 
-// cutBeforeOversizedLine bounds memory: encoding/csv has no field limit, and allocates about 200 bytes for each.
-func cutBeforeOversizedLine(text string, delimiter rune) (before string, isCut bool) {
+func cutBeforeOversizedLine(text string) (before string, isCut bool) {
 	length := 0
 	for line := range strings.Lines(text) {
-		if strings.Count(line, string(delimiter)) > maxDelimiterCount {
+		if len(line) > maxLineBytes {
 			return text[:length], true
 		}
 		length += len(line)
@@ -59,7 +58,7 @@ func cutBeforeOversizedLine(text string, delimiter rune) (before string, isCut b
 }
 
 func readDelimitedTable(text string, delimiter rune, maxRowCount int) *Table {
-	text, isCut := cutBeforeOversizedLine(text, delimiter)
+	text, isCut := cutBeforeOversizedLine(text)
 	reader := csv.NewReader(strings.NewReader(text))
 	// LazyQuotes stays off: it would silently merge the rows after an unclosed quotation mark into one cell.
 	reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
