@@ -1,11 +1,15 @@
 package httpapi_test
 
 import (
+	"archive/zip"
+	"bytes"
 	"fmt"
+	"io/fs"
 	"maps"
 	"net/http"
 	"regexp"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -99,6 +103,25 @@ func TestOnlyReadersFindARecordInAPeriod(t *testing.T) {
 			return containsID(body.Records, id)
 		}), row.String())
 	}
+}
+
+func TestPersonalDataHoldsNoRecordOfOtherReaders(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	var hiddenIDs []string
+	for _, row := range entityTable {
+		if !slices.Contains(row.readers, colleague) {
+			hiddenIDs = append(hiddenIDs, row.saveRecord(f).ID())
+		}
+	}
+
+	body := f.clients[colleague].Get("/personal-data").Body.Bytes()
+
+	archive, err := zip.NewReader(bytes.NewReader(body), int64(len(body)))
+	require.NoError(t, err)
+	document, err := fs.ReadFile(archive, "data.json")
+	require.NoError(t, err)
+	assert.NotRegexp(t, strings.Join(hiddenIDs, "|"), string(document))
 }
 
 func TestOnlyReadersOfARecordDownloadItsMedia(t *testing.T) {

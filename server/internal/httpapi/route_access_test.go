@@ -48,6 +48,7 @@ func buildRouteTable(company *apitest.Company) map[string]routeRow {
 		"GET /live": {"/live", nil, statuses{400, 400, 400, 400, 400}},
 
 		"PUT /auth/password":                 {"/auth/password", newPassword, statuses{401, 204, 204, 204, 204}},
+		"GET /personal-data":                 {"/personal-data", nil, statuses{401, 200, 200, 200, 200}},
 		"GET /sync":                          {"/sync", nil, statuses{401, 200, 200, 200, 200}},
 		"POST /sync/push":                    {"/sync/push", emptyPush, statuses{401, 200, 200, 200, 200}},
 		"GET /records/:entity":               {"/records/timeEntry" + period, nil, statuses{401, 200, 200, 200, 200}},
