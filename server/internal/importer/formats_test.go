@@ -176,3 +176,10 @@ func TestUnusableFileIsRefusedWithItsCause(t *testing.T) {
 		assert.Equal(t, testCase.expectedCode, uploadFile(admin, "user", testCase.content).GetErrorCode())
 	}
 }
+
+func TestHoursFormattedAsAFractionKeepTheirValue(t *testing.T) {
+	t.Parallel()
+	values := previewValues(t, apitest.NewCompany(t).Admin, buildWorkbook(t, "Timer", 7.5, "# ?/?"))
+
+	assert.Equal(t, 7.5, values["contractHoursPerDay"])
+}

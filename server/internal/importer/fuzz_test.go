@@ -72,6 +72,7 @@ func FuzzImportWorkbook(f *testing.F) {
 	f.Add(employee+`<c s="1"><v>32904</v></c><c><v>7.5</v></c></row>`, "dd.mm.yyyy")
 	f.Add(employee+`<c s="1"><v>1e308</v></c><c s="1"><v>NaN</v></c></row>`, "[h]:mm")
 	f.Add(employee+`<c s="1"><v>-Inf</v></c><c s="1"><v>0.3</v></c></row>`, `# ?/?;0.0E+00;"x"@`)
+	f.Add(employee+`<c s="1"><v>Inf</v></c><c s="1"><v>NaN</v></c></row>`, "# ?/?")
 	f.Add(`<row r="2"><c t="s"><v>-1</v></c><c t="s"><v>99</v></c><c s="-1"><v>1</v></c><c s="99"><v>1</v></c></row>`, "0")
 	f.Add(`<row r="-1"><c r="A0"/></row><row r="1048577"><c r="XFE3"><v>1</v></c></row>`, "0")
 	company := apitest.NewCompany(f)

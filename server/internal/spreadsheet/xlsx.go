@@ -7,6 +7,7 @@ import (
 	"iter"
 	"net/http"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/xuri/excelize/v2"
@@ -74,7 +75,28 @@ func openWorkbook(content []byte) (*excelize.File, error) {
 	if err != nil {
 		return nil, newUnreadableError(err)
 	}
+	removeFractionFormats(workbook)
 	return workbook, nil
+}
+
+// removeFractionFormats displays 7 1/2 as 7.5, because excelize 2.11.1 never returns from
+// formatting NaN or an infinity as a fraction.
+func removeFractionFormats(workbook *excelize.File) {
+	const generalID, oneDigitFractionID, twoDigitFractionID = 0, 12, 13
+	if formats := workbook.Styles.NumFmts; formats != nil {
+		for _, format := range formats.NumFmt {
+			if code := format.FormatCode + format.FormatCode16; strings.Contains(code, "/") && strings.Contains(code, "?") {
+				format.FormatCode, format.FormatCode16 = "General", ""
+			}
+		}
+	}
+	if styles := workbook.Styles.CellXfs; styles != nil {
+		for _, style := range styles.Xf {
+			if id := style.NumFmtID; id != nil && (*id == oneDigitFractionID || *id == twoDigitFractionID) {
+				*id = generalID
+			}
+		}
+	}
 }
 
 // readWorksheet runs two iterators in step, because one yields either displayed or stored values.
