@@ -51,6 +51,14 @@ type server struct {
 
 // NewHandler returns the router with its middleware.
 func NewHandler(settings config.Server, services Services) (http.Handler, error) {
+	router, err := newRouter(settings, services)
+	if err != nil {
+		return nil, err
+	}
+	return addCompression(router)
+}
+
+func newRouter(settings config.Server, services Services) (*gin.Engine, error) {
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
 	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
@@ -79,7 +87,7 @@ func NewHandler(settings config.Server, services Services) (http.Handler, error)
 			respondWithError(c, apperror.NewMalformed("", "%v", err))
 		},
 	})
-	return addCompression(router)
+	return router, nil
 }
 
 func addCompression(handler http.Handler) (http.Handler, error) {

@@ -8,11 +8,12 @@ import (
 	"testing"
 	"time"
 
-	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/apitest"
 	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/httpapi"
 	"feltvern.no/server/internal/mail/mailtest"
 )
 
@@ -81,8 +82,10 @@ func sendRouteRequest(client *apitest.Client, route string, row routeRow) apites
 func TestEveryRouteHasARow(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
+	router, err := httpapi.NewRouter(company.Settings, company.Services)
+	require.NoError(t, err)
 	var routes []string
-	for _, route := range company.Handler.(*gin.Engine).Routes() {
+	for _, route := range router.Routes() {
 		routes = append(routes, route.Method+" "+route.Path)
 	}
 

@@ -1,0 +1,4 @@
+package httpapi
+
+// NewRouter lets tests list the registered routes.
+var NewRouter = newRouter
