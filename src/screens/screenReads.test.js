@@ -14,6 +14,7 @@ import {listFromFeatures} from '@navigation/features';
 import {getTabDestination} from '@navigation/routes';
 import {APPROVAL_ROUTES} from './approval/routes';
 import {DEVIATION_ROUTES} from './deviations/routes';
+import {INSPECTION_ROUTES} from './inspection/routes';
 import {MACHINE_ROUTES} from './machines/routes';
 import {PROJECT_ROUTES} from './projects/routes';
 import {SITE_ROUTES} from './sites/routes';
@@ -33,6 +34,7 @@ const STACK_SCREENS = [
   [APPROVAL_ROUTES.employees],
   [APPROVAL_ROUTES.employeeHours, {userId: COLLEAGUE.id}],
   [DEVIATION_ROUTES.overview, {projectId: 'project-1'}],
+  [INSPECTION_ROUTES.report, {projectId: 'project-1'}],
   [MACHINE_ROUTES.card, {machineId: 'machine-1'}],
   [MACHINE_ROUTES.history, {machineId: 'machine-1'}],
   [PROJECT_ROUTES.detail, {projectId: 'project-1'}],
@@ -49,6 +51,13 @@ function isIndexedTotal({sql, plan}) {
   );
 }
 
+/** Jest renders for iOS, where a tab is a button that can be selected. */
+function listTabs() {
+  return screen
+    .queryAllByRole('button')
+    .filter(({props}) => props.accessibilityState?.selected !== undefined);
+}
+
 /** Selects each section of the screen, and each filter of each section. */
 async function visitSections(bottomTabs) {
   const visitFilters = async () => {
@@ -57,7 +66,7 @@ async function visitSections(bottomTabs) {
     }
   };
   await visitFilters();
-  for (const tab of screen.queryAllByRole('tab', {selected: false})) {
+  for (const tab of listTabs()) {
     if (!bottomTabs.includes(tab)) {
       await runAndSettle(() => fireEvent.press(tab));
       await visitFilters();
@@ -77,7 +86,8 @@ test.each([...new Map([...TABS, ...STACK_SCREENS])])(
   async (_route, destination) => {
     phone.reads.length = 0;
     await renderApp(phone);
-    const bottomTabs = screen.getAllByRole('tab');
+    const bottomTabs = listTabs();
+    expect(bottomTabs).toHaveLength(5);
 
     await openScreen(destination);
     await visitSections(bottomTabs);

@@ -52,6 +52,7 @@ export const MIGRATIONS = [
     buildFilterIndex('parent_kind', ['parent_id', 'kind']),
     buildFilterIndex('parent_status', ['parent_id', 'status']),
     buildFilterIndex('assignee_status', ['assignee_id', 'status']),
+    buildFilterIndex('project_kind', ['project_id', 'kind']),
     buildFilterIndex('kind_status', ['kind', 'status']),
     `CREATE INDEX deviations_by_project_status ON records (project_id, status, sort_key, id)
      WHERE entity = 'deviation'`,

@@ -29,6 +29,7 @@ const INDEXES = [
   {name: 'records_by_parent_id', filters: ['parentId']},
   {name: 'records_by_user_id', filters: ['userId']},
   {name: 'records_by_assignee_id', filters: ['assigneeId']},
+  {name: 'records_by_project_kind', filters: ['projectId', 'kind']},
   {name: 'records_by_project_id', filters: ['projectId']},
   {name: 'records_by_kind_status', filters: ['kind', 'status']},
   {name: 'records_by_status', filters: ['status']},
