@@ -1,3 +1,4 @@
+import {listDistinct} from '@utils/collections';
 import {buildSyncValueStatement, readSyncValue} from './syncValues';
 
 const SELECT_LAST_SEQUENCE = `
@@ -34,7 +35,7 @@ export async function processMissingOfflineKeys(
     downloadedSequence,
     userId,
   ]);
-  if (await downloadFiles(rows.map(row => row.key))) {
+  if (await downloadFiles(listDistinct(rows.map(row => row.key)))) {
     await database.executeBatch([
       buildSyncValueStatement('downloadedSequence', String(lastSequence)),
     ]);
