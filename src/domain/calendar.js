@@ -14,6 +14,9 @@ import {getOsloOffsetHours} from './osloOffset';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
+const WEEK_MS = 7 * 24 * HOUR_MS;
+const FIRST_MONDAY_MS = Date.parse('1970-01-05');
+
 function getOsloOffsetMs(timestamp) {
   return getOsloOffsetHours(timestamp) * HOUR_MS;
 }
@@ -94,6 +97,11 @@ export function getIsoWeek(date) {
     firstDate,
     lastDate: addDays(firstDate, 6),
   };
+}
+
+/** Returns a number that the dates of one ISO week share. Use it in loops, where `getIsoWeek` is slow. */
+export function getWeekIndex(date) {
+  return Math.floor((Date.parse(date) - FIRST_MONDAY_MS) / WEEK_MS);
 }
 
 /** @returns {{firstDate: string, lastDate: string}} */

@@ -7,6 +7,7 @@ import {
   getMonth,
   getOsloDate,
   getOsloTime,
+  getWeekIndex,
   toInstant,
 } from './calendar';
 
@@ -54,6 +55,14 @@ test('1 January 2027 is in week 53 of 2026', () => {
     firstDate: '2026-12-28',
     lastDate: '2027-01-03',
   });
+});
+
+test('the week index changes between Sunday and Monday only', () => {
+  const dates = ['2026-12-27', '2026-12-28', '2027-01-03', '2027-01-04'];
+
+  const indexes = dates.map(getWeekIndex);
+
+  expect(indexes.map(index => index - indexes[0])).toEqual([0, 1, 1, 2]);
 });
 
 test('February of a leap year ends on the 29th', () => {

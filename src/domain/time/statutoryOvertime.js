@@ -1,4 +1,4 @@
-import {getIsoWeek} from '../calendar';
+import {getWeekIndex} from '../calendar';
 
 // Ordinary working hours under arbeidsmiljøloven § 10-4.
 const ORDINARY_DAY_MIN = 9 * 60;
@@ -18,21 +18,23 @@ const ORDINARY_WEEK_MIN = 40 * 60;
  * @returns {StatutoryDay[]}
  */
 export function calculateStatutoryOvertime(days) {
-  let weekLastDate = '';
+  let currentWeekIndex = null;
   let remainingWeekMin = 0;
-  return days.map(day => {
-    if (day.date > weekLastDate) {
-      weekLastDate = getIsoWeek(day.date).lastDate;
+  return days.map(({date, workedMin}) => {
+    const weekIndex = getWeekIndex(date);
+    if (weekIndex !== currentWeekIndex) {
+      currentWeekIndex = weekIndex;
       remainingWeekMin = ORDINARY_WEEK_MIN;
     }
-    const withinDayMin = Math.min(day.workedMin, ORDINARY_DAY_MIN);
+    const withinDayMin = Math.min(workedMin, ORDINARY_DAY_MIN);
     const ordinaryMin = Math.min(withinDayMin, remainingWeekMin);
     remainingWeekMin -= ordinaryMin;
     return {
-      ...day,
-      dailyExcessMin: day.workedMin - withinDayMin,
+      date,
+      workedMin,
+      dailyExcessMin: workedMin - withinDayMin,
       weeklyExcessMin: withinDayMin - ordinaryMin,
-      statutoryMin: day.workedMin - ordinaryMin,
+      statutoryMin: workedMin - ordinaryMin,
     };
   });
 }

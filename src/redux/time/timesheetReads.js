@@ -16,6 +16,7 @@ import {
   listFlags,
 } from '@domain/time/workingTime';
 import {listStatutoryDays, listWorkPeriods} from '@domain/time/workPeriods';
+import {groupBy} from '@utils/collections';
 import {listStoredEntries} from './entryReads';
 
 /**
@@ -51,16 +52,21 @@ export async function readTimesheets({reader}, users, {firstDate, lastDate}) {
     ...getInstantRange(getOvertimeHistoryDate(firstDate)),
     before: recentRange.from,
   };
+  const listEntries = (userId, range) =>
+    reader.listRecords({entity: 'timeEntry', userId, ...range});
+  const userIds = users.map(user => user.id);
+  const recentByUserId = groupBy(
+    await listEntries(userIds, recentRange),
+    entry => entry.userId,
+  );
   const timesheets = [];
   for (const user of users) {
-    const listEntries = range =>
-      reader.listRecords({entity: 'timeEntry', userId: user.id, ...range});
-    const recent = await listEntries(recentRange);
+    const recent = recentByUserId.get(user.id) ?? [];
     const days = listStatutoryDays(listWorkPeriods(recent)).filter(day =>
       isInPeriod(day.date, period),
     );
     const earlier = days.some(day => day.statutoryMin > 0)
-      ? await listEntries(earlierRange)
+      ? await listEntries(user.id, earlierRange)
       : [];
     const entries = calculateOvertime(
       recent.filter(entry => isInPeriod(getEntryDate(entry), period)),
