@@ -238,3 +238,17 @@ test('an item that is refused for a void cursor is sent after the pull', async (
 
   expect(phone.server.listRecords('project')).toMatchObject([PROJECT]);
 });
+
+test('an item stored in outbox format 1 is sent', async () => {
+  await phone.workspace.store.setMany({
+    outboxSequence: '7',
+    'outbox/7': `{"id": "item-1", "entity": "project", "op": "create", "attempts": 0, "sequence": 7,
+      "modifiedAt": "2026-05-04T05:00:00.000Z",
+      "payload": {"id": "project-1", "number": "100", "name": "Culvert", "status": "active"}}`,
+  });
+  await phone.restartApp();
+
+  await phone.syncRecords();
+
+  expect(phone.server.listRecords('project')).toMatchObject([PROJECT]);
+});

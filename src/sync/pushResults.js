@@ -5,6 +5,7 @@ import {readServerCopy} from '@storage/recordRows';
 import {createRetryItem} from '@storage/RecordWriter';
 import {listPushNotices} from './pushNotices';
 import {ignoreEqualConflict} from './recovery/comparison';
+import {holdItem, isHeldItem, listPrematureDeletes} from './recovery/heldItems';
 import {selectItemsToRequeue} from './requeue';
 
 function isAccepted(result) {
@@ -17,16 +18,14 @@ function requeueDependentItems(items, acceptedItems) {
   const resentEntities = new Set(
     acceptedItems.filter(item => item.resend).map(item => item.entity),
   );
-  const isDependent = ({entity, payload, resend, lastError}, strings) => {
+  const isDependent = (item, strings) => {
+    const {entity, payload, resend} = item;
     const hasAcceptedReference = strings.some(
       value => value !== payload.id && acceptedIds.has(value),
     );
     // A resent record can overlap the backup's version of another one.
     const mayHaveOverlapped = resend && resentEntities.has(entity);
-    return (
-      lastError.code !== 'awaiting_author' &&
-      (hasAcceptedReference || mayHaveOverlapped)
-    );
+    return !isHeldItem(item) && (hasAcceptedReference || mayHaveOverlapped);
   };
   const dependentItems = new Set(selectItemsToRequeue(items, isDependent));
   return items.map(item =>
@@ -48,13 +47,18 @@ function getRemainingItems(items, resultsById) {
     attempts: item.attempts + 1,
     lastError: error ?? {code: 'unknown', message: 'the result has no error'},
   });
-  const unsettledItems = items
-    .filter(item => !isSettled(item))
-    .map(item =>
-      resultsById.has(item.id)
-        ? recordRefusal(item, resultsById.get(item.id))
-        : item,
-    );
+  const prematureDeletes = new Set(listPrematureDeletes(items, acceptedItems));
+  const unsettledItems = items.flatMap(item => {
+    if (prematureDeletes.has(item)) {
+      return holdItem(item);
+    }
+    if (isSettled(item)) {
+      return [];
+    }
+    return resultsById.has(item.id)
+      ? recordRefusal(item, resultsById.get(item.id))
+      : item;
+  });
   return requeueDependentItems(unsettledItems, acceptedItems);
 }
 

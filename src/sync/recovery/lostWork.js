@@ -4,6 +4,7 @@ import {getRecordKey} from '@storage/Outbox';
 import {readSyncValue} from '@storage/syncValues';
 import {listStrings} from '../references';
 import {ENTITY_RULES, isOwnRecord} from './entityRules';
+import {holdItem} from './heldItems';
 import {listResentItems} from './resentItems';
 
 const SELECT_COPIES_IN_INTERVAL = `
@@ -53,16 +54,11 @@ function holdItemsForAuthors(outbox, lostCopies, user) {
       .filter(({record}) => record.userId !== user.id)
       .map(({record}) => record.id),
   );
-  const lastError = {
-    code: 'awaiting_author',
-    message:
-      "the author's phone has not sent the record back after the restore",
-  };
   return outbox.storeItems(
     outbox
       .listPendingItems()
       .filter(item => heldIds.has(item.payload.id))
-      .map(item => ({...item, lastError})),
+      .map(holdItem),
   );
 }
 

@@ -144,3 +144,15 @@ test('a refused record is sent again once another of its entity is back', async 
 
   expect(phone.server.listRecords('timeEntry')).toHaveLength(2);
 });
+
+test('a delete that left no tombstone is repeated when another phone sends the record back', async () => {
+  await receiveRecord('timeEntry', ENTRY);
+  await phone.dispatch(deleteRecord('timeEntry', ENTRY));
+  await listItemsAfterRestore();
+  jest.spyOn(phone.server, 'deleteRecord').mockImplementationOnce(() => {});
+  await phone.syncThrough(refuseItems(phone.server, ({op}) => op !== 'delete'));
+
+  await receiveRecord('timeEntry', ENTRY);
+
+  expect(phone.server.listRecords('timeEntry')).toEqual([]);
+});

@@ -2,6 +2,7 @@ import {getRecordKey} from '@storage/Outbox';
 import {applyPushResults} from '../pushResults';
 import {selectItemsToRequeue} from '../requeue';
 import {hasSameContent} from './comparison';
+import {isHeldItem} from './heldItems';
 
 /** The refusals whose cause another phone's push can remove. */
 const DEPENDENCY_ERROR_CODES = ['unknown_media', 'unknown_reference'];
@@ -44,10 +45,10 @@ function requeueWaitingItems({outbox, writer}, serverCopies) {
   const pulledIds = new Set(
     serverCopies.filter(copy => copy.entity !== 'timeBank').map(({id}) => id),
   );
-  const isWaiting = ({payload, resend, lastError}, strings) =>
-    lastError.code === 'awaiting_author'
-      ? pulledIds.has(payload.id)
-      : (resend || DEPENDENCY_ERROR_CODES.includes(lastError.code)) &&
+  const isWaiting = (item, strings) =>
+    isHeldItem(item)
+      ? pulledIds.has(item.payload.id)
+      : (item.resend || DEPENDENCY_ERROR_CODES.includes(item.lastError.code)) &&
         strings.some(value => pulledIds.has(value));
   return writer.runExclusive(() =>
     writer.requeueItems(selectItemsToRequeue(outbox.listItems(), isWaiting)),
