@@ -1,5 +1,6 @@
 import {groupBy} from '@utils/collections';
 import {countDaysBetween} from '../calendar';
+import {listTitleVariants} from '../presets';
 import {hasRole} from '../roles';
 import {toSearchText} from '../text';
 
@@ -56,7 +57,9 @@ export function assessCertificates(certificates, today) {
 function isRenewalOf(certificate, earlier) {
   const hasSameSubject = earlier.isInspection
     ? certificate.isInspection
-    : toSearchText(certificate.name) === toSearchText(earlier.name);
+    : listTitleVariants(certificate.name).some(
+        name => toSearchText(name) === toSearchText(earlier.name),
+      );
   return (
     hasSameSubject &&
     getLastValidDate(certificate) > getLastValidDate(earlier) &&

@@ -31,6 +31,12 @@ test('a later certificate of the same name renews an earlier one', () => {
   expect(omitRenewed([CERTIFICATE, renewal])).toEqual([renewal]);
 });
 
+test('a suggested name in another language is the same name', () => {
+  const renewal = {...CERTIFICATE, name: 'Hot work', expiresOn: '2031-06-01'};
+
+  expect(omitRenewed([CERTIFICATE, renewal])).toEqual([renewal]);
+});
+
 test.each([{userId: 'ola'}, {name: 'HMS-kort'}, {operatorClasses: ['M4']}])(
   'a later certificate with %j renews nothing',
   changes => {
