@@ -4,7 +4,7 @@ import {
   getElapsedMinutes,
   toInstant,
 } from '../calendar';
-import {isRecordLocked} from '../review';
+import {canEditRecord, isRecordLocked} from '../review';
 
 /** @typedef {import('@api/types').Schemas['Trip']} Trip */
 
@@ -19,9 +19,10 @@ export function formatRoute(trip) {
   return `${trip.from} – ${trip.to}`;
 }
 
+/** An administrator submits for others, such as an employee who has left. */
 export function canSubmitTrip(trip, user) {
   return (
-    trip.userId === user.id &&
+    canEditRecord(trip, user) &&
     trip.status !== 'approved' &&
     !isRecordLocked(trip)
   );

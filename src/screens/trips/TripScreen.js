@@ -42,7 +42,7 @@ function EditActions({trip}) {
   );
 }
 
-function OwnerAction({trip, user}) {
+function SubmitOrRepeatButton({trip, user}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const submitTrip = useSubmitTrip();
@@ -76,7 +76,9 @@ function TripDetails({trip}) {
       onApprove={() => approveTrip(trip)}
     />
   ) : (
-    isOwn && <OwnerAction trip={trip} user={user} />
+    (isOwn || canSubmitTrip(trip, user)) && (
+      <SubmitOrRepeatButton trip={trip} user={user} />
+    )
   );
   const claimButton = trip.rates && (
     <ShareReportButton
