@@ -5,14 +5,18 @@ test('own certificates', async ({seed, openPhone}) => {
   const {t} = phone;
   await phone.openTile(t('certificates.title'));
   await captureScreen(phone, 'certificates-list');
-  await phone.tapButton(/^Maskinførerbevis/);
+  await phone.tapButton(
+    new RegExp(`^${phone.t('certificates.presets.machineOperator')}`),
+  );
   await captureScreen(phone, 'certificates-detail');
   await phone.tapButton(t('certificates.present'));
   await captureScreen(phone, 'certificates-presentation');
   await phone.goBack();
   await phone.goBack();
   await phone.setDeviceState({areNotificationsAllowed: false});
-  await phone.tapButton(/^Førstehjelp/);
+  await phone.tapButton(
+    new RegExp(`^${phone.t('certificates.presets.firstAid')}`),
+  );
   await captureScreen(phone, 'certificates-expired');
   await phone.tapButton(t('certificates.renew'));
   await captureScreen(phone, 'certificates-renewal');
