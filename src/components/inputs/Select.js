@@ -93,6 +93,7 @@ export function Select({
           options.find(option => option.value === value)?.label ?? valueLabel
         }
         placeholder={placeholder ?? noneLabel ?? t('common.choose')}
+        disabled={options.length === 0 && !noneLabel}
         onPress={openList}
         {...buttonProps}
       />
