@@ -1,7 +1,7 @@
 /* global jest */
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {HomeScreen} from '@screens/home/HomeScreen';
 import {openDeviceStore} from '@storage/jsonStore';
@@ -64,6 +64,10 @@ export async function renderApp(phone) {
 export function openScreen(destination) {
   const {navigation} = screen.UNSAFE_getByType(HomeScreen).props;
   return runAndSettle(() => navigation.navigate(...destination));
+}
+
+export function pressText(text) {
+  return runAndSettle(() => fireEvent.press(screen.getByText(text)));
 }
 
 /** Brings the app back to the foreground, which makes it pull. */

@@ -94,13 +94,19 @@ export function applyReportValues(deviation, values) {
   };
 }
 
+const requiredCorrectiveAction = text.required(
+  'errors.corrective_action_required',
+);
+
+export const closingSchema = yup.object({
+  correctiveAction: requiredCorrectiveAction,
+});
+
 /** @param {{isClosed: boolean}} options Whether the deviation is closed once the form is saved. */
 export function createFollowUpSchema({isClosed}) {
   return yup.object({
     ...SHARED_FIELDS,
-    correctiveAction: isClosed
-      ? text.required('errors.corrective_action_required')
-      : text,
+    correctiveAction: isClosed ? requiredCorrectiveAction : text,
   });
 }
 

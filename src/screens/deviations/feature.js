@@ -2,6 +2,7 @@ import {getTabDestination, TAB_ROUTES} from '@navigation/routes';
 import {AssignedPhotoDownloader} from './AssignedPhotoDownloader';
 import {assignedSource, unassignedSource} from './attentionSources';
 import {DeviationScreen} from './detail/DeviationScreen';
+import {ClosingScreen} from './forms/ClosingScreen';
 import {CommentScreen} from './forms/CommentScreen';
 import {FollowUpScreen} from './forms/FollowUpScreen';
 import {ReportScreen} from './forms/ReportScreen';
@@ -16,6 +17,7 @@ export const deviationsFeature = {
     [DEVIATION_ROUTES.form]: ReportScreen,
     [DEVIATION_ROUTES.detail]: DeviationScreen,
     [DEVIATION_ROUTES.followUp]: FollowUpScreen,
+    [DEVIATION_ROUTES.closing]: ClosingScreen,
     [DEVIATION_ROUTES.comment]: CommentScreen,
     [DEVIATION_ROUTES.overview]: OverviewScreen,
   },

@@ -3,8 +3,10 @@ export const DEVIATION_ROUTES = {
   form: 'DeviationForm',
   /** Params: `{deviationId}`. */
   detail: 'Deviation',
-  /** Params: `{deviationId, isClosing?}`. */
+  /** Params: `{deviationId}`. */
   followUp: 'DeviationFollowUp',
+  /** Params: `{deviationId}`. */
+  closing: 'DeviationClosing',
   /** Params: `{deviationId, comment?}`, where `comment` is one that the server refused. */
   comment: 'DeviationComment',
   /** Params: `{projectId?, periodOffset?}`, where -1 is the previous six months. */

@@ -20,8 +20,8 @@ function useActionProps(deviation) {
   const navigation = useNavigation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const openForm = (route, params) =>
-    navigation.navigate(route, {deviationId: deviation.id, ...params});
+  const openForm = route =>
+    navigation.navigate(route, {deviationId: deviation.id});
 
   const markInProgress = async () => {
     await dispatch(startWork(deviation));
@@ -51,7 +51,7 @@ function useActionProps(deviation) {
     },
     close: {
       icon: 'check',
-      onPress: () => openForm(DEVIATION_ROUTES.followUp, {isClosing: true}),
+      onPress: () => openForm(DEVIATION_ROUTES.closing),
     },
   };
 }

@@ -51,44 +51,33 @@ function DueDateField() {
   );
 }
 
-function FollowUpForm({deviation, isClosing}) {
+function FollowUpForm({deviation}) {
   const {t} = useTranslation();
   const saveAndLeave = useSaveAndLeave();
   const confirmDisclosure = useDisclosureConfirmation();
-  const status = isClosing ? 'closed' : deviation.status;
+  const {id, status} = deviation;
 
   const saveValues = async values =>
     (await confirmDisclosure(deviation, values)) &&
     saveAndLeave(
       saveDeviationStatus(applyFollowUpValues(deviation, values), status),
-      t(isClosing ? 'deviations.closed' : 'common.saved'),
+      t('common.saved'),
     );
   return (
     <FormScreen
-      title={t(isClosing ? 'deviations.close' : 'deviations.followUp')}
-      draftKey={`deviation/${deviation.id}/${isClosing ? 'closing' : 'followUp'}`}
+      title={t('deviations.followUp')}
+      draftKey={`deviation/${id}/followUp`}
       initialValues={toFollowUpValues(deviation)}
       schema={createFollowUpSchema({isClosed: status === 'closed'})}
       onSubmit={saveValues}
-      footer={
-        <SubmitButton
-          icon="check"
-          label={t(isClosing ? 'deviations.close' : 'common.save')}
-        />
-      }>
+      footer={<SubmitButton icon="check" label={t('common.save')} />}>
       <DeviationHeading deviation={deviation} />
-      {isClosing ? (
-        <CorrectiveActionField />
-      ) : (
-        <>
-          <AssigneeField />
-          <DueDateField />
-          <CorrectiveActionField />
-          <SectionHeader title={t('deviations.classification')} />
-          <TypeFields />
-          <ProjectField isOptional />
-        </>
-      )}
+      <AssigneeField />
+      <DueDateField />
+      <CorrectiveActionField />
+      <SectionHeader title={t('deviations.classification')} />
+      <TypeFields />
+      <ProjectField isOptional />
     </FormScreen>
   );
 }
@@ -96,12 +85,7 @@ function FollowUpForm({deviation, isClosing}) {
 export function FollowUpScreen({route}) {
   return (
     <DeviationBoundary route={route}>
-      {deviation => (
-        <FollowUpForm
-          deviation={deviation}
-          isClosing={route.params.isClosing}
-        />
-      )}
+      {deviation => <FollowUpForm deviation={deviation} />}
     </DeviationBoundary>
   );
 }
