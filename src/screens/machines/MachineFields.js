@@ -11,16 +11,14 @@ import {SuggestionChips} from '@components/inputs/SuggestionChips';
 import {translateStarterText} from '@domain/checklists/starterTexts';
 import {CHECK_KINDS, TEMPLATE_FIELDS} from '@domain/machines/checks';
 import {
-  getUsualOperatorClass,
   MACHINE_TYPES,
-  parseMachineType,
   translateMachineType,
 } from '@domain/machines/machineTypes';
-import {useSuggestedValue} from '@hooks/useSuggestedValue';
 import {useCheckTemplatesQuery} from '@redux/machines/queries';
 import {useRecord} from '@redux/records';
 import {useOperatorClassOptions} from '@screens/certificates/useOperatorClassOptions';
 import {CHECKLIST_ROUTES} from '@screens/checklists/routes';
+import {useSuggestedRequirements} from './useSuggestedRequirements';
 
 function TemplateField({kind, templates = []}) {
   const {t, i18n} = useTranslation();
@@ -50,9 +48,7 @@ export function MachineFields() {
   const {values, setFieldValue} = useFormikContext();
   const {data: templates} = useCheckTemplatesQuery();
   const classOptions = useOperatorClassOptions();
-  const usualClass = getUsualOperatorClass(parseMachineType(values.type));
-  useSuggestedValue('operatorClass', usualClass ?? '');
-  useSuggestedValue('requiresInspection', Boolean(usualClass));
+  useSuggestedRequirements(values.type);
   return (
     <>
       <TextField

@@ -3,6 +3,7 @@ import {START_TIME} from '@dev/testing/createTestPhone';
 import {
   createLoggedPhone,
   openScreen,
+  pressText,
   renderApp,
   runAndSettle,
 } from '@dev/testing/renderApp';
@@ -21,10 +22,6 @@ async function openCard(role, fields) {
     await createLoggedPhone(role, {machine: [{...MACHINE, ...fields}]}),
   );
   await openScreen([MACHINE_ROUTES.card, {machineId: MACHINE.id}]);
-}
-
-function pressText(text) {
-  return runAndSettle(() => fireEvent.press(screen.getByText(text)));
 }
 
 test('a missing operator class opens a certificate form with that class', async () => {
@@ -49,3 +46,20 @@ test("a supervisor reaches a machine's templates from its unscheduled checks", a
 
   expect(screen.getByText('Template for daily check')).toBeVisible();
 });
+
+test.each([
+  ['Excavator 22 t', /^Required operator class: M2/],
+  ['Wheel loader', /^Required operator class: M4/],
+])(
+  'changing the type of an excavator to %j shows %s',
+  async (type, expectedLabel) => {
+    await openCard('supervisor', {operatorClass: 'M2'});
+    await openScreen([MACHINE_ROUTES.form, {machineId: MACHINE.id}]);
+
+    await runAndSettle(() =>
+      fireEvent.changeText(screen.getByLabelText('Type'), type),
+    );
+
+    expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+  },
+);
