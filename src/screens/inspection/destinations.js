@@ -1,5 +1,9 @@
 import {ADMINISTRATION_ROUTES} from '@screens/administration/routes';
-import {CERTIFICATE_ROUTES} from '@screens/certificates/routes';
+import {
+  CERTIFICATE_ROUTES,
+  getInspectionFormDestination,
+  getTrainingFormDestination,
+} from '@screens/certificates/routes';
 import {CHEMICAL_ROUTES} from '@screens/chemicals/routes';
 import {getDeviationDestination} from '@screens/deviations/routes';
 import {MACHINE_ROUTES} from '@screens/machines/routes';
@@ -22,7 +26,10 @@ function getPersonDestination(person, isAdmin) {
  * @param {import('@domain/inspection/deficiencies').Deficiency} deficiency
  * @returns {import('@navigation/features').Destination}
  */
-export function getCorrectionDestination({kind, subject, formKind}, isAdmin) {
+export function getCorrectionDestination(
+  {kind, subject, formKind, machine},
+  isAdmin,
+) {
   const {id} = subject;
   switch (kind) {
     case 'outOfService':
@@ -31,9 +38,9 @@ export function getCorrectionDestination({kind, subject, formKind}, isAdmin) {
     case 'overdueService':
       return [MACHINE_ROUTES.maintenance, {machineId: id}];
     case 'expertInspection':
-      return [CERTIFICATE_ROUTES.form, {machineId: id}];
+      return getInspectionFormDestination(subject);
     case 'operatorTraining':
-      return [CERTIFICATE_ROUTES.form, {userId: id}];
+      return getTrainingFormDestination(machine, id);
     case 'expiredCertificate':
       return [CERTIFICATE_ROUTES.detail, {certificateId: id}];
     case 'overdueDeviation':

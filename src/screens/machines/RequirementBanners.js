@@ -4,19 +4,19 @@ import {Banner} from '@components/feedback/Banner';
 import {hasRole} from '@domain/roles';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
-import {CERTIFICATE_ROUTES} from '@screens/certificates/routes';
+import {
+  getInspectionFormDestination,
+  getTrainingFormDestination,
+} from '@screens/certificates/routes';
 import {VALIDITY_APPEARANCES} from '@screens/certificates/ValidityBadge';
 
-/** Returns the params of the form for a missing certificate, or null if `user` may not add it. */
-function getFormParams(requirement, machine, user) {
+/** Returns the form for a missing certificate, or null if `user` may not add it. */
+function getFormDestination(requirement, machine, user) {
   if (requirement === 'training') {
-    return {
-      userId: user.id,
-      fields: {operatorClasses: [machine.operatorClass]},
-    };
+    return getTrainingFormDestination(machine, user.id);
   }
   return hasRole(user, 'supervisor')
-    ? {machineId: machine.id, fields: {isInspection: true}}
+    ? getInspectionFormDestination(machine)
     : null;
 }
 
@@ -34,12 +34,12 @@ export function RequirementBanners({overview}) {
     .map(requirement => {
       const {status, certificate} = overview[requirement];
       const expiresOn = certificate?.expiresOn;
-      const formParams =
+      const destination =
         status === 'missing' &&
-        getFormParams(requirement, overview.machine, user);
-      const actionProps = formParams && {
+        getFormDestination(requirement, overview.machine, user);
+      const actionProps = destination && {
         actionLabel: t('certificates.add'),
-        onPress: () => navigation.navigate(CERTIFICATE_ROUTES.form, formParams),
+        onPress: () => navigation.navigate(...destination),
       };
       return (
         <Banner
