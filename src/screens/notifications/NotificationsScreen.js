@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
@@ -8,8 +7,8 @@ import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {VirtualList} from '@components/lists/VirtualList';
 import {getOsloDate} from '@domain/calendar';
+import {useAreNotificationsDenied} from '@hooks/useAreNotificationsDenied';
 import {useFormat} from '@hooks/useFormat';
-import {useServices} from '@providers/ServicesProvider';
 import {
   markNotificationsAsRead,
   useNotificationsQuery,
@@ -17,21 +16,11 @@ import {
 import {capitalizeText} from '@translations/formatters';
 import {NotificationRow} from './NotificationRow';
 
-/** Asks for permission when the screen opens, unless the user has already decided. */
-function useIsPermissionDenied() {
-  const {push} = useServices();
-  const [isDenied, setIsDenied] = useState(false);
-  useEffect(() => {
-    push.requestPermission().then(isGranted => setIsDenied(!isGranted));
-  }, [push]);
-  return isDenied;
-}
-
 export function NotificationsScreen() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {formatRelativeDate} = useFormat();
-  const isPermissionDenied = useIsPermissionDenied();
+  const isPermissionDenied = useAreNotificationsDenied();
   const query = useNotificationsQuery();
   const unreadIds = (query.data ?? [])
     .filter(({isRead}) => !isRead)
