@@ -2,9 +2,14 @@
 const SORT_REPLACEMENTS = {æ: '{', ä: '{', ø: '|', ö: '|', å: '}', ł: 'l'};
 const NUMBER_SORT_WIDTH = 12;
 
+/** Joins the truthy elements of `texts`. */
+export function joinTexts(texts, separator = ' · ') {
+  return texts.filter(Boolean).join(separator);
+}
+
 /** Returns `parts` as one string for `matchesSearch` and the search column. */
 export function toSearchText(...parts) {
-  return parts.filter(Boolean).join(' ').normalize('NFC').toLowerCase();
+  return joinTexts(parts, ' ').normalize('NFC').toLowerCase();
 }
 
 export function listSearchTerms(query) {

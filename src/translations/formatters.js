@@ -87,6 +87,9 @@ export function createFormatters(i18n, today) {
     formatDate,
     formatRelativeDate,
     formatPeriod,
+    /** Formats the date of an instant as a heading: `Today` or `4 May`. */
+    formatDayTitle: instant =>
+      capitalizeText(formatRelativeDate(getOsloDate(instant))),
     formatDateTime: instant =>
       formatInstant(instant, date => formatDate(date, 'full')),
     formatRelativeDateTime: instant =>

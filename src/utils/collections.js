@@ -43,3 +43,23 @@ export function splitIntoChunks(items, size) {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {(item: T) => string | number} getKey
+ * @returns {T[]} A copy in ascending order of key. Items with equal keys keep their order.
+ */
+export function sortBy(items, getKey) {
+  return items
+    .map(item => ({item, key: getKey(item)}))
+    .sort((first, second) => compareKeys(first.key, second.key))
+    .map(({item}) => item);
+}
+
+function compareKeys(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

@@ -1,3 +1,4 @@
+import {sortBy} from '@utils/collections';
 import {
   addDays,
   addMinutes,
@@ -36,7 +37,7 @@ function getAlertInstant(date, now) {
  */
 export function listAlerts(certificates, now, plannedInstants) {
   const today = getOsloDate(now);
-  return certificates
+  const alerts = certificates
     .filter(certificate => certificate.expiresOn)
     .flatMap(certificate =>
       ALERT_DAY_COUNTS.map(dayCount => ({
@@ -45,8 +46,8 @@ export function listAlerts(certificates, now, plannedInstants) {
         date: addDays(certificate.expiresOn, -dayCount),
       })),
     )
-    .filter(({date}) => date >= today)
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .filter(({date}) => date >= today);
+  return sortBy(alerts, ({date}) => date)
     .slice(0, MAX_SCHEDULED_COUNT)
     .map(({certificate, dayCount, date}) => {
       const id = `${ALERT_ID_PREFIX}/${certificate.id}/${date}`;

@@ -1,16 +1,12 @@
 import * as yup from 'yup';
+import {sortBy} from '@utils/collections';
 import {createId} from '@utils/ids';
+import {MACHINE_CHECK_KINDS} from '../machines/checks';
 import {toSortKey} from '../text';
 import {list, requiredText, text} from '../validation';
 import {translateStarterText} from './starterTexts';
 
 /** @typedef {import('@api/types').Schemas['ChecklistTemplate']} Template */
-
-export const MACHINE_CHECK_KINDS = [
-  'machineDaily',
-  'machineWeekly',
-  'machineMonthly',
-];
 
 export const TEMPLATE_KINDS = ['checklist', ...MACHINE_CHECK_KINDS];
 
@@ -60,15 +56,9 @@ export function translateTemplate(template, language) {
 
 /** Orders by kind, then by the name that is shown in `language`. */
 export function sortTemplates(templates, language) {
-  const getSortKey = ({kind, name}) =>
-    `${TEMPLATE_KINDS.indexOf(kind)} ${toSortKey(translateStarterText(name, language))}`;
-  return [...templates].sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  return sortBy(
+    templates,
+    ({kind, name}) =>
+      `${TEMPLATE_KINDS.indexOf(kind)} ${toSortKey(translateStarterText(name, language))}`,
   );
-}
-
-export function moveItem(items, fromIndex, toIndex) {
-  const reordered = items.filter((_, index) => index !== fromIndex);
-  reordered.splice(toIndex, 0, items[fromIndex]);
-  return reordered;
 }

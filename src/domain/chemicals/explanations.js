@@ -1,3 +1,4 @@
+import {joinTexts} from '../text';
 import {parseStatement} from './statements';
 
 /**
@@ -13,6 +14,6 @@ export function explainStatement(t, statement) {
     findText(code) || findText(code.replace(/\D+$/, ''));
   return (
     (codes.length > 1 && findText(codes.join('+'))) ||
-    codes.map(explainCode).filter(Boolean).join(' ')
+    joinTexts(codes.map(explainCode), ' ')
   );
 }

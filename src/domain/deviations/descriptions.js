@@ -2,9 +2,8 @@
 import {translateStarterText} from '../checklists/starterTexts';
 import {translatePresetSentences} from '../presets';
 import {getProjectLabel} from '../projects';
+import {formatCoordinates} from '../sites/coordinates';
 import {hasPosition} from './deviation';
-
-const COORDINATE_DECIMAL_COUNT = 5;
 
 /**
  * A deviation with the records that it refers to. An absent reference is null.
@@ -41,11 +40,7 @@ export function getDeviationHeading(t, {number}) {
 
 /** Returns the empty string if the deviation has no position. */
 export function formatPosition(deviation) {
-  return hasPosition(deviation)
-    ? [deviation.lat, deviation.lng]
-        .map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
-        .join(', ')
-    : '';
+  return hasPosition(deviation) ? formatCoordinates(deviation) : '';
 }
 
 /**

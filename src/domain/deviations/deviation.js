@@ -1,3 +1,4 @@
+import {sortBy} from '@utils/collections';
 import {createId} from '@utils/ids';
 import {toIsoString} from '../calendar';
 import {hasRole} from '../roles';
@@ -65,10 +66,8 @@ export function hasPosition({lat, lng}) {
 
 /** Returns a copy with the earliest due date first. Those without one come last, in their order. */
 export function sortByDueDate(deviations) {
-  const getDueTimestamp = ({dueOn}) =>
-    dueOn ? Date.parse(dueOn) : Number.MAX_SAFE_INTEGER;
-  return [...deviations].sort(
-    (first, second) => getDueTimestamp(first) - getDueTimestamp(second),
+  return sortBy(deviations, ({dueOn}) =>
+    dueOn ? Date.parse(dueOn) : Infinity,
   );
 }
 

@@ -1,4 +1,4 @@
-import {groupBy} from '@utils/collections';
+import {groupBy, listDistinct} from '@utils/collections';
 import {addMonths, getElapsedMinutes, getMonth, getOsloDate} from '../calendar';
 import {DEVIATION_TYPES, isOverdue, sortByDueDate} from './deviation';
 
@@ -69,7 +69,7 @@ function listProjectSummaries({reported, unresolved, today}) {
   const [reportedGroups, unresolvedGroups] = [reported, unresolved].map(
     deviations => groupBy(deviations, ({projectId}) => projectId ?? ''),
   );
-  return [...new Set([...reportedGroups.keys(), ...unresolvedGroups.keys()])]
+  return listDistinct([...reportedGroups.keys(), ...unresolvedGroups.keys()])
     .map(projectId => ({
       projectId,
       ...summarizeDeviations({

@@ -25,7 +25,7 @@ export const TEMPLATE_FIELDS = {
   machineMonthly: 'monthlyTemplateId',
 };
 
-export const CHECK_KINDS = Object.keys(TEMPLATE_FIELDS);
+export const MACHINE_CHECK_KINDS = Object.keys(TEMPLATE_FIELDS);
 
 function getPreviousWorkingDay(date) {
   const previousDate = addDays(date, -1);
@@ -69,7 +69,7 @@ function getCheckStatus(machine, submittedAt, {start, previousStart}) {
  * @returns {Check[]}
  */
 export function listChecks(machine, lastChecks, periods) {
-  return CHECK_KINDS.filter(kind => machine[TEMPLATE_FIELDS[kind]]).map(
+  return MACHINE_CHECK_KINDS.filter(kind => machine[TEMPLATE_FIELDS[kind]]).map(
     kind => {
       const submittedAt =
         lastChecks.find(check => check.kind === kind)?.submittedAt ?? null;

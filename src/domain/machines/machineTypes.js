@@ -1,5 +1,5 @@
 import {listTypeNames} from '@translations/machines/typeNames';
-import {toSearchText} from '../text';
+import {joinTexts, toSearchText} from '../text';
 
 /** The types that the app translates. A machine's `type` is one of these keys, or any text. */
 const TYPES = new Map(
@@ -41,7 +41,7 @@ export function translateMachineType(t, type) {
 
 /** Returns the type and serial number, which tell machines of the same name apart. */
 export function describeMachine(t, {type, serial}) {
-  return [translateMachineType(t, type), serial].filter(Boolean).join(' · ');
+  return joinTexts([translateMachineType(t, type), serial]);
 }
 
 /** Returns the key of the type that `text` names in any language, or else `text` itself. */

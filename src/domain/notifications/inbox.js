@@ -1,7 +1,7 @@
 import {toIsoString} from '../calendar';
 import {translatePresetSentences, translatePresetTitle} from '../presets';
 
-export const MAX_NOTIFICATION_COUNT = 100;
+const MAX_NOTIFICATION_COUNT = 100;
 
 /**
  * Something in the phone's records that waits for the user, such as an assigned deviation.

@@ -1,5 +1,5 @@
-import {groupBy, listDistinct} from '@utils/collections';
-import {getOsloDate} from '../calendar';
+import {groupBy, listDistinct, sortBy} from '@utils/collections';
+import {getOsloDate, isInPeriod} from '../calendar';
 import {isBlank, toSortKey} from '../text';
 import {isOverlong} from './checkIns';
 
@@ -53,9 +53,7 @@ function listStayDates(stay, now) {
 }
 
 export function sortByName(people) {
-  return [...people].sort((first, second) =>
-    toSortKey(first.name) < toSortKey(second.name) ? -1 : 1,
-  );
+  return sortBy(people, ({name}) => toSortKey(name));
 }
 
 /**
@@ -64,11 +62,9 @@ export function sortByName(people) {
  * @param {Stay[]} stays In order of `inAt`.
  * @returns {CrewMember[]}
  */
-export function listCrew(stays, {firstDate, lastDate, now}) {
+export function listCrew(stays, {now, ...period}) {
   const listDatesInPeriod = stay =>
-    listStayDates(stay, now).filter(
-      date => date >= firstDate && date <= lastDate,
-    );
+    listStayDates(stay, now).filter(date => isInPeriod(date, period));
   const staysByPerson = groupBy(
     stays.filter(stay => listDatesInPeriod(stay).length > 0),
     stay => stay.person.id,

@@ -6,7 +6,7 @@ import {
   omitRenewed,
   sortByExpiry,
 } from '@domain/certificates/validity';
-import {matchesSearch} from '@domain/text';
+import {joinTexts, matchesSearch} from '@domain/text';
 import {listWatchedMachineIds} from '../machines/machineReads';
 import {defineLocalQuery} from '../queries';
 
@@ -17,7 +17,7 @@ const EXPIRED_DAY_COUNT = 30;
  * Lists the current certificates of the user and of the machines that they are alerted about,
  * earliest expiry first. Those of a machine have `machineName`.
  */
-export async function listWatchedCertificates(reader, {user, today}) {
+async function listWatchedCertificates(reader, {user, today}) {
   const query = {
     entity: 'certificate',
     from: addDays(today, -EXPIRED_DAY_COUNT),
@@ -87,7 +87,7 @@ export function buildEmployeeQuery(
   return {
     entity: 'certificate',
     userId: (isNameSearch ? namedUsers : users).map(user => user.id),
-    search: terms.filter(Boolean).join(' '),
+    search: joinTexts(terms, ' '),
     ...expiryRanges[validity],
   };
 }

@@ -4,7 +4,7 @@ import {getPersonId} from '@domain/sites/checkIns';
 import {listCrew} from '@domain/sites/crew';
 import {listDistinct, sumBy} from '@utils/collections';
 import {readMachineStates, readServiceState} from '../machines/machineReads';
-import {attachPeople} from '../sites/siteReads';
+import {attachPeople, listCrewCheckIns} from '../sites/siteReads';
 
 /** @typedef {{projectId: string, firstDate: string, lastDate: string, today: string, now: number}} InspectionScope */
 
@@ -23,11 +23,8 @@ import {attachPeople} from '../sites/siteReads';
  */
 
 async function readProjectCrew(reader, sites, scope) {
-  const checkIns = await reader.listRecords({
-    entity: 'checkIn',
-    parentId: sites.map(site => site.id),
-    ...getInstantRange(addDays(scope.firstDate, -1), scope.lastDate),
-  });
+  const siteIds = sites.map(site => site.id);
+  const checkIns = await listCrewCheckIns(reader, siteIds, scope);
   const latestByPerson = new Map(
     checkIns.map(checkIn => [getPersonId(checkIn), checkIn]),
   );

@@ -1,5 +1,5 @@
 import {
-  CHECK_KINDS,
+  MACHINE_CHECK_KINDS,
   findDueCheck,
   getCheckPeriods,
   getMachineStatus,
@@ -34,7 +34,7 @@ export async function readMachineStates({database}, machines, today) {
   const ids = machines.map(machine => machine.id);
   const getMachineId = row => row.machineId;
   const lastChecks = groupBy(
-    await listLastChecks(database, ids, CHECK_KINDS),
+    await listLastChecks(database, ids, MACHINE_CHECK_KINDS),
     getMachineId,
   );
   const failures = groupBy(

@@ -1,5 +1,5 @@
 import {getOsloDate} from '@domain/calendar';
-import {CHECK_KINDS} from '@domain/machines/checks';
+import {MACHINE_CHECK_KINDS} from '@domain/machines/checks';
 import {isArchivedDate} from '@domain/retention';
 import {defineLocalQuery} from '../queries';
 import {useRecordsQuery} from '../records';
@@ -64,7 +64,7 @@ export function useCheckTemplatesQuery() {
   return useRecordsQuery({
     entity: 'checklistTemplate',
     status: 'active',
-    kind: CHECK_KINDS,
+    kind: MACHINE_CHECK_KINDS,
   });
 }
 

@@ -5,6 +5,7 @@ import {
   markAsRead,
   updateInbox,
 } from '@domain/notifications/inbox';
+import {joinTexts} from '@domain/text';
 import {createJsonStore} from '@storage/jsonStore';
 import {defineLocalQuery} from '../queries';
 import {listTriggers} from './triggers';
@@ -47,12 +48,13 @@ export const raiseNotifications =
     const added = await storeNewNotifications(workspace);
     if (added.length > 0 && (await push.requestPermission())) {
       for (const notification of added) {
-        const text = [
-          getNotificationTitle(t, notification),
-          getNotificationBody(t, notification),
-        ]
-          .filter(Boolean)
-          .join(': ');
+        const text = joinTexts(
+          [
+            getNotificationTitle(t, notification),
+            getNotificationBody(t, notification),
+          ],
+          ': ',
+        );
         await push.scheduleLocal(notification.id, new Date(clock.now()), text);
       }
     }

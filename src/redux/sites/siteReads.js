@@ -72,15 +72,23 @@ export async function listOpenStays(reader, siteId) {
   );
 }
 
+/** Lists the check-ins of a period on one site or several. It includes the day before, for night shifts. */
+export function listCrewCheckIns(reader, siteIds, {firstDate, lastDate}) {
+  return reader.listRecords({
+    entity: 'checkIn',
+    parentId: siteIds,
+    ...getInstantRange(addDays(firstDate, -1), lastDate),
+  });
+}
+
 /**
  * @param {{siteId: string, firstDate: string, lastDate: string, now: number}} query
  * @returns {Promise<import('@domain/sites/crew').CrewMember[]>}
  */
 export async function readCrew(reader, {siteId, firstDate, lastDate, now}) {
-  const checkIns = await reader.listRecords({
-    entity: 'checkIn',
-    parentId: siteId,
-    ...getInstantRange(addDays(firstDate, -1), lastDate),
+  const checkIns = await listCrewCheckIns(reader, siteId, {
+    firstDate,
+    lastDate,
   });
   const stays = await attachPeople(reader, checkIns);
   return listCrew(stays, {firstDate, lastDate, now});

@@ -6,6 +6,7 @@ import {isIncident} from '@domain/deviations/deviation';
 import {getPublicTitle} from '@domain/inspection/descriptions';
 import {translatePresetSentences} from '@domain/presets';
 import {getProjectLabel} from '@domain/projects';
+import {joinTexts} from '@domain/text';
 import {
   createFieldList,
   createHeading,
@@ -72,12 +73,10 @@ export async function buildChecklistRunReport(context, run) {
   );
   return {
     title: translateStarterText(run.templateName, language),
-    subtitle: [
+    subtitle: joinTexts([
       machine?.name ?? getProjectLabel(project),
       format.formatDate(getOsloDate(run.submittedAt), 'full'),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     blocks: [
       createFieldList([
         [

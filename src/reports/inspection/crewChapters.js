@@ -1,3 +1,7 @@
+import {
+  describeValidity,
+  VALIDITY_TONES,
+} from '@domain/certificates/descriptions';
 import {getValidity, omitRenewed} from '@domain/certificates/validity';
 import {translatePresetTitle} from '@domain/presets';
 import {groupBy} from '@utils/collections';
@@ -7,24 +11,11 @@ import {buildCrewListBlocks} from '../sites/crewListReport';
 // Three months of working days.
 const MAX_CREW_DAY_COUNT = 66;
 
-const VALIDITY_TONES = {
-  upcoming: 'neutral',
-  valid: 'success',
-  expiring: 'warning',
-  expired: 'danger',
-};
-
 export function createValidityCell({t, format, today}, certificate) {
-  const validity = getValidity(certificate, today);
-  const date =
-    validity === 'upcoming' ? certificate.issuedOn : certificate.expiresOn;
+  const formatDate = date => format.formatDate(date, 'numeric');
   return {
-    text: date
-      ? t(`certificates.validityTexts.${validity}`, {
-          date: format.formatDate(date, 'numeric'),
-        })
-      : t('certificates.noExpiry'),
-    tone: VALIDITY_TONES[validity],
+    text: describeValidity(t, certificate, {today, formatDate}),
+    tone: VALIDITY_TONES[getValidity(certificate, today)],
   };
 }
 

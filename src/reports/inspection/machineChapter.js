@@ -1,7 +1,7 @@
 import {getOsloDate} from '@domain/calendar';
 import {isFailed} from '@domain/checklists/answers';
 import {translateStarterText} from '@domain/checklists/starterTexts';
-import {CHECK_KINDS} from '@domain/machines/checks';
+import {MACHINE_CHECK_KINDS} from '@domain/machines/checks';
 import {assessInspection} from '@domain/machines/requirements';
 import {buildRunQuery} from '@redux/inspection/inspectionReads';
 import {groupBy, listDistinct} from '@utils/collections';
@@ -32,7 +32,10 @@ function createInspectionCell(context, machine, {certificates}) {
 
 /** One row for each month, with the days on which each kind of check was signed. */
 function createCheckDateTable({t, format}, runs) {
-  const kinds = listDistinct([...CHECK_KINDS, ...runs.map(run => run.kind)]);
+  const kinds = listDistinct([
+    ...MACHINE_CHECK_KINDS,
+    ...runs.map(run => run.kind),
+  ]);
   const runsByMonth = groupBy(runs, run => run.date.slice(0, 7));
   return createTable({
     columns: [

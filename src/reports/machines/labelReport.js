@@ -1,4 +1,5 @@
 import {formatMachineCode} from '@domain/qrCodes';
+import {joinTexts} from '@domain/text';
 import {createQrCode} from '../blocks';
 
 // One label for the cab door and one for a key tag or a small tool.
@@ -20,8 +21,6 @@ export function getMachineLabel(t, machine) {
   return {
     value: formatMachineCode(machine),
     title: machine.name,
-    caption: [machine.serial, t('machines.label.caption')]
-      .filter(Boolean)
-      .join('\n'),
+    caption: joinTexts([machine.serial, t('machines.label.caption')], '\n'),
   };
 }

@@ -1,4 +1,5 @@
 import {translateMachineType} from '@domain/machines/machineTypes';
+import {joinTexts} from '@domain/text';
 import {readHoursMeter} from '@redux/machines/machineReads';
 import {sumBy} from '@utils/collections';
 import {createFieldList, createTable} from '../blocks';
@@ -41,7 +42,10 @@ export async function buildMaintenanceReport({reader, t, format}, machine) {
             format.formatDate(date, 'numeric'),
             {
               text: description,
-              note: `${t(`machines.maintenance.kinds.${kind}`)} · ${userNames.get(userId)}`,
+              note: joinTexts([
+                t(`machines.maintenance.kinds.${kind}`),
+                userNames.get(userId),
+              ]),
             },
             formatHours(hoursAt),
             cost === undefined ? '' : format.formatAmount(cost),

@@ -6,6 +6,7 @@ import {
   RATINGS,
   RISK_TONES,
 } from '@domain/safetyForms/risk';
+import {joinTexts} from '@domain/text';
 import {
   createFieldList,
   createHeading,
@@ -71,13 +72,11 @@ export function listStepBlocks({t}, form) {
 
 async function describeDeviation({reader, t}, deviation) {
   const assignee = await reader.getRecord('user', deviation.assigneeId);
-  return [
+  return joinTexts([
     deviation.number && `#${deviation.number}`,
     t(`deviations.statuses.${deviation.status}`),
     assignee?.name,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export async function listFindingBlocks(context, form) {

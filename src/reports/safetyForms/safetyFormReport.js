@@ -3,6 +3,7 @@ import {hasSigned, STATE_TONES} from '@domain/safetyForms/attendance';
 import {hasList, isFinal} from '@domain/safetyForms/form';
 import {translateForm} from '@domain/safetyForms/phrases';
 import {getHighestRiskScore} from '@domain/safetyForms/risk';
+import {joinTexts} from '@domain/text';
 import {readParticipants} from '@redux/safetyForms/formReads';
 import {
   createFieldList,
@@ -54,9 +55,10 @@ function listSignatureBlocks({t, format}, participants) {
     .map(({name, employer, signature}) => ({
       key: signature.key,
       name,
-      caption: [employer, format.formatDateTime(signature.signedAt)]
-        .filter(Boolean)
-        .join('\n'),
+      caption: joinTexts(
+        [employer, format.formatDateTime(signature.signedAt)],
+        '\n',
+      ),
     }));
   const rows = unsignedParticipants.map(
     ({name, employer, state, signature}) => [
@@ -96,9 +98,7 @@ export async function buildSafetyFormReport(context, storedForm) {
       form.kind === 'sja'
         ? t('safetyForms.report.sjaTitle')
         : t(`safetyForms.kinds.${form.kind}`),
-    subtitle: [format.formatDate(form.date, 'numeric'), form.title]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinTexts([format.formatDate(form.date, 'numeric'), form.title]),
     blocks: [
       !isFinal(form) &&
         createNotice(t('safetyForms.report.draftNotice'), 'warning'),

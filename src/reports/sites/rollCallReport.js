@@ -1,5 +1,6 @@
 import {getOsloDate, getOsloTime} from '@domain/calendar';
 import {describeOutcome, listMissingFirst} from '@domain/sites/rollCall';
+import {joinTexts} from '@domain/text';
 import {
   createFieldList,
   createNotice,
@@ -37,9 +38,10 @@ export async function buildRollCallReport(context, rollCall) {
   const outcome = describeOutcome(t, rollCall);
   return {
     title: t('sites.rollCall.title'),
-    subtitle: [site?.name, format.formatDate(getOsloDate(startedAt), 'full')]
-      .filter(Boolean)
-      .join(', '),
+    subtitle: joinTexts(
+      [site?.name, format.formatDate(getOsloDate(startedAt), 'full')],
+      ', ',
+    ),
     blocks: [
       createFieldList([
         [t('sites.rollCall.started'), format.formatDateTime(startedAt)],

@@ -10,7 +10,8 @@ import {getValidity} from '@domain/certificates/validity';
 import {translatePresetTitle} from '@domain/presets';
 import {useToday} from '@hooks/useNow';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
-import {useHolder, useValidityText} from './certificatePresenter';
+import {useHolder} from './useHolder';
+import {useValidityText} from './useValidityText';
 import {ValidityBadge} from './ValidityBadge';
 
 /** The certificate drawn as a card, which is red once it has expired. */

@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {EmployeeField} from '@components/forms/EmployeeField';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
@@ -11,25 +9,23 @@ import {
   toRenewalFormValues,
 } from '@domain/certificates/certificateForm';
 import {useToday} from '@hooks/useNow';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveRecord} from '@redux/records';
 import {createId} from '@utils/ids';
 import {CertificateBoundary} from './CertificateBoundary';
 import {CertificateFields} from './CertificateFields';
-import {useHolder} from './certificatePresenter';
+import {useHolder} from './useHolder';
 
 /** Props go to `FormScreen`. */
 function CertificateForm(props) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const holder = useHolder(props.initialValues);
-  const saveValues = async ({validMonthCount, ...certificate}) => {
-    await dispatch(saveRecord('certificate', certificate));
-    showToast(t('certificates.saved'));
-    navigation.goBack();
-  };
+  const saveValues = ({validMonthCount, ...certificate}) =>
+    saveAndGoBack(
+      saveRecord('certificate', certificate),
+      t('certificates.saved'),
+    );
   return (
     <FormScreen
       overline={holder?.name}

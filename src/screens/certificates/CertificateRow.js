@@ -5,9 +5,10 @@ import {ListRow} from '@components/cards/ListRow';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {getValidity} from '@domain/certificates/validity';
 import {translatePresetTitle} from '@domain/presets';
+import {joinTexts} from '@domain/text';
 import {useToday} from '@hooks/useNow';
-import {useValidityText} from './certificatePresenter';
 import {CERTIFICATE_ROUTES} from './routes';
+import {useValidityText} from './useValidityText';
 import {ValidityBadge} from './ValidityBadge';
 
 /** Pass `holderName` where the list has more than one holder. */
@@ -16,9 +17,7 @@ export function CertificateRow({certificate, holderName}) {
   const navigation = useNavigation();
   const isExpired = getValidity(certificate, useToday()) === 'expired';
   const lines = [
-    [holderName, certificate.operatorClasses.join(', ')]
-      .filter(Boolean)
-      .join(' · '),
+    joinTexts([holderName, certificate.operatorClasses.join(', ')]),
     useValidityText(certificate),
   ];
   return (
@@ -34,7 +33,7 @@ export function CertificateRow({certificate, holderName}) {
         )
       }
       title={translatePresetTitle(t, certificate.name)}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={joinTexts(lines, '\n')}
       badges={
         <>
           <ValidityBadge certificate={certificate} />

@@ -8,8 +8,8 @@ import {Stack} from '@components/layout/Stack';
 import {RecordList} from '@components/lists/RecordList';
 import {useToday} from '@hooks/useNow';
 import {buildEmployeeQuery} from '@redux/certificates/certificateReads';
+import {AddCertificateFooter} from './AddCertificateFooter';
 import {CertificateRow} from './CertificateRow';
-import {AddCertificateFooter} from './HolderCertificates';
 import {useOperatorClassOptions} from './useOperatorClassOptions';
 
 const VALIDITY_FILTERS = ['all', 'expiring', 'expired'];

@@ -1,29 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/buttons/Button';
 import {EmptyState} from '@components/feedback/EmptyState';
-import {ScreenFooter} from '@components/layout/ScreenFooter';
 import {Stack} from '@components/layout/Stack';
 import {RecordList} from '@components/lists/RecordList';
 import {canEditCertificate} from '@domain/certificates/validity';
 import {useCurrentUser} from '@hooks/useCurrentUser';
+import {AddCertificateFooter} from './AddCertificateFooter';
 import {CertificateRow} from './CertificateRow';
-import {CERTIFICATE_ROUTES} from './routes';
-
-/** @param {{holder?: {userId: string} | {machineId: string}}} props */
-export function AddCertificateFooter({holder = {}}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ScreenFooter>
-      <Button
-        icon="plus"
-        label={t('certificates.add')}
-        onPress={() => navigation.navigate(CERTIFICATE_ROUTES.form, holder)}
-      />
-    </ScreenFooter>
-  );
-}
 
 /**
  * The certificates of one person or machine, earliest expiry first.

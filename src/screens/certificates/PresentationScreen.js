@@ -16,8 +16,9 @@ import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {CardPhoto} from './CardPhoto';
 import {CertificateBoundary} from './CertificateBoundary';
 import {CertificateFacts} from './CertificateFacts';
-import {useHolder, useValidityText} from './certificatePresenter';
-import {VALIDITY_APPEARANCES} from './ValidityBadge';
+import {useHolder} from './useHolder';
+import {useValidityText} from './useValidityText';
+import {getValidityAppearance} from './ValidityBadge';
 
 /** To an inspector, a certificate that expires soon is simply valid. */
 function ValidityHeader({certificate}) {
@@ -27,7 +28,7 @@ function ValidityHeader({certificate}) {
   const validityText = useValidityText(certificate);
   const validity = getValidity(certificate, useToday());
   const shownValidity = validity === 'expiring' ? 'valid' : validity;
-  const {tone, icon} = VALIDITY_APPEARANCES[shownValidity];
+  const {tone, icon} = getValidityAppearance(shownValidity);
   return (
     <Row
       accessible

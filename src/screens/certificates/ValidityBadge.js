@@ -1,16 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {countDaysBetween} from '@domain/calendar';
+import {VALIDITY_TONES} from '@domain/certificates/descriptions';
 import {getValidity} from '@domain/certificates/validity';
 import {useToday} from '@hooks/useNow';
 
-export const VALIDITY_APPEARANCES = {
-  upcoming: {tone: 'neutral', icon: 'calendar-clock-outline'},
-  valid: {tone: 'success', icon: 'check-decagram-outline'},
-  expiring: {tone: 'warning', icon: 'clock-alert-outline'},
-  expired: {tone: 'danger', icon: 'alert-decagram-outline'},
-  missing: {tone: 'danger', icon: 'alert-decagram-outline'},
+const VALIDITY_ICONS = {
+  upcoming: 'calendar-clock-outline',
+  valid: 'check-decagram-outline',
+  expiring: 'clock-alert-outline',
+  expired: 'alert-decagram-outline',
+  missing: 'alert-decagram-outline',
 };
+
+export function getValidityAppearance(validity) {
+  return {tone: VALIDITY_TONES[validity], icon: VALIDITY_ICONS[validity]};
+}
 
 export function ValidityBadge({certificate}) {
   const {t} = useTranslation();
@@ -24,5 +29,5 @@ export function ValidityBadge({certificate}) {
     validity === 'expiring'
       ? formatDaysLeft(countDaysBetween(today, certificate.expiresOn))
       : t(`certificates.validities.${validity}`);
-  return <StatusBadge {...VALIDITY_APPEARANCES[validity]} label={label} />;
+  return <StatusBadge {...getValidityAppearance(validity)} label={label} />;
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '@components/cards/ListRow';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {getOsloTime} from '@domain/calendar';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
 import {ChecklistIcon} from './ChecklistIcon';
@@ -18,9 +19,10 @@ export function ChecklistRunRow({run, isDateHidden, isTargetHidden}) {
   const author = useRecord('user', run.userId);
   const target = useRunTarget(run);
   const formatTime = isDateHidden ? getOsloTime : formatRelativeDateTime;
-  const byline = [author?.name, run.submittedAt && formatTime(run.submittedAt)]
-    .filter(Boolean)
-    .join(' · ');
+  const byline = joinTexts([
+    author?.name,
+    run.submittedAt && formatTime(run.submittedAt),
+  ]);
   return (
     <ListRow
       leading={<ChecklistIcon kind={run.kind} name={run.templateName} />}

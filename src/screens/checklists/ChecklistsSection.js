@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {FloatingButton} from '@components/buttons/FloatingButton';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {RecordList} from '@components/lists/RecordList';
-import {getOsloDate} from '@domain/calendar';
-import {MACHINE_CHECK_KINDS} from '@domain/checklists/template';
+import {MACHINE_CHECK_KINDS} from '@domain/machines/checks';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
-import {capitalizeText} from '@translations/formatters';
 import {KIND_APPEARANCES} from './appearances';
 import {ArchivedChecksNote} from './ArchivedChecksNote';
 import {ChecklistRunRow} from './ChecklistRunRow';
@@ -24,7 +22,7 @@ export function ChecklistsSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const {formatRelativeDate} = useFormat();
+  const {formatDayTitle} = useFormat();
   const [filters, setFilters] = useState(NO_FILTERS);
   const {search, scope, projectId} = filters;
   const emptyKey = scope !== 'all' || projectId ? 'noMatches' : 'empty';
@@ -47,9 +45,7 @@ export function ChecklistsSection() {
             {search ? null : <DraftRows />}
           </>
         }
-        getSectionTitle={run =>
-          capitalizeText(formatRelativeDate(getOsloDate(run.submittedAt)))
-        }
+        getSectionTitle={run => formatDayTitle(run.submittedAt)}
         renderItem={run => <ChecklistRunRow isDateHidden run={run} />}
         footer={scope === 'checklists' ? null : <ArchivedChecksNote />}
         empty={

@@ -5,6 +5,7 @@ import {RowGroup} from '@components/cards/RowGroup';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {countAnswered} from '@domain/checklists/answers';
+import {joinTexts} from '@domain/text';
 import {useRunDraftsQuery} from '@redux/checklists/queries';
 import {ChecklistIcon} from './ChecklistIcon';
 import {CHECKLIST_ROUTES} from './routes';
@@ -20,7 +21,7 @@ export function DraftRow({draft}) {
     <ListRow
       leading={<ChecklistIcon kind={draft.kind} name={draft.templateName} />}
       title={translateText(draft.templateName)}
-      subtitle={[target, t('checklists.notSigned')].filter(Boolean).join('\n')}
+      subtitle={joinTexts([target, t('checklists.notSigned')], '\n')}
       badges={
         <StatusBadge
           tone="info"

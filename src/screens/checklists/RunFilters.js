@@ -4,9 +4,9 @@ import {IconButton} from '@components/buttons/IconButton';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {Select} from '@components/inputs/Select';
 import {Columns, Row, Stack} from '@components/layout/Stack';
-import {getProjectLabel} from '@domain/projects';
 import {useHasRole} from '@hooks/useCurrentUser';
 import {useRecordsQuery} from '@redux/records';
+import {ProjectFilter} from '@screens/projects/ProjectFilter';
 import {CHECKLIST_ROUTES} from './routes';
 
 const SCOPES = ['all', 'own', 'checklists', 'machines'];
@@ -16,10 +16,6 @@ export function RunFilters({filters, onChange}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const {data: projects = []} = useRecordsQuery({
-    entity: 'project',
-    status: 'active',
-  });
   const hasRuns =
     useRecordsQuery({entity: 'checklistRun', limit: 1}).data?.length !== 0;
   return (
@@ -52,16 +48,9 @@ export function RunFilters({filters, onChange}) {
             value={filters.scope}
             onChange={scope => onChange({...filters, scope})}
           />
-          <Select
-            label={t('common.project')}
-            options={[
-              {value: '', label: t('checklists.allProjects')},
-              ...projects.map(project => ({
-                value: project.id,
-                label: getProjectLabel(project),
-              })),
-            ]}
-            searchPlaceholder={t('common.searchProjects')}
+          <ProjectFilter
+            isCompact
+            status="active"
             value={filters.projectId}
             onChange={projectId => onChange({...filters, projectId})}
           />

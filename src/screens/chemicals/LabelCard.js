@@ -4,8 +4,8 @@ import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {useStyles} from '@providers/ThemeProvider';
 import {ChemicalHeading} from './ChemicalHeading';
-import {useRevisionText} from './chemicalPresenter';
 import {NamedPictogram} from './Pictogram';
+import {useRevisionText} from './useRevisionText';
 
 // A longer product name may be cut off in the screen's header.
 const MAX_HEADER_TITLE_LENGTH = 32;

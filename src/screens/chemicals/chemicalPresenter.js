@@ -1,15 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {getSignalLevel} from '@domain/chemicals/chemical';
-import {useFormat} from '@hooks/useFormat';
 import {CHEMICAL_ROUTES} from './routes';
-
-export function useRevisionText({revisedOn}) {
-  const {t} = useTranslation();
-  const {formatDate} = useFormat();
-  return revisedOn
-    ? t('chemicals.revised', {date: formatDate(revisedOn, 'full')})
-    : undefined;
-}
+import {useRevisionText} from './useRevisionText';
 
 function useDescription(chemical) {
   const {t} = useTranslation();

@@ -5,6 +5,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {getOsloDate} from '@domain/calendar';
 import {isOverdue} from '@domain/deviations/deviation';
 import {translatePresetTitle} from '@domain/presets';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {TYPE_APPEARANCES} from './appearances';
@@ -26,7 +27,7 @@ export function DeviationRow({deviation, ...rowProps}) {
     <ListRow
       leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
       title={translatePresetTitle(t, deviation.title)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinTexts(details)}
       badges={
         isOverdue(deviation, today) ? (
           <OverdueBadge />

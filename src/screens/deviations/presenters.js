@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {listReportTexts} from '@domain/deviations/descriptions';
 import {translatePresetSentences, translatePresetTitle} from '@domain/presets';
+import {joinTexts} from '@domain/text';
 import {useRecord} from '@redux/records';
 import {DEVIATION_ROUTES, getDeviationDestination} from './routes';
 import {useDueText} from './useDueText';
@@ -28,9 +29,7 @@ function useCommentDescription(comment) {
   const {t} = useTranslation();
   const deviation = useRecord('deviation', comment.deviationId);
   return {
-    title: [t('deviations.events.comment'), deviation?.title]
-      .filter(Boolean)
-      .join(' · '),
+    title: joinTexts([t('deviations.events.comment'), deviation?.title]),
     subtitle:
       comment.text ||
       t('deviations.photoCount', {count: comment.photoKeys.length}),

@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useToast} from '@providers/ToastProvider';
 import {saveRecord} from '@redux/records';
@@ -10,7 +10,7 @@ import {saveRecord} from '@redux/records';
 export function ArchiveButton({machine}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const saveAndGoBack = useSaveAndGoBack();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
 
@@ -22,9 +22,10 @@ export function ArchiveButton({machine}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(saveRecord('machine', {...machine, status: 'archived'}));
-      showToast(t('machines.archive.archived'));
-      navigation.goBack();
+      await saveAndGoBack(
+        saveRecord('machine', {...machine, status: 'archived'}),
+        t('machines.archive.archived'),
+      );
     }
   };
   const restoreMachine = async () => {

@@ -2,16 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {Screen} from '@components/layout/Screen';
 import {RecordList} from '@components/lists/RecordList';
-import {getOsloDate} from '@domain/calendar';
 import {useFormat} from '@hooks/useFormat';
 import {ArchivedChecksNote} from '@screens/checklists/ArchivedChecksNote';
 import {ChecklistRunRow} from '@screens/checklists/ChecklistRunRow';
-import {capitalizeText} from '@translations/formatters';
 import {MachineBoundary} from './MachineBoundary';
 
 export function CheckHistoryScreen() {
   const {t} = useTranslation();
-  const {formatRelativeDate} = useFormat();
+  const {formatDayTitle} = useFormat();
   return (
     <MachineBoundary>
       {machine => (
@@ -24,9 +22,7 @@ export function CheckHistoryScreen() {
               status: 'submitted',
               isDescending: true,
             }}
-            getSectionTitle={run =>
-              capitalizeText(formatRelativeDate(getOsloDate(run.submittedAt)))
-            }
+            getSectionTitle={run => formatDayTitle(run.submittedAt)}
             renderItem={run => (
               <ChecklistRunRow isDateHidden isTargetHidden run={run} />
             )}

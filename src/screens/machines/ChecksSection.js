@@ -7,7 +7,7 @@ import {Banner} from '@components/feedback/Banner';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {getOsloDate} from '@domain/calendar';
 import {translateStarterText} from '@domain/checklists/starterTexts';
-import {CHECK_KINDS} from '@domain/machines/checks';
+import {MACHINE_CHECK_KINDS} from '@domain/machines/checks';
 import {useHasRole} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useCheckTemplatesQuery} from '@redux/machines/queries';
@@ -65,7 +65,7 @@ function UnscheduledChecks({machineId, onStart}) {
     onPress: () => navigation.navigate(MACHINE_ROUTES.form, {machineId}),
   };
   const {data: templates = []} = useCheckTemplatesQuery();
-  const orderedTemplates = CHECK_KINDS.flatMap(kind =>
+  const orderedTemplates = MACHINE_CHECK_KINDS.flatMap(kind =>
     templates.filter(template => template.kind === kind),
   );
   return (

@@ -4,6 +4,7 @@ import {Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {isCriticalFailure} from '@domain/checklists/answers';
 import {translateStarterText} from '@domain/checklists/starterTexts';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
 
@@ -23,9 +24,7 @@ export function CriticalFailures({run}) {
         </View>
       ))}
       <AppText variant="caption" color="muted">
-        {[author?.name, formatRelativeDateTime(run.submittedAt)]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinTexts([author?.name, formatRelativeDateTime(run.submittedAt)])}
       </AppText>
       {run.syncState !== 'synced' && (
         <AppText variant="captionStrong" color="warning">

@@ -9,7 +9,7 @@ import {SelectField} from '@components/forms/SelectField';
 import {NumberField, TextField} from '@components/forms/TextField';
 import {SuggestionChips} from '@components/inputs/SuggestionChips';
 import {translateStarterText} from '@domain/checklists/starterTexts';
-import {CHECK_KINDS, TEMPLATE_FIELDS} from '@domain/machines/checks';
+import {MACHINE_CHECK_KINDS, TEMPLATE_FIELDS} from '@domain/machines/checks';
 import {
   MACHINE_TYPES,
   translateMachineType,
@@ -100,7 +100,7 @@ export function MachineFields() {
           onPress={() => navigation.navigate(CHECKLIST_ROUTES.library)}
         />
       )}
-      {CHECK_KINDS.map(kind => (
+      {MACHINE_CHECK_KINDS.map(kind => (
         <TemplateField key={kind} kind={kind} templates={templates} />
       ))}
     </>

@@ -1,6 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {IconButton} from '@components/buttons/IconButton';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
@@ -8,7 +6,7 @@ import {maintenanceFormSchema} from '@domain/machines/maintenance';
 import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {useMachineHoursQuery} from '@redux/machines/queries';
 import {saveRecord} from '@redux/records';
 import {MaintenanceFields} from './MaintenanceFields';
@@ -17,11 +15,9 @@ import {useReadingConfirmation} from './useReadingConfirmation';
 export function MaintenanceForm({machine, maintenance, isNew}) {
   const {t} = useTranslation();
   const {formatNumberInput} = useFormat();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
   const today = useToday();
   const confirmReading = useReadingConfirmation();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const confirmDelete = useDeleteRecord(
     'maintenance',
     t('machines.maintenance.deleteTitle'),
@@ -37,9 +33,10 @@ export function MaintenanceForm({machine, maintenance, isNew}) {
     if (isNewReading && !(await confirmReading(hoursAt, lastReading))) {
       return false;
     }
-    await dispatch(saveRecord('maintenance', values));
-    showToast(t('machines.maintenance.saved'));
-    navigation.goBack();
+    await saveAndGoBack(
+      saveRecord('maintenance', values),
+      t('machines.maintenance.saved'),
+    );
   };
   return (
     <FormScreen

@@ -2,7 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
-import {maintenancePresenter, useMaintenanceTexts} from './presenters';
+import {joinTexts} from '@domain/text';
+import {maintenancePresenter} from './presenters';
+import {useMaintenanceTexts} from './useMaintenanceTexts';
 
 export const MAINTENANCE_APPEARANCES = {
   service: {icon: 'oil', accent: 'machines'},
@@ -13,15 +15,12 @@ export const MAINTENANCE_APPEARANCES = {
 export function MaintenanceRow({maintenance}) {
   const navigation = useNavigation();
   const {kind, date, hoursAt, cost} = useMaintenanceTexts(maintenance);
-  const lines = [
-    `${kind} · ${date}`,
-    [hoursAt, cost].filter(Boolean).join(' · '),
-  ];
+  const lines = [`${kind} · ${date}`, joinTexts([hoursAt, cost])];
   return (
     <ListRow
       leading={<AccentIcon {...MAINTENANCE_APPEARANCES[maintenance.kind]} />}
       title={maintenance.description}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={joinTexts(lines, '\n')}
       badges={
         maintenance.syncState !== 'synced' && (
           <SyncStateBadge record={maintenance} />

@@ -19,7 +19,7 @@ import {useRecord} from '@redux/records';
 import {MachineBoundary} from './MachineBoundary';
 import {MaintenanceForm} from './MaintenanceForm';
 import {MAINTENANCE_APPEARANCES} from './MaintenanceRow';
-import {useMaintenanceTexts} from './presenters';
+import {useMaintenanceTexts} from './useMaintenanceTexts';
 
 function LockedMaintenance({machine, maintenance}) {
   const {t} = useTranslation();

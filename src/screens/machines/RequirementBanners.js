@@ -8,7 +8,7 @@ import {
   getInspectionFormDestination,
   getTrainingFormDestination,
 } from '@screens/certificates/routes';
-import {VALIDITY_APPEARANCES} from '@screens/certificates/ValidityBadge';
+import {getValidityAppearance} from '@screens/certificates/ValidityBadge';
 
 /** Returns the form for a missing certificate, or null if `user` may not add it. */
 function getFormDestination(requirement, machine, user) {
@@ -44,7 +44,7 @@ export function RequirementBanners({overview}) {
       return (
         <Banner
           key={requirement}
-          {...VALIDITY_APPEARANCES[status]}
+          {...getValidityAppearance(status)}
           {...actionProps}
           message={t(`machines.${requirement}.${status}`, {
             operatorClass: overview.machine.operatorClass,

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {describeMachine} from '@domain/machines/machineTypes';
-import {useFormat} from '@hooks/useFormat';
+import {joinTexts} from '@domain/text';
 import {useRecord} from '@redux/records';
 import {MACHINE_ROUTES} from './routes';
+import {useMaintenanceTexts} from './useMaintenanceTexts';
 
 function useMachineDescription(machine) {
   const {t} = useTranslation();
@@ -20,36 +21,12 @@ function useMachineDescription(machine) {
   };
 }
 
-/** Returns the texts of a maintenance record's values. An absent value has no text. */
-export function useMaintenanceTexts(maintenance) {
-  const {t} = useTranslation();
-  const {formatAmount, formatDate} = useFormat();
-  const {kind, date, hoursAt, cost, nextServiceHours, nextServiceOn} =
-    maintenance;
-  const formatHours = hours =>
-    hours !== undefined && t('machines.hours', {hours});
-  return {
-    kind: t(`machines.maintenance.kinds.${kind}`),
-    date: formatDate(date, 'medium'),
-    hoursAt: formatHours(hoursAt),
-    cost:
-      cost !== undefined &&
-      t('machines.maintenance.kroner', {amount: formatAmount(cost)}),
-    nextService: [
-      formatHours(nextServiceHours),
-      nextServiceOn && formatDate(nextServiceOn, 'medium'),
-    ]
-      .filter(Boolean)
-      .join(' / '),
-  };
-}
-
 function useMaintenanceDescription(maintenance) {
   const {kind, date, hoursAt, cost, nextService} =
     useMaintenanceTexts(maintenance);
   const machine = useRecord('machine', maintenance.machineId);
   return {
-    title: [kind, machine?.name].filter(Boolean).join(', '),
+    title: joinTexts([kind, machine?.name], ', '),
     subtitle: `${date} · ${maintenance.description}`,
     details: [hoursAt, cost, nextService],
   };

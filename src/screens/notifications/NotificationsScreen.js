@@ -6,20 +6,18 @@ import {PermissionBanner} from '@components/feedback/PermissionBanner';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {VirtualList} from '@components/lists/VirtualList';
-import {getOsloDate} from '@domain/calendar';
 import {useAreNotificationsDenied} from '@hooks/useAreNotificationsDenied';
 import {useFormat} from '@hooks/useFormat';
 import {
   markNotificationsAsRead,
   useNotificationsQuery,
 } from '@redux/notifications/notifications';
-import {capitalizeText} from '@translations/formatters';
 import {NotificationRow} from './NotificationRow';
 
 export function NotificationsScreen() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {formatRelativeDate} = useFormat();
+  const {formatDayTitle} = useFormat();
   const isPermissionDenied = useAreNotificationsDenied();
   const query = useNotificationsQuery();
   const unreadIds = (query.data ?? [])
@@ -44,9 +42,7 @@ export function NotificationsScreen() {
             isGrouped
             items={notifications}
             renderItem={item => <NotificationRow notification={item} />}
-            getSectionTitle={({receivedAt}) =>
-              capitalizeText(formatRelativeDate(getOsloDate(receivedAt)))
-            }
+            getSectionTitle={({receivedAt}) => formatDayTitle(receivedAt)}
             header={
               isPermissionDenied && (
                 <PermissionBanner

@@ -5,6 +5,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {getFormTitle} from '@domain/safetyForms/form';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
 import {FormStatusBadge} from './badges';
@@ -17,13 +18,11 @@ export function useFormSubtitle(form) {
   const {formatRelativeDate} = useFormat();
   const project = useRecord('project', form.projectId);
   const kindName = t(`safetyForms.kinds.${form.kind}`);
-  return [
+  return joinTexts([
     kindName !== getFormTitle(form, t) && kindName,
     project?.number,
     formatRelativeDate(form.date),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Names a form. Other props go to `ListRow`. */

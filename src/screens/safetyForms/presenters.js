@@ -1,13 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {getFormTitle} from '@domain/safetyForms/form';
+import {joinTexts} from '@domain/text';
 import {useRecord, useRecordsById} from '@redux/records';
 import {KIND_ICONS} from './kinds';
 import {SAFETY_FORM_ROUTES} from './routes';
 import {useFormSubtitle} from './SafetyFormRow';
-
-function joinParts(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
 
 function useFormDescription(form) {
   const {t} = useTranslation();
@@ -24,17 +21,17 @@ function useFormDescription(form) {
       form.locationText,
       names.join(', '),
       ...form.steps.map(({task, hazard, probability, consequence, measures}) =>
-        joinParts(
+        joinTexts([
           task,
           hazard,
           probability && `${probability} × ${consequence}`,
           measures,
-        ),
+        ]),
       ),
       ...form.findings.map(finding =>
-        joinParts(finding.description, finding.measures),
+        joinTexts([finding.description, finding.measures]),
       ),
-      ...form.agenda.map(item => joinParts(item.topic, item.minutes)),
+      ...form.agenda.map(item => joinTexts([item.topic, item.minutes])),
       form.notes,
     ],
   };

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
+import {joinTexts} from '@domain/text';
 import {useRecord} from '@redux/records';
 import {SITE_ROUTES} from './routes';
 
@@ -12,9 +13,7 @@ export function SiteRow({site, ...rowProps}) {
     <ListRow
       leading={<AccentIcon icon="map-marker-outline" accent="sites" />}
       title={site.name}
-      subtitle={[project?.number, site.address || project?.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinTexts([project?.number, site.address || project?.name])}
       onPress={() => navigation.navigate(SITE_ROUTES.detail, {siteId: site.id})}
       {...rowProps}
     />

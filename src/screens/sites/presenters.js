@@ -3,15 +3,12 @@ import {formatStay} from '@domain/sites/checkIns';
 import {formatCoordinates} from '@domain/sites/coordinates';
 import {formatPersonField, PERSON_FIELDS} from '@domain/sites/crew';
 import {describeOutcome} from '@domain/sites/rollCall';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
 import {useStayQuery} from '@redux/sites/queries';
 import {SITE_ROUTES} from './routes';
-
-function joinTexts(separator, ...texts) {
-  return texts.filter(Boolean).join(separator);
-}
 
 function useSiteDescription(site) {
   const {t} = useTranslation();
@@ -44,8 +41,8 @@ function useCheckInDescription(checkIn) {
   const site = useRecord('site', checkIn.siteId);
   const person = useStayQuery(checkIn).currentData?.person;
   return {
-    title: joinTexts(', ', t('sites.checkIn.title'), site?.name),
-    subtitle: joinTexts(' · ', person?.name, times),
+    title: joinTexts([t('sites.checkIn.title'), site?.name], ', '),
+    subtitle: joinTexts([person?.name, times]),
   };
 }
 
@@ -53,7 +50,7 @@ function useRollCallDescription(rollCall) {
   const {t} = useTranslation();
   const site = useRecord('site', rollCall.siteId);
   return {
-    title: joinTexts(', ', t('sites.rollCall.title'), site?.name),
+    title: joinTexts([t('sites.rollCall.title'), site?.name], ', '),
     subtitle: describeOutcome(t, rollCall).label,
   };
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {SignatureSheet} from '@components/media/SignatureSheet';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
+import {joinTexts} from '@domain/text';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useToast} from '@providers/ToastProvider';
 import {submitRun} from '@redux/checklists/runs';
@@ -23,7 +24,7 @@ function RunSignatureSheet({values, onClosed}) {
   return (
     <SignatureSheet
       title={t('checklists.signAndSubmit')}
-      statement={sentences.filter(Boolean).join('\n\n')}
+      statement={joinTexts(sentences, '\n\n')}
       confirmLabel={t('checklists.submit')}
       onSigned={async signatureKey => {
         await dispatch(submitRun(values, {signatureKey, i18n}));

@@ -11,6 +11,7 @@ import {
 } from '@domain/checklists/answers';
 import {getCheckSubject, getRunResult} from '@domain/checklists/run';
 import {getProjectLabel} from '@domain/projects';
+import {joinTexts} from '@domain/text';
 import {useRecord} from '@redux/records';
 import {CRITICAL_ICON} from '../appearances';
 import {ChecklistIcon} from '../ChecklistIcon';
@@ -41,9 +42,7 @@ export function RunSummary({run}) {
           leading={<ChecklistIcon kind={run.kind} name={run.templateName} />}
           title={target || t('common.noProject')}
           subtitle={
-            run.machineId
-              ? machineDetails.filter(Boolean).join(' · ')
-              : project?.address
+            run.machineId ? joinTexts(machineDetails) : project?.address
           }
           badges={run.status === 'draft' && <RunResultBadge run={run} />}
         />

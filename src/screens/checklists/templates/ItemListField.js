@@ -1,4 +1,4 @@
-import {useFormikContext} from 'formik';
+import {move, useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
@@ -7,7 +7,7 @@ import {SectionHeader} from '@components/layout/SectionHeader';
 import {Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {getCheckSubject} from '@domain/checklists/run';
-import {createItem, moveItem} from '@domain/checklists/template';
+import {createItem} from '@domain/checklists/template';
 import {isBlank} from '@domain/text';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {ItemEditor} from './ItemEditor';
@@ -52,7 +52,7 @@ export function ItemListField() {
           index={index}
           isLast={index === items.length - 1}
           autoFocus={item.id === addedItemId}
-          onMove={toIndex => field.setValue(moveItem(items, index, toIndex))}
+          onMove={toIndex => field.setValue(move(items, index, toIndex))}
           onRemove={() => removeItem(item)}
         />
       ))}

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
@@ -12,15 +11,14 @@ import {
   isStarterAdded,
   STARTER_KEYS,
 } from '@domain/checklists/starterTemplates';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveChanges, useRecordsQuery} from '@redux/records';
 import {StarterPreviewSheet} from './StarterPreviewSheet';
 import {StarterRow} from './StarterRow';
 
-export function LibraryScreen({navigation}) {
+export function LibraryScreen() {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const query = useRecordsQuery({
     entity: 'checklistTemplate',
     status: 'active',
@@ -39,15 +37,13 @@ export function LibraryScreen({navigation}) {
         ? selectedIds.filter(selectedId => selectedId !== id)
         : [...selectedIds, id],
     );
-  const addTemplates = async records => {
-    await dispatch(
+  const addTemplates = records =>
+    saveAndGoBack(
       saveChanges(
         records.map(record => ({entity: 'checklistTemplate', record})),
       ),
+      t('checklists.library.addedCount', {count: records.length}),
     );
-    showToast(t('checklists.library.addedCount', {count: records.length}));
-    navigation.goBack();
-  };
   const addButton =
     selected.length > 0 ? (
       <Button

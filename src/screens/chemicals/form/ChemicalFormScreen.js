@@ -1,8 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {Skeleton} from '@components/feedback/Skeleton';
@@ -13,7 +11,7 @@ import {
   toChemicalFormValues,
 } from '@domain/chemicals/chemicalForm';
 import {useDeleteRecord} from '@hooks/useDeleteRecord';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveRecord} from '@redux/records';
 import {createId} from '@utils/ids';
 import {DataSheetField} from './DataSheetField';
@@ -22,15 +20,10 @@ import {LabelFields} from './LabelFields';
 /** Other props go to `FormScreen`. */
 function ChemicalForm({chemical, children, ...props}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const [isExtracting, setIsExtracting] = useState(false);
-  const saveValues = async ({fileName, ...record}) => {
-    await dispatch(saveRecord('chemical', record));
-    showToast(t('chemicals.saved'));
-    navigation.goBack();
-  };
+  const saveValues = ({fileName, ...record}) =>
+    saveAndGoBack(saveRecord('chemical', record), t('chemicals.saved'));
   return (
     <FormScreen
       initialValues={toChemicalFormValues(chemical)}

@@ -6,6 +6,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {SectionHeader} from '@components/layout/SectionHeader';
 import {LabelledText} from '@components/text/LabelledText';
 import {translatePresetSentences} from '@domain/presets';
+import {joinTexts} from '@domain/text';
 import {useHasRole} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {capitalizeText} from '@translations/formatters';
@@ -46,7 +47,7 @@ export function FollowUpSection({details: {deviation, userNames}}) {
             )
           }
           title={name ?? t('deviations.unassigned')}
-          subtitle={capitalizeText(captions.filter(Boolean).join(' · '))}
+          subtitle={capitalizeText(joinTexts(captions))}
         />
         <LabelledText
           label={t('deviations.correctiveAction')}

@@ -10,6 +10,7 @@ import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {listTimelineEntries} from '@domain/deviations/descriptions';
 import {STATUS_TONES} from '@domain/deviations/deviation';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {STATUS_ICONS} from '../appearances';
@@ -51,7 +52,10 @@ function TimelineItem({entry, isLast}) {
         <View accessible>
           <AppText variant="option">{entry.title}</AppText>
           <AppText variant="caption" color="muted">
-            {`${entry.userName} · ${formatRelativeDateTime(entry.createdAt)}`}
+            {joinTexts([
+              entry.userName,
+              formatRelativeDateTime(entry.createdAt),
+            ])}
           </AppText>
         </View>
         {entry.text ? (

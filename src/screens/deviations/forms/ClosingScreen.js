@@ -2,19 +2,19 @@ import {useTranslation} from 'react-i18next';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
 import {closingSchema} from '@domain/deviations/forms';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveDeviationStatus} from '@redux/deviations/deviationWrites';
 import {DeviationBoundary} from '../DeviationBoundary';
 import {DeviationHeading} from './DeviationHeading';
 import {CorrectiveActionField} from './PresetFields';
-import {useSaveAndLeave} from './useSaveAndLeave';
 
 function ClosingForm({deviation}) {
   const {t} = useTranslation();
-  const saveAndLeave = useSaveAndLeave();
+  const saveAndGoBack = useSaveAndGoBack();
   const {id, version, correctiveAction = ''} = deviation;
 
   const closeDeviation = values =>
-    saveAndLeave(
+    saveAndGoBack(
       saveDeviationStatus({...deviation, ...values}, 'closed'),
       t('deviations.closed'),
     );

@@ -5,16 +5,16 @@ import {FormScreen} from '@components/forms/FormScreen';
 import {PhotoListField} from '@components/forms/PhotoField';
 import {isIncident} from '@domain/deviations/deviation';
 import {commentSchema} from '@domain/deviations/forms';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveComment} from '@redux/deviations/deviationWrites';
 import {createId} from '@utils/ids';
 import {DeviationBoundary} from '../DeviationBoundary';
 import {DeviationHeading} from './DeviationHeading';
 import {SentenceField} from './PresetFields';
-import {useSaveAndLeave} from './useSaveAndLeave';
 
 function CommentForm({deviation, refusedComment}) {
   const {t} = useTranslation();
-  const saveAndLeave = useSaveAndLeave();
+  const saveAndGoBack = useSaveAndGoBack();
   const [id] = useState(createId);
   const isConfidential = isIncident(deviation);
   return (
@@ -26,7 +26,7 @@ function CommentForm({deviation, refusedComment}) {
       }
       schema={commentSchema}
       onSubmit={values =>
-        saveAndLeave(
+        saveAndGoBack(
           saveComment(deviation, values),
           t('deviations.commentAdded'),
         )

@@ -14,13 +14,13 @@ import {
   toFollowUpValues,
 } from '@domain/deviations/forms';
 import {useToday} from '@hooks/useNow';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveDeviationStatus} from '@redux/deviations/deviationWrites';
 import {DeviationBoundary} from '../DeviationBoundary';
 import {DeviationHeading} from './DeviationHeading';
 import {CorrectiveActionField} from './PresetFields';
 import {AssigneeField, TypeFields} from './SharedFields';
 import {useDisclosureConfirmation} from './useDisclosureConfirmation';
-import {useSaveAndLeave} from './useSaveAndLeave';
 
 const DUE_DAY_COUNTS = {today: 0, tomorrow: 1, week: 7, twoWeeks: 14};
 
@@ -53,13 +53,13 @@ function DueDateField() {
 
 function FollowUpForm({deviation}) {
   const {t} = useTranslation();
-  const saveAndLeave = useSaveAndLeave();
+  const saveAndGoBack = useSaveAndGoBack();
   const confirmDisclosure = useDisclosureConfirmation();
   const {id, status} = deviation;
 
   const saveValues = async values =>
     (await confirmDisclosure(deviation, values)) &&
-    saveAndLeave(
+    saveAndGoBack(
       saveDeviationStatus(applyFollowUpValues(deviation, values), status),
       t('common.saved'),
     );

@@ -15,15 +15,16 @@ import {
   createReportSchema,
   toReportValues,
 } from '@domain/deviations/forms';
+import {joinTexts} from '@domain/text';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDefaultProjectId} from '@hooks/useDefaultProjectId';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {useServices} from '@providers/ServicesProvider';
 import {saveRecord} from '@redux/records';
 import {selectIsOnline} from '@redux/syncSlice';
 import {DeviationBoundary} from '../DeviationBoundary';
 import {ReportFields} from './ReportFields';
 import {useDisclosureConfirmation} from './useDisclosureConfirmation';
-import {useSaveAndLeave} from './useSaveAndLeave';
 
 /** Each source has its own draft, so that an unrelated one never replaces a prefill. */
 function getNewDraftKey({
@@ -32,15 +33,10 @@ function getNewDraftKey({
   safetyFormId,
   sourceItemId,
 }) {
-  return [
-    'deviation/new',
-    machineId,
-    checklistRunId,
-    safetyFormId,
-    sourceItemId,
-  ]
-    .filter(Boolean)
-    .join('/');
+  return joinTexts(
+    ['deviation/new', machineId, checklistRunId, safetyFormId, sourceItemId],
+    '/',
+  );
 }
 
 function NewReportForm({prefill = {}}) {
@@ -49,7 +45,7 @@ function NewReportForm({prefill = {}}) {
   const user = useCurrentUser();
   const isOnline = useSelector(selectIsOnline);
   const defaultProjectId = useDefaultProjectId();
-  const saveAndLeave = useSaveAndLeave();
+  const saveAndGoBack = useSaveAndGoBack();
   const [deviation] = useState(() =>
     createDeviation({user, now: clock.now(), ...prefill}),
   );
@@ -58,7 +54,7 @@ function NewReportForm({prefill = {}}) {
   }
 
   const sendReport = values =>
-    saveAndLeave(
+    saveAndGoBack(
       saveRecord('deviation', {
         ...applyReportValues(deviation, values),
         createdAt: toIsoString(clock.now()),
@@ -89,7 +85,7 @@ function EditReportForm({deviation}) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const user = useCurrentUser();
-  const saveAndLeave = useSaveAndLeave();
+  const saveAndGoBack = useSaveAndGoBack();
   const confirmDisclosure = useDisclosureConfirmation();
   const lockMessage =
     deviation.status === 'closed'
@@ -98,7 +94,7 @@ function EditReportForm({deviation}) {
 
   const saveReport = async values =>
     (await confirmDisclosure(deviation, values)) &&
-    saveAndLeave(
+    saveAndGoBack(
       saveRecord('deviation', applyReportValues(deviation, values)),
       t('common.saved'),
     );

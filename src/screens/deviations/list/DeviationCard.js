@@ -11,6 +11,7 @@ import {Icon} from '@components/text/Icon';
 import {getOsloTime} from '@domain/calendar';
 import {isOverdue} from '@domain/deviations/deviation';
 import {translatePresetTitle} from '@domain/presets';
+import {joinTexts} from '@domain/text';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
@@ -50,7 +51,7 @@ function Assignment({deviation}) {
       color="muted"
       align="right"
       style={styles.assignment}>
-      {parts.filter(Boolean).join(' · ')}
+      {joinTexts(parts)}
     </AppText>
   );
 }
@@ -75,7 +76,7 @@ export function DeviationCard({deviation}) {
         isFlush
         leading={<AccentIcon {...TYPE_APPEARANCES[deviation.type]} />}
         title={translatePresetTitle(t, deviation.title)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinTexts(details)}
         trailing={photoCount > 0 && <PhotoCount count={photoCount} />}
       />
       <Row wraps>

@@ -7,10 +7,8 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {Row, Stack} from '@components/layout/Stack';
 import {RecordList} from '@components/lists/RecordList';
-import {getOsloDate} from '@domain/calendar';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
-import {capitalizeText} from '@translations/formatters';
 import {DEVIATION_ROUTES} from '../routes';
 import {DeviationCard} from './DeviationCard';
 import {buildFilterQuery, EMPTY_FILTER, isFilterActive} from './filter';
@@ -33,7 +31,7 @@ export function DeviationsSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const {formatRelativeDate} = useFormat();
+  const {formatDayTitle} = useFormat();
   const [status, setStatus] = useState('open');
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -53,9 +51,7 @@ export function DeviationsSection() {
       <RecordList
         query={{...query, status, isDescending: true}}
         renderItem={deviation => <DeviationCard deviation={deviation} />}
-        getSectionTitle={({occurredAt}) =>
-          capitalizeText(formatRelativeDate(getOsloDate(occurredAt)))
-        }
+        getSectionTitle={({occurredAt}) => formatDayTitle(occurredAt)}
         header={
           <>
             <Row gap="xs">

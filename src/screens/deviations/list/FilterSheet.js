@@ -5,7 +5,7 @@ import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
 import {Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {DEVIATION_TYPES} from '@domain/deviations/deviation';
-import {ProjectFilter} from '../ProjectFilter';
+import {ProjectFilter} from '@screens/projects/ProjectFilter';
 import {FILTER_SCOPES} from './filter';
 
 function FilterChoice({label, values, getLabel, ...groupProps}) {

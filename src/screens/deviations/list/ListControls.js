@@ -6,7 +6,7 @@ import {
   UNRESOLVED_STATUSES,
 } from '@domain/deviations/deviation';
 import {getProjectLabel} from '@domain/projects';
-import {isBlank} from '@domain/text';
+import {isBlank, joinTexts} from '@domain/text';
 import {useStatusCountsQuery} from '@redux/deviations/queries';
 import {useRecord} from '@redux/records';
 
@@ -22,9 +22,10 @@ export function StatusChoice({query, value, onChange}) {
       label={t('common.status')}
       options={DEVIATION_STATUSES.map(status => ({
         value: status,
-        label: [t(`deviations.statusFilters.${status}`), counts[status]]
-          .filter(Boolean)
-          .join(' '),
+        label: joinTexts(
+          [t(`deviations.statusFilters.${status}`), counts[status]],
+          ' ',
+        ),
       }))}
       value={value}
       onChange={onChange}
@@ -43,7 +44,7 @@ export function ActiveFilterBanner({filter, onClear}) {
     <Banner
       tone="info"
       icon="filter-variant"
-      message={parts.filter(Boolean).join(' · ')}
+      message={joinTexts(parts)}
       actionLabel={t('deviations.clearFilter')}
       onPress={onClear}
     />

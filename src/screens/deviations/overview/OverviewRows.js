@@ -4,6 +4,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {countDaysBetween} from '@domain/calendar';
 import {getProjectLabel} from '@domain/projects';
+import {joinTexts} from '@domain/text';
 import {useToday} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
 import {DeviationRow} from '../DeviationRow';
@@ -67,7 +68,7 @@ export function ProjectSummaryRow({summary, periodOffset}) {
       title={
         project === null ? t('common.noProject') : getProjectLabel(project)
       }
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinTexts(details)}
       badges={<BacklogBadge {...summary} />}
       onPress={project ? openProject : undefined}
     />

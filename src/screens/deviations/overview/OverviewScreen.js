@@ -10,7 +10,7 @@ import {
 } from '@domain/deviations/overview';
 import {useToday} from '@hooks/useNow';
 import {useOverviewQuery} from '@redux/deviations/queries';
-import {ProjectFilter} from '../ProjectFilter';
+import {ProjectFilter} from '@screens/projects/ProjectFilter';
 import {BacklogCard} from './BacklogCard';
 import {OverdueRow, ProjectSummaryRow} from './OverviewRows';
 import {PeriodCard} from './PeriodCard';

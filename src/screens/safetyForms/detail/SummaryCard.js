@@ -8,6 +8,7 @@ import {LabelledText} from '@components/text/LabelledText';
 import {getProjectLabel} from '@domain/projects';
 import {getFormTitle} from '@domain/safetyForms/form';
 import {getHighestRiskScore} from '@domain/safetyForms/risk';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
 import {FormStatusBadge, RiskBadge} from '../badges';
@@ -27,9 +28,7 @@ export function SummaryCard({form}) {
             {getFormTitle(form, t)}
           </AppText>
           <AppText variant="caption" color="muted">
-            {[getProjectLabel(project), form.locationText]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinTexts([getProjectLabel(project), form.locationText])}
           </AppText>
         </Stack>
       </Row>

@@ -1,39 +1,17 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {IconButton} from '@components/buttons/IconButton';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {getProximity} from '@domain/sites/proximity';
 import {useHasRole} from '@hooks/useCurrentUser';
-import {readPosition} from '@redux/position';
 import {useActiveSitesQuery} from '@redux/sites/queries';
 import {SITE_ROUTES} from '../routes';
 import {ScanButton} from '../ScanButton';
-import {usePermission} from '../usePermission';
 import {CheckInSheet} from './CheckInSheet';
 import {NearbySites} from './NearbySites';
 import {OutOfRangeSheet} from './OutOfRangeSheet';
-
-/** `position` is undefined until the first attempt ends, and null if that gave no fix. */
-function useLocation() {
-  const dispatch = useDispatch();
-  const isAllowed = usePermission('location');
-  const [state, setState] = useState({isLocating: true});
-  const refreshPosition = useCallback(async () => {
-    setState(current => ({...current, isLocating: true}));
-    const position = await dispatch(readPosition());
-    setState({position, isLocating: false});
-    return position;
-  }, [dispatch]);
-
-  useEffect(() => {
-    if (isAllowed) {
-      refreshPosition();
-    }
-  }, [isAllowed, refreshPosition]);
-  return {...state, isDenied: isAllowed === false, refreshPosition};
-}
+import {useLocation} from './useLocation';
 
 export function CheckInScreen({navigation}) {
   const {t} = useTranslation();

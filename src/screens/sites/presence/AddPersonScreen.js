@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {Screen} from '@components/layout/Screen';
 import {UnderlineTabs} from '@components/layout/UnderlineTabs';
 import {RecordList} from '@components/lists/RecordList';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {checkInPeople} from '@redux/sites/checkIns';
 import {SITE_ROUTES} from '../routes';
 import {PersonOption} from './PersonOption';
@@ -20,8 +19,7 @@ const SECTIONS = {
 /** A supervisor checks in remembered guests and colleagues without a phone, several at a time. */
 export function AddPersonScreen({navigation, route}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const {siteId} = route.params;
   const [section, setSection] = useState('guests');
   const [search, setSearch] = useState('');
@@ -33,11 +31,11 @@ export function AddPersonScreen({navigation, route}) {
     setSelectionById(({[id]: selected, ...others}) =>
       selected ? others : {...others, [id]: {[idField]: id}},
     );
-  const checkInSelection = async () => {
-    await dispatch(checkInPeople(siteId, selection));
-    showToast(t('sites.people.checkedIn', {count: selection.length}));
-    navigation.goBack();
-  };
+  const checkInSelection = () =>
+    saveAndGoBack(
+      checkInPeople(siteId, selection),
+      t('sites.people.checkedIn', {count: selection.length}),
+    );
   return (
     <Screen
       title={t('sites.people.add')}

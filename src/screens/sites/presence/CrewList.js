@@ -11,6 +11,7 @@ import {SectionHeader} from '@components/layout/SectionHeader';
 import {VirtualList} from '@components/lists/VirtualList';
 import {formatStay} from '@domain/sites/checkIns';
 import {listMissingSiteFields} from '@domain/sites/crew';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useNow} from '@hooks/useNow';
 import {useCrewQuery} from '@redux/sites/queries';
@@ -35,7 +36,7 @@ function CrewRow({member, date}) {
       title={name}
       subtitle={
         <>
-          {details.filter(Boolean).join(' · ')}
+          {joinTexts(details)}
           {missingFields.length > 0 && (
             <SubtitleWarning
               icon="alert-outline"

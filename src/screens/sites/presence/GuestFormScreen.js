@@ -11,6 +11,7 @@ import {
   toGuestFormValues,
 } from '@domain/sites/guestForm';
 import {useToday} from '@hooks/useNow';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {useToast} from '@providers/ToastProvider';
 import {saveRecord} from '@redux/records';
 import {checkInPeople} from '@redux/sites/checkIns';
@@ -24,6 +25,7 @@ function GuestForm({guest, siteId}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const today = useToday();
 
   const checkInGuest = async values => {
@@ -32,11 +34,8 @@ function GuestForm({guest, siteId}) {
     showToast(t('sites.people.checkedIn', {count: 1}));
     navigation.popTo(SITE_ROUTES.detail, {siteId});
   };
-  const saveGuest = async values => {
-    await dispatch(saveRecord('guest', toGuest(values)));
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
+  const saveGuest = values =>
+    saveAndGoBack(saveRecord('guest', toGuest(values)), t('common.saved'));
   return (
     <FormScreen
       title={t(siteId ? 'sites.guest.add' : 'sites.guest.edit')}

@@ -12,6 +12,7 @@ import {
   listMissingPersonFields,
   PERSON_FIELDS,
 } from '@domain/sites/crew';
+import {joinTexts} from '@domain/text';
 import {useHasRole} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {ADMINISTRATION_ROUTES} from '@screens/administration/routes';
@@ -38,9 +39,7 @@ export function PersonCard({person}) {
           isFlush
           leading={<Avatar name={person.name} />}
           title={person.name}
-          subtitle={[t(`sites.kinds.${person.kind}`), person.phone]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinTexts([t(`sites.kinds.${person.kind}`), person.phone])}
         />
       </CallableRow>
       <Columns>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Avatar} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {isOverlong} from '@domain/sites/checkIns';
+import {joinTexts} from '@domain/text';
 import {useNow} from '@hooks/useNow';
 import {SITE_ROUTES} from '../routes';
 import {CallableRow} from './CallableRow';
@@ -37,7 +38,7 @@ export function StayRow({stay}) {
   const arrivalText = useArrivalText(stay.inAt);
   const {person} = stay;
   const origin = stay.guestId
-    ? [t('sites.people.guestTag'), person.employer].filter(Boolean).join(', ')
+    ? joinTexts([t('sites.people.guestTag'), person.employer], ', ')
     : describeMethod(t, stay);
   return (
     <CallableRow person={person}>
@@ -46,7 +47,7 @@ export function StayRow({stay}) {
         title={person.name}
         subtitle={
           <>
-            {`${arrivalText} · ${origin}`}
+            {joinTexts([arrivalText, origin])}
             <StayWarning stay={stay} />
           </>
         }

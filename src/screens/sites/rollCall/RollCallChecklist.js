@@ -1,21 +1,11 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {VirtualList} from '@components/lists/VirtualList';
 import {listAccountedPeople} from '@domain/sites/rollCall';
+import {useDebouncedValue} from '@hooks/useDebouncedValue';
 import {RollCallRow} from './RollCallRow';
 
 const REORDER_DELAY_MS = 1500;
-
-/** Returns `value` once it has been unchanged for `delayMs`. */
-function useDebouncedValue(value, delayMs) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs, value]);
-  return debouncedValue;
-}
 
 /**
  * The people to tick off, with the missing on top. A row moves only after a pause in the ticking:

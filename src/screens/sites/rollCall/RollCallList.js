@@ -6,21 +6,20 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {SyncStateBadge} from '@components/feedback/SyncStateBadge';
 import {RecordList} from '@components/lists/RecordList';
-import {getOsloDate, getOsloTime} from '@domain/calendar';
+import {getOsloTime} from '@domain/calendar';
 import {describeOutcome} from '@domain/sites/rollCall';
 import {useFormat} from '@hooks/useFormat';
-import {capitalizeText} from '@translations/formatters';
 import {SITE_ROUTES} from '../routes';
 
 function ResultRow({rollCall}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatRelativeDate} = useFormat();
+  const {formatDayTitle} = useFormat();
   const {id, startedAt, people} = rollCall;
   return (
     <ListRow
       leading={<AccentIcon icon="bullhorn-outline" accent="sites" />}
-      title={capitalizeText(formatRelativeDate(getOsloDate(startedAt)))}
+      title={formatDayTitle(startedAt)}
       subtitle={`${getOsloTime(startedAt)} · ${t('sites.people.count', {count: people.length})}`}
       badges={
         <>

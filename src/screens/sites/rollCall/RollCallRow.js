@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/cards/ListRow';
 import {Icon} from '@components/text/Icon';
 import {getOsloTime} from '@domain/calendar';
+import {joinTexts} from '@domain/text';
 import {CallableRow} from '../presence/CallableRow';
 import {useArrivalText} from '../presence/stayTexts';
 
@@ -30,7 +31,7 @@ export function RollCallRow({person, ...rowProps}) {
           />
         }
         title={name}
-        subtitle={[statusText, employer].filter(Boolean).join(' · ')}
+        subtitle={joinTexts([statusText, employer])}
         trailing={null}
         {...rowProps}
       />

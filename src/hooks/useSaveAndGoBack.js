@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 import {useToast} from '@providers/ToastProvider';
 
-/** Returns a function that dispatches `saveThunk`, shows `message` and leaves the screen. */
-export function useSaveAndLeave() {
+/** Returns a function that dispatches `saveThunk`, shows `message` and returns to the previous screen. */
+export function useSaveAndGoBack() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
