@@ -101,6 +101,19 @@ function resolveInstant(date, time, storedInstant) {
   return isUnedited ? storedInstant : toInstant(date, time);
 }
 
+/** Keeps an unedited range, whose end date the times cannot imply if it lasts 24 hours or spans a clock change. */
+function resolveEnd(entry, start, values) {
+  if (
+    start === entry.start &&
+    entry.end &&
+    getOsloTime(entry.end) === values.end
+  ) {
+    return entry.end;
+  }
+  const endDate = addDays(values.date, values.end < values.start ? 1 : 0);
+  return resolveInstant(endDate, values.end, entry.end);
+}
+
 /**
  * Applies form values, cast by `createEntryFormSchema`, to `entry`.
  * An end time before the start time is on the next day. `openBreakMin` ends a break in progress.
@@ -124,8 +137,7 @@ export function applyEntryFormValues(entry, values) {
   if (!values.end) {
     return edited;
   }
-  const endDate = values.end < values.start ? addDays(date, 1) : date;
-  const end = resolveInstant(endDate, values.end, entry.end);
+  const end = resolveEnd(entry, edited.start, values);
   const status = entry.status === 'running' ? 'draft' : entry.status;
   return {...edited, end, status};
 }

@@ -40,6 +40,15 @@ test('an unedited time in the repeated autumn hour keeps its instant', () => {
   expect(submitForm(entry, {note: 'Edited'}).end).toBe(entry.end);
 });
 
+test.each([
+  ['on an ordinary day', '2026-05-04T05:00:00Z', '2026-05-05T05:00:00Z'],
+  ['into summer time', '2026-03-28T06:00:00Z', '2026-03-29T06:00:00Z'],
+])('editing the note of 24 hours %s keeps the end', (_name, start, end) => {
+  const entry = {...ENTRY, date: start.slice(0, 10), start, end};
+
+  expect(submitForm(entry, {note: 'Edited'}).end).toBe(end);
+});
+
 test('work needs a project', () => {
   expect(() => submitForm(ENTRY, {projectId: ''})).toThrow(
     'errors.project_required',
