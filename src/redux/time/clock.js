@@ -74,7 +74,7 @@ export async function buildClockOutChanges(workspace, entry, next) {
   }
   if (plan.outcome === 'removed') {
     const record = next
-      ? {...entry, projectId: next.projectId, jobId: next.jobId}
+      ? {...plan.entry, projectId: next.projectId, jobId: next.jobId}
       : entry;
     return {plan, changes: [{entity: 'timeEntry', record, isDelete: !next}]};
   }
@@ -101,7 +101,7 @@ export const clockIn =
 
 /**
  * Stops the clock, and starts it on `next` in the same write if `next` is given.
- * Resolves to the plan of `planClockOut`, or null if no entry was running.
+ * Resolves to the plan of `planClockOut`, or null if no entry was running. `next` starts then too.
  *
  * @param {{projectId: string, jobId?: string}} [next]
  */
@@ -114,7 +114,9 @@ export const clockOut =
       return result.changes;
     });
     const {plan, changes} = result;
-    if (next && plan?.outcome === 'stopped') {
+    if (next && !plan) {
+      await dispatch(clockIn(next));
+    } else if (next && plan.outcome === 'stopped') {
       dispatch(attachPosition(changes.at(-1).record.id)).catch(() => {});
     }
     return plan;

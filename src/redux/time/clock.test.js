@@ -233,6 +233,23 @@ describe('switching project', () => {
     ]);
   });
 
+  test('starts the clock if another phone has stopped it', async () => {
+    await phone.dispatch(clockOut({projectId: 'project-2'}));
+
+    expect(await listEntries()).toMatchObject([
+      {projectId: 'project-2', status: 'running'},
+    ]);
+  });
+
+  test('within the first minute ends a break', async () => {
+    await phone.dispatch(clockIn(WORK));
+    await phone.dispatch(setOnBreak(true));
+
+    await phone.dispatch(clockOut({projectId: 'project-2'}));
+
+    expect((await listEntries())[0]).not.toHaveProperty('breakStartedAt');
+  });
+
   test('within the first minute moves the entry, without the job', async () => {
     await clockWork(20_000, {projectId: 'project-2'});
 
