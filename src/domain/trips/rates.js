@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import {decimal} from '../validation';
+import {decimal, largeDecimal} from '../validation';
 import {
   MILEAGE_RATE_FIELDS,
   PER_DIEM_RATE_FIELDS,
@@ -8,32 +8,36 @@ import {
 } from './allowance';
 import {getYear} from './trips';
 
-export const RATE_FIELDS = Object.values({
-  ...MILEAGE_RATE_FIELDS,
-  ...PER_DIEM_RATE_FIELDS,
-});
+export const RATE_FIELDS = {...MILEAGE_RATE_FIELDS, ...PER_DIEM_RATE_FIELDS};
 
-/** Returns an object that has `getValue(field)` for each rate field. */
+/** Returns an object that has `getValue(field, kind)` for each rate field. */
 export function mapRateFields(getValue) {
-  return Object.fromEntries(RATE_FIELDS.map(field => [field, getValue(field)]));
+  return Object.fromEntries(
+    Object.entries(RATE_FIELDS).map(([kind, field]) => [
+      field,
+      getValue(field, kind),
+    ]),
+  );
 }
 
-const rate = decimal
-  .required()
-  .min(0)
-  .max(100_000)
-  .test({
-    message: 'errors.too_many_decimals',
-    skipAbsent: true,
-    test: kroner => toKroner(toOre(kroner)) === kroner,
-  });
+function createRateSchema(kind) {
+  return (kind in PER_DIEM_RATE_FIELDS ? largeDecimal : decimal)
+    .required()
+    .min(0)
+    .max(100_000)
+    .test({
+      message: 'errors.too_many_decimals',
+      skipAbsent: true,
+      test: kroner => toKroner(toOre(kroner)) === kroner,
+    });
+}
 
 export const rateTableSchema = yup.object({
   year: decimal.required().test({
     message: 'errors.invalid_year',
     test: year => Number.isInteger(year) && year >= 2000 && year <= 2100,
   }),
-  ...mapRateFields(() => rate),
+  ...mapRateFields((_field, kind) => createRateSchema(kind)),
 });
 
 /**

@@ -16,6 +16,7 @@ test.each([
   ['1 000', true],
   ['0', true],
   ['3,505', false],
+  ['1.050', false],
   ['-1', false],
   ['', false],
 ])('validity of the rate "%s" is %s', (typedRate, expected) => {

@@ -1,9 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {
-  MILEAGE_RATE_FIELDS,
-  PER_DIEM_RATE_FIELDS,
-  sumTotalNok,
-} from '@domain/trips/allowance';
+import {sumTotalNok} from '@domain/trips/allowance';
+import {RATE_FIELDS} from '@domain/trips/rates';
 import {formatRoute} from '@domain/trips/trips';
 import {TRIP_ROUTES} from './routes';
 import {useTripFormat} from './useTripFormat';
@@ -34,10 +31,9 @@ export const rateTablePresenter = {
   useDescription(table) {
     const {t} = useTranslation();
     const {formatKroner} = useTripFormat();
-    const fieldsByKind = {...MILEAGE_RATE_FIELDS, ...PER_DIEM_RATE_FIELDS};
     return {
       title: t('rates.forYear', {year: table.year}),
-      details: Object.entries(fieldsByKind).map(
+      details: Object.entries(RATE_FIELDS).map(
         ([kind, field]) =>
           `${t(`wageKinds.${kind}`)}: ${formatKroner(table[field])}`,
       ),
