@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import {createBirthDateSchema, formatBirthDate} from '../birthDate';
+import {getChangedValues} from '../formValues';
 import {decimal, requiredText, text} from '../validation';
 import {emailAddress} from './credentials';
 
@@ -46,15 +47,8 @@ export function toUserFormValues(user, formatNumberInput) {
   };
 }
 
-/**
- * Returns the request fields for the cast form `values` that differ from `originalValues`.
- * Sending only those keeps what another administrator has changed meanwhile.
- */
+/** Returns the request fields for the cast form `values` that differ from `originalValues`. */
 export function getChangedUserFields(values, originalValues = {}) {
-  const fields = Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => value !== originalValues[name],
-    ),
-  );
+  const fields = getChangedValues(values, originalValues);
   return fields.birthDate === '' ? {...fields, birthDate: null} : fields;
 }

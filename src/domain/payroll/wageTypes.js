@@ -16,7 +16,7 @@ export const WAGE_KINDS_BY_UNIT = {
   days: Object.keys(PER_DIEM_RATE_FIELDS),
 };
 
-export const WAGE_KINDS = Object.values(WAGE_KINDS_BY_UNIT).flat();
+const WAGE_KINDS = Object.values(WAGE_KINDS_BY_UNIT).flat();
 
 export function getWageUnit(kind) {
   return Object.keys(WAGE_KINDS_BY_UNIT).find(unit =>

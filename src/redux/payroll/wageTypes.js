@@ -1,4 +1,5 @@
-import {findWageType, WAGE_KINDS} from '@domain/payroll/wageTypes';
+import {getChangedValues} from '@domain/formValues';
+import {findWageType} from '@domain/payroll/wageTypes';
 import {createId} from '@utils/ids';
 
 const entity = 'wageType';
@@ -12,13 +13,14 @@ function buildChanges(stored, kind, number) {
     : [{entity, record: stored, isDelete: true}];
 }
 
-/** Takes a number for each kind of pay. An empty one deletes the wage type. */
+/** Saves the numbers that differ from `originalValues`. An empty one deletes the wage type. */
 export const saveWageNumbers =
-  numbersByKind =>
+  (numbersByKind, originalValues) =>
   (_dispatch, _getState, {workspace}) =>
     workspace.writer.saveChanges(async () => {
       const wageTypes = await workspace.reader.listRecords({entity});
-      return WAGE_KINDS.flatMap(kind =>
-        buildChanges(findWageType(wageTypes, kind), kind, numbersByKind[kind]),
+      const changedNumbers = getChangedValues(numbersByKind, originalValues);
+      return Object.entries(changedNumbers).flatMap(([kind, number]) =>
+        buildChanges(findWageType(wageTypes, kind), kind, number),
       );
     });

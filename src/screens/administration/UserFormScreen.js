@@ -77,7 +77,6 @@ function EditUserForm({user, schema}) {
   const isOwnAccount = useCurrentUser().id === user.id;
   const initialValues = toUserFormValues(user, formatNumberInput);
 
-  // `originalValues` is part of the form, so that a restored draft is compared with what its author saw.
   const saveUser = async ({originalValues, ...values}) => {
     const {role} = await dispatch(
       updateUser(

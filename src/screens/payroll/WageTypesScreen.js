@@ -51,8 +51,11 @@ export function WageTypesScreen({navigation, route}) {
       </Screen>
     );
   }
-  const saveValues = async numbersByKind => {
-    await dispatch(saveWageNumbers(numbersByKind));
+  const initialValues = mapWageKinds(
+    kind => findWageType(query.data, kind)?.number ?? '',
+  );
+  const saveValues = async ({originalValues, ...numbersByKind}) => {
+    await dispatch(saveWageNumbers(numbersByKind, originalValues));
     showToast(t('common.saved'));
     navigation.goBack();
   };
@@ -60,9 +63,7 @@ export function WageTypesScreen({navigation, route}) {
     <FormScreen
       title={t('payroll.wageTypes')}
       draftKey="wageType/all"
-      initialValues={mapWageKinds(
-        kind => findWageType(query.data, kind)?.number ?? '',
-      )}
+      initialValues={{...initialValues, originalValues: initialValues}}
       schema={wageNumbersSchema}
       onSubmit={saveValues}
       footer={<SubmitButton icon="check" label={t('common.save')} />}>
