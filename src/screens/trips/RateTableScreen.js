@@ -45,7 +45,9 @@ function RateTableForm({table, isNew, hint}) {
   const navigation = useNavigation();
   const showToast = useToast();
   const {formatNumber} = useFormat();
-  const {id, version, year} = table;
+  const {id, version, year, syncState} = table;
+  // The year is fixed once the server has the table, or may still accept it.
+  const isYearEditable = isNew || (syncState === 'failed' && !version);
   const confirmDelete = useDeleteRecord(
     'rateTable',
     t('rates.deleteTitle', {year}),
@@ -87,7 +89,7 @@ function RateTableForm({table, isNew, hint}) {
       }
       footer={<SubmitButton icon="check" label={t('common.save')} />}>
       {hint && <Banner tone="info" message={hint} />}
-      {isNew && (
+      {isYearEditable && (
         <InlineField name="year" label={t('rates.year')} inputMode="numeric" />
       )}
       <RateFields title={t('rates.perKm')} fieldsByKind={MILEAGE_RATE_FIELDS} />
