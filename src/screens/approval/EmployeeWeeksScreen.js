@@ -20,11 +20,11 @@ import {EmployeeWeekRow} from './EmployeeWeekRow';
 function useMissingUserIds(week) {
   const isArchived = isArchivedDate(week.firstDate, useToday());
   const archiveQuery = useArchiveQuery(
-    isArchived ? {entity: 'timeEntry', ...week} : skipToken,
+    isArchived && {entity: 'timeEntry', ...week},
   );
-  const isWaiting = isArchived && archiveQuery.currentData === undefined;
-  const query = useMissingUserIdsQuery(isWaiting ? skipToken : week);
-  return isWaiting ? {...archiveQuery, data: undefined} : query;
+  const {isComplete} = archiveQuery;
+  const query = useMissingUserIdsQuery(isComplete ? week : skipToken);
+  return isComplete ? query : archiveQuery;
 }
 
 /** Each employee's status in one week. */

@@ -36,15 +36,12 @@ export function ProjectHours({project}) {
   const {t} = useTranslation();
   const today = useToday();
   const [month, setMonth] = useState(() => getMonth(today));
-  const isArchived = isArchivedDate(month.firstDate, today);
   const archiveQuery = useArchiveQuery(
-    {entity: 'timeEntry', ...month},
-    {skip: !isArchived},
+    isArchivedDate(month.firstDate, today) && {entity: 'timeEntry', ...month},
   );
   const hoursQuery = useProjectHoursQuery({projectId: project.id, ...month});
-  // The phone has only part of an archived month until the server has answered.
-  const isComplete = !isArchived || archiveQuery.currentData !== undefined;
-  const hours = isComplete ? hoursQuery.currentData : undefined;
+  const query = archiveQuery.isComplete ? hoursQuery : archiveQuery;
+  const hours = query.currentData;
 
   return (
     <VirtualList
@@ -78,8 +75,7 @@ export function ProjectHours({project}) {
         </Card>
       }
       empty={
-        <QueryBoundary
-          query={{...(isComplete ? hoursQuery : archiveQuery), data: hours}}>
+        <QueryBoundary query={{...query, data: hours}}>
           {() => (
             <EmptyState
               icon="clock-outline"

@@ -15,16 +15,13 @@ export function useTimesheet(userId, {firstDate, lastDate}) {
   const today = useToday();
   const isOwn = useCurrentUser().id === userId;
   const request = {userId, firstDate, lastDate};
-  const archivedHistory = isOwn ? null : getArchivedHistory(request, today);
-  const archiveQuery = useArchiveQuery(archivedHistory ?? skipToken);
-  const isWaiting =
-    !isOwn &&
-    isArchivedDate(firstDate, today) &&
-    archiveQuery.currentData === undefined;
-  const query = useTimesheetQuery(isWaiting ? skipToken : request);
+  const archiveQuery = useArchiveQuery(
+    !isOwn && getArchivedHistory(request, today),
+  );
+  const isComplete =
+    archiveQuery.isComplete || !isArchivedDate(firstDate, today);
+  const query = useTimesheetQuery(isComplete ? request : skipToken);
   const isHistoryMissing =
     archiveQuery.isError && query.data?.days.some(day => day.statutoryMin > 0);
-  return isWaiting
-    ? {...archiveQuery, data: undefined}
-    : {...query, isHistoryMissing};
+  return isComplete ? {...query, isHistoryMissing} : archiveQuery;
 }

@@ -28,11 +28,8 @@ export function TripsScreen({navigation, route}) {
   const period = {...month, userId: section === 'mine' ? user.id : undefined};
   const isArchived = !period.userId && isArchivedDate(month.firstDate, today);
   const archiveQuery = useArchiveQuery(
-    {entity: 'trip', ...month},
-    {skip: !isArchived},
+    isArchived && {entity: 'trip', ...month},
   );
-  // The phone has only part of an archived month until the server has answered.
-  const isComplete = !isArchived || archiveQuery.currentData !== undefined;
   const tabs = [
     {value: 'mine', label: t('trips.mine')},
     {value: 'everyone', label: t('trips.everyone')},
@@ -69,11 +66,11 @@ export function TripsScreen({navigation, route}) {
               />
             </Card>
             <TripListNotices period={period} archiveQuery={archiveQuery} />
-            {isComplete && <MonthTotals period={period} />}
+            {archiveQuery.isComplete && <MonthTotals period={period} />}
           </>
         }
         empty={
-          isComplete ? (
+          archiveQuery.isComplete ? (
             <EmptyState
               icon="car-outline"
               accent="trips"
