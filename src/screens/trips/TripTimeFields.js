@@ -6,19 +6,15 @@ import {SelectField} from '@components/forms/SelectField';
 import {TimeField} from '@components/forms/TimeField';
 import {Columns} from '@components/layout/Stack';
 import {addDays} from '@domain/calendar';
-import {getEndDate, getYear, LODGINGS} from '@domain/trips/trips';
-import {useToday} from '@hooks/useNow';
+import {getEndDate, LODGINGS} from '@domain/trips/trips';
 import {useSuggestedValue} from '@hooks/useSuggestedValue';
 
 /** @param {{preview: import('@domain/trips/trips').Trip | null}} props */
 export function TripTimeFields({preview}) {
   const {t} = useTranslation();
   const {values} = useFormikContext();
-  const thisYear = getYear(useToday());
   useSuggestedValue('endDate', addDays(values.date, 1));
 
-  const getDateStyle = date =>
-    getYear(date) === thisYear ? 'short' : 'medium';
   const startField = <TimeField name="startTime" label={t('trips.start')} />;
   const endField = <TimeField name="endTime" label={t('trips.end')} />;
   if (!values.overnight) {
@@ -42,19 +38,11 @@ export function TripTimeFields({preview}) {
   return (
     <>
       <Columns>
-        <DateField
-          name="date"
-          label={t('trips.departure')}
-          dateStyle={getDateStyle(values.date)}
-        />
+        <DateField name="date" label={t('trips.departure')} />
         {startField}
       </Columns>
       <Columns>
-        <DateField
-          name="endDate"
-          label={t('trips.return')}
-          dateStyle={getDateStyle(values.endDate)}
-        />
+        <DateField name="endDate" label={t('trips.return')} />
         {endField}
       </Columns>
       <SelectField
