@@ -1,3 +1,4 @@
+import {listDistinct} from '@utils/collections';
 import {hasRole} from './roles';
 
 const LOCKED_STATUSES = ['submitted', 'approved'];
@@ -37,4 +38,12 @@ export function getReviewStatus(record) {
   return record.status === 'draft' && record.rejectReason
     ? 'rejected'
     : record.status;
+}
+
+export function listRejectReasons(records) {
+  return listDistinct(
+    records
+      .filter(record => getReviewStatus(record) === 'rejected')
+      .map(record => record.rejectReason),
+  );
 }

@@ -1,6 +1,3 @@
-import {listDistinct} from '@utils/collections';
-import {getReviewStatus} from '../review';
-
 export const UNSUBMITTED_STATUSES = ['rejected', 'draft', 'running'];
 
 const STATUSES_BY_URGENCY = [...UNSUBMITTED_STATUSES, 'submitted', 'approved'];
@@ -15,12 +12,4 @@ export function getWeekStatus(statuses) {
 /** A running entry must be stopped first, and one that failed to sync must be fixed. */
 export function canSubmitEntry({status, syncState}) {
   return ['draft', 'rejected'].includes(status) && syncState !== 'failed';
-}
-
-export function listRejectReasons(entries) {
-  return listDistinct(
-    entries
-      .filter(entry => getReviewStatus(entry) === 'rejected')
-      .map(entry => entry.rejectReason),
-  );
 }

@@ -5,9 +5,9 @@ import {
   getIsoWeek,
   toInstant,
 } from '@domain/calendar';
+import {listRejectReasons} from '@domain/review';
 import {getEntryDate, MAX_ENTRY_MINUTES} from '@domain/time/entries';
 import {calculateOvertime} from '@domain/time/overtime';
-import {listRejectReasons} from '@domain/time/weekStatus';
 import {groupBy} from '@utils/collections';
 
 const RECENT_ENTRY_COUNT = 30;

@@ -4,10 +4,10 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {VirtualList} from '@components/lists/VirtualList';
 import {useSubmissionsQuery} from '@redux/approval/queries';
+import {TapGuard} from '@screens/review/TapGuard';
+import {useReview} from '@screens/review/useReview';
 import {ApprovalLinks} from './ApprovalLinks';
 import {SubmissionCard} from './SubmissionCard';
-import {TapGuard} from './TapGuard';
-import {useWeekReview} from './useWeekReview';
 import {WaitingWeekHeader} from './WaitingWeekHeader';
 
 const PAGE_SIZE = 20;
@@ -17,12 +17,8 @@ export function ApprovalView() {
   const {t} = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useSubmissionsQuery({limit});
-  const {sheet, approveWeek, openRejection} = useWeekReview();
-  const [approvalCount, setApprovalCount] = useState(0);
-  const approveSubmission = async submission => {
-    await approveWeek(submission);
-    setApprovalCount(count => count + 1);
-  };
+  const {saveApproval, openRejection, approvalCount, sheet} =
+    useReview('timeEntry');
   const renderSubmission = ({user, week, waitingCount, isFirstOfWeek}) => (
     <>
       {isFirstOfWeek && (
@@ -31,7 +27,7 @@ export function ApprovalView() {
       <SubmissionCard
         user={user}
         week={week}
-        onApprove={approveSubmission}
+        onApprove={saveApproval}
         onReject={openRejection}
       />
     </>

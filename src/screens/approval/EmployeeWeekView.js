@@ -7,10 +7,10 @@ import {canReviewRecord} from '@domain/review';
 import {hasRole} from '@domain/roles';
 import {canSubmitEntry} from '@domain/time/weekStatus';
 import {useCurrentUser} from '@hooks/useCurrentUser';
+import {useReview} from '@screens/review/useReview';
 import {SubmitWeekButton} from '@screens/time/SubmitWeekButton';
 import {useTimesheet} from '@screens/time/useTimesheet';
 import {WeekView} from '@screens/time/WeekView';
-import {useWeekReview} from './useWeekReview';
 
 /** The next step for a week: review it, or as an administrator submit it or send it back after approval. */
 function WeekActions({timesheet, onApprove, onReject}) {
@@ -18,7 +18,10 @@ function WeekActions({timesheet, onApprove, onReject}) {
   const reviewer = useCurrentUser();
   const isAdmin = hasRole(reviewer, 'admin');
   const {user, period, entries} = timesheet;
-  const week = getIsoWeek(period.firstDate);
+  const textValues = {
+    name: user.name,
+    number: getIsoWeek(period.firstDate).number,
+  };
   const submitted = entries.filter(entry => canReviewRecord(entry, reviewer));
   const approved = entries.filter(entry => entry.status === 'approved');
 
@@ -26,8 +29,8 @@ function WeekActions({timesheet, onApprove, onReject}) {
     return (
       <ScreenFooter>
         <ReviewButtons
-          onReject={() => onReject({user, week, entries: submitted})}
-          onApprove={() => onApprove({user, week, entries: submitted})}
+          onReject={() => onReject(submitted, textValues)}
+          onApprove={() => onApprove(submitted, textValues)}
         />
       </ScreenFooter>
     );
@@ -45,7 +48,7 @@ function WeekActions({timesheet, onApprove, onReject}) {
         variant="secondary"
         icon="lock-open-variant-outline"
         label={t('approval.reopen')}
-        onPress={() => onReject({user, week, entries: approved})}
+        onPress={() => onReject(approved, textValues)}
       />
     </ScreenFooter>
   ) : null;
@@ -54,14 +57,14 @@ function WeekActions({timesheet, onApprove, onReject}) {
 /** Other props go to `WeekView`. */
 export function EmployeeWeekView({userId, week, ...viewProps}) {
   const query = useTimesheet(userId, week);
-  const {sheet, approveWeek, openRejection} = useWeekReview();
+  const {sheet, saveApproval, openRejection} = useReview('timeEntry');
   return (
     <>
       <WeekView isDetailed query={query} week={week} {...viewProps} />
       {query.data && (
         <WeekActions
           timesheet={query.data}
-          onApprove={approveWeek}
+          onApprove={saveApproval}
           onReject={openRejection}
         />
       )}

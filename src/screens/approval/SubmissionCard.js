@@ -44,6 +44,7 @@ export function SubmissionCard({user, week, onApprove, onReject}) {
   const entries =
     timesheet?.entries.filter(entry => entry.status === 'submitted') ?? [];
   const labels = useEntryLabels(entries);
+  const textValues = {name: user.name, number: week.number};
   const isPartial = entries.length < timesheet?.entries.length;
   return (
     <Card>
@@ -66,8 +67,8 @@ export function SubmissionCard({user, week, onApprove, onReject}) {
           {isHistoryMissing && <MissingHistoryBanner />}
           <ReviewButtons
             isCompact
-            onReject={() => onReject({user, week, entries})}
-            onApprove={() => onApprove({user, week, entries})}
+            onReject={() => onReject(entries, textValues)}
+            onApprove={() => onApprove(entries, textValues)}
           />
         </>
       )}

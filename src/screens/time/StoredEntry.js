@@ -6,9 +6,10 @@ import {canEditRecord, isLockError, isRecordLocked} from '@domain/review';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useSyncOverviewQuery} from '@redux/outbox';
+import {LockBanner} from '@screens/review/LockBanner';
+import {RejectionBanner} from '@screens/review/RejectionBanner';
 import {DiscardItemButton} from '@screens/sync/DiscardItemButton';
 import {EntryDetail} from './EntryDetail';
-import {RejectionBanner} from './RejectionBanner';
 import {TimeEntryForm} from './TimeEntryForm';
 import {useEntryErrorMessage} from './timeEntryPresenter';
 
@@ -20,20 +21,6 @@ function SyncErrorBanner({item: {payload, lastError}}) {
       tone="danger"
       icon="cloud-alert-outline"
       message={message ?? formatError(lastError)}
-    />
-  );
-}
-
-function LockBanner({entry}) {
-  const {t} = useTranslation();
-  const isApproved = entry.status === 'approved';
-  return (
-    <Banner
-      tone={isApproved ? 'success' : 'info'}
-      icon="lock-outline"
-      message={t(
-        isApproved ? 'errors.record_approved' : 'errors.record_submitted',
-      )}
     />
   );
 }
@@ -63,9 +50,9 @@ export function StoredEntry({entry, endTimeReason, isCorrection}) {
         entry={entry}
         notice={
           entry.userId === user.id ? (
-            <LockBanner entry={entry} />
+            <LockBanner record={entry} />
           ) : (
-            <RejectionBanner entries={[entry]} />
+            <RejectionBanner records={[entry]} />
           )
         }
       />

@@ -14,9 +14,9 @@ import {
 import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useToast} from '@providers/ToastProvider';
 import {saveEntries} from '@redux/time/entries';
+import {RejectionBanner} from '@screens/review/RejectionBanner';
 import {createId} from '@utils/ids';
 import {EntryHistoryButton} from './EntryHistoryButton';
-import {RejectionBanner} from './RejectionBanner';
 import {TimeEntryFields} from './TimeEntryFields';
 import {useColleagueName} from './timeEntryPresenter';
 
@@ -82,7 +82,7 @@ export function TimeEntryForm({entry, isNew, endTimeReason, notice}) {
           message={t('time.correctionHint')}
         />
       )}
-      <RejectionBanner entries={[entry]} />
+      <RejectionBanner records={[entry]} />
       <TimeEntryFields entry={entry} isNew={isNew} />
       <EntryHistoryButton entry={entry} />
     </FormScreen>

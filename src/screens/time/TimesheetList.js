@@ -4,10 +4,10 @@ import {Card} from '@components/cards/Card';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {Stack} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
+import {RejectionBanner} from '@screens/review/RejectionBanner';
 import {EntryRow} from './EntryRow';
 import {FlagsBanner} from './FlagsBanner';
 import {MissingHistoryBanner} from './MissingHistoryBanner';
-import {RejectionBanner} from './RejectionBanner';
 import {TIME_ROUTES} from './routes';
 
 /**
@@ -47,7 +47,7 @@ export function TimesheetList({
               {stepper}
               {timesheet && <Summary timesheet={timesheet} />}
             </Card>
-            <RejectionBanner entries={entries} />
+            <RejectionBanner records={entries} />
             <FlagsBanner
               flags={flags}
               dayStyle={dayStyle}

@@ -14,8 +14,8 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useFormat} from '@hooks/useFormat';
 import {useToast} from '@providers/ToastProvider';
 import {saveTrip} from '@redux/trips/trips';
+import {RejectionBanner} from '@screens/review/RejectionBanner';
 import {RecentTripChips} from './RecentTripChips';
-import {RejectionBanner} from './RejectionBanner';
 import {TRIP_ROUTES} from './routes';
 import {TripFields} from './TripFields';
 import {TripFormFooter} from './TripFormFooter';
@@ -71,7 +71,7 @@ export function TripForm({trip, draftKey, isNew}) {
       }>
       {form => (
         <>
-          <RejectionBanner trip={trip} />
+          <RejectionBanner records={[trip]} />
           {isNew && <RecentTripChips />}
           <TripFields trip={trip} />
           {canSubmit && (

@@ -4,7 +4,6 @@ import {Button} from '@components/buttons/Button';
 import {IconButton} from '@components/buttons/IconButton';
 import {ReviewButtons} from '@components/buttons/ReviewButtons';
 import {ShareReportButton} from '@components/buttons/ShareReportButton';
-import {Banner} from '@components/feedback/Banner';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
@@ -14,12 +13,13 @@ import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useRecord} from '@redux/records';
 import {buildTravelClaimReport} from '@reports/trips/travelClaimReport';
+import {LockBanner} from '@screens/review/LockBanner';
+import {RejectionBanner} from '@screens/review/RejectionBanner';
+import {useReview} from '@screens/review/useReview';
 import {AllowanceCard} from './AllowanceCard';
-import {RejectionBanner} from './RejectionBanner';
 import {RouteCard} from './RouteCard';
 import {TRIP_ROUTES} from './routes';
 import {useSubmitTrip} from './useSubmitTrip';
-import {useTripReview} from './useTripReview';
 
 function EditActions({trip}) {
   const {t} = useTranslation();
@@ -67,13 +67,13 @@ function TripDetails({trip}) {
   const {t} = useTranslation();
   const user = useCurrentUser();
   const owner = useRecord('user', trip.userId);
-  const {approveTrip, openRejection, sheet} = useTripReview();
+  const {saveApproval, openRejection, sheet} = useReview('trip');
   const isOwn = trip.userId === user.id;
   const canEdit = canEditRecord(trip, user);
   const footer = canReviewRecord(trip, user) ? (
     <ReviewButtons
-      onReject={() => openRejection(trip)}
-      onApprove={() => approveTrip(trip)}
+      onReject={() => openRejection([trip])}
+      onApprove={() => saveApproval([trip])}
     />
   ) : (
     (isOwn || canSubmitTrip(trip, user)) && (
@@ -93,14 +93,8 @@ function TripDetails({trip}) {
       actions={canEdit && <EditActions trip={trip} />}
       footer={footer || claimButton}>
       <ScrollBody>
-        <RejectionBanner trip={trip} />
-        {isOwn && !canEdit && (
-          <Banner
-            tone={trip.status === 'approved' ? 'success' : 'info'}
-            icon="lock-outline"
-            message={t(`errors.record_${trip.status}`)}
-          />
-        )}
+        <RejectionBanner records={[trip]} />
+        {isOwn && !canEdit && <LockBanner record={trip} />}
         <RouteCard trip={trip} />
         <AllowanceCard trip={trip} />
         {footer && claimButton}

@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/feedback/Banner';
 import {translatePresetSentences} from '@domain/presets';
-import {listRejectReasons} from '@domain/time/weekStatus';
+import {listRejectReasons} from '@domain/review';
 
-/** Shows why any of `entries` were sent back. */
-export function RejectionBanner({entries}) {
+/** Shows the rejection reasons of `records`, or nothing if none is rejected. */
+export function RejectionBanner({records}) {
   const {t} = useTranslation();
-  const reason = listRejectReasons(entries).join('\n');
+  const reason = listRejectReasons(records).join('\n');
   return reason ? (
     <Banner
       tone="danger"
       icon="undo-variant"
-      message={t('time.rejected', {
+      message={t('review.rejectedBecause', {
         reason: translatePresetSentences(t, reason),
       })}
     />
