@@ -1,4 +1,4 @@
-import {groupBy} from '@utils/collections';
+import {groupBy, sortBy} from '@utils/collections';
 import {countDaysBetween} from '../calendar';
 import {listTitleVariants} from '../presets';
 import {hasRole} from '../roles';
@@ -33,11 +33,7 @@ export function getValidity(certificate, today) {
 
 /** @param {Certificate[]} certificates */
 export function sortByExpiry(certificates) {
-  return [...certificates].sort(
-    (first, second) =>
-      Date.parse(getLastValidDate(first)) -
-      Date.parse(getLastValidDate(second)),
-  );
+  return sortBy(certificates, getLastValidDate);
 }
 
 /**
@@ -52,6 +48,10 @@ export function assessCertificates(certificates, today) {
   return certificate
     ? {status: getValidity(certificate, today), certificate}
     : {status: 'missing'};
+}
+
+export function getHolderId({userId, machineId}) {
+  return userId ?? machineId;
 }
 
 function isRenewalOf(certificate, earlier) {
@@ -71,7 +71,6 @@ function isRenewalOf(certificate, earlier) {
 
 /** Leaves out each certificate whose holder has a later one for the same thing. */
 export function omitRenewed(certificates) {
-  const getHolderId = ({userId, machineId}) => userId ?? machineId;
   const certificatesByHolder = groupBy(certificates, getHolderId);
   return certificates.filter(
     certificate =>

@@ -1,4 +1,4 @@
-import {getValidity, omitRenewed} from '../certificates/validity';
+import {getHolderId, getValidity, omitRenewed} from '../certificates/validity';
 import {isOverdue} from '../deviations/deviation';
 import {assessInspection, assessTraining} from '../machines/requirements';
 import {isFinal} from '../safetyForms/form';
@@ -48,9 +48,7 @@ function isUnmet(requirement) {
 function listForMachine(state, {certificates, employees}, today) {
   const {machine, checks, nextService, operatorIds} = state;
   const listHeld = holder =>
-    certificates.filter(
-      ({userId, machineId}) => (userId ?? machineId) === holder.id,
-    );
+    certificates.filter(certificate => getHolderId(certificate) === holder.id);
   const overdueChecks = checks.filter(check => check.status === 'overdue');
   return [
     state.status === 'outOfService' &&
@@ -74,8 +72,7 @@ function listForCertificates({certificates}, holders, today) {
     .filter(({isInspection, machineId}) => !(isInspection && machineId))
     .filter(certificate => getValidity(certificate, today) === 'expired')
     .map(certificate => {
-      const holderId = certificate.userId ?? certificate.machineId;
-      const holder = holders.find(({id}) => id === holderId);
+      const holder = holders.find(({id}) => id === getHolderId(certificate));
       return (
         holder && createDeficiency('expiredCertificate', certificate, {holder})
       );

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {IconButton} from '@components/buttons/IconButton';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
@@ -10,7 +11,6 @@ import {Row} from '@components/layout/Stack';
 import {PhotoGrid} from '@components/media/PhotoGrid';
 import {canEditCertificate} from '@domain/certificates/validity';
 import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useHasMediaQuery} from '@redux/media';
 import {AlertPermissionBanner} from './AlertPermissionBanner';
 import {CertificateBoundary} from './CertificateBoundary';
@@ -37,10 +37,6 @@ function CertificateDetail({certificate}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isEditable = canEditCertificate(certificate, useCurrentUser());
-  const confirmDelete = useDeleteRecord(
-    'certificate',
-    t('certificates.deleteTitle'),
-  );
   const openScreen = (routeName, params) =>
     navigation.navigate(routeName, {certificateId: certificate.id, ...params});
   return (
@@ -54,11 +50,10 @@ function CertificateDetail({certificate}) {
               label={t('common.edit')}
               onPress={() => openScreen(CERTIFICATE_ROUTES.form)}
             />
-            <IconButton
-              icon="trash-can-outline"
-              color="danger"
-              label={t('common.delete')}
-              onPress={() => confirmDelete(certificate)}
+            <DeleteButton
+              entity="certificate"
+              record={certificate}
+              title={t('certificates.deleteTitle')}
             />
           </>
         )

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/buttons/IconButton';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
 import {maintenanceFormSchema} from '@domain/machines/maintenance';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
@@ -18,10 +17,6 @@ export function MaintenanceForm({machine, maintenance, isNew}) {
   const today = useToday();
   const confirmReading = useReadingConfirmation();
   const saveAndGoBack = useSaveAndGoBack();
-  const confirmDelete = useDeleteRecord(
-    'maintenance',
-    t('machines.maintenance.deleteTitle'),
-  );
   const {data: lastReading, isLoading} = useMachineHoursQuery(machine);
   if (isLoading) {
     return null;
@@ -56,11 +51,10 @@ export function MaintenanceForm({machine, maintenance, isNew}) {
       onSubmit={saveValues}
       actions={
         !isNew && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => confirmDelete(maintenance)}
+          <DeleteButton
+            entity="maintenance"
+            record={maintenance}
+            title={t('machines.maintenance.deleteTitle')}
           />
         )
       }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/buttons/IconButton';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {Card} from '@components/cards/Card';
 import {Banner} from '@components/feedback/Banner';
 import {
@@ -13,7 +13,6 @@ import {LabelledText} from '@components/text/LabelledText';
 import {isOverlong} from '@domain/sites/checkIns';
 import {formatDistance, getProximity} from '@domain/sites/proximity';
 import {useHasRole} from '@hooks/useCurrentUser';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useFormat} from '@hooks/useFormat';
 import {useNow} from '@hooks/useNow';
 import {useRecord} from '@redux/records';
@@ -64,18 +63,16 @@ function Stay({checkIn}) {
   const isSupervisor = useHasRole('supervisor');
   const now = useNow();
   const stayQuery = useStayQuery(checkIn);
-  const confirmDelete = useDeleteRecord('checkIn', t('sites.stay.deleteTitle'));
   const isOpen = !checkIn.outAt;
   return (
     <Screen
       title={t('sites.checkIn.title')}
       actions={
         isSupervisor && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => confirmDelete(checkIn)}
+          <DeleteButton
+            entity="checkIn"
+            record={checkIn}
+            title={t('sites.stay.deleteTitle')}
           />
         )
       }

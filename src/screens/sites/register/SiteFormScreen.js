@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {IconButton} from '@components/buttons/IconButton';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
 import {
@@ -10,7 +10,6 @@ import {
   siteFormSchema,
   toSiteFormValues,
 } from '@domain/sites/siteForm';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useToast} from '@providers/ToastProvider';
 import {saveRecord, useRecord, useRecordsQuery} from '@redux/records';
 import {createId} from '@utils/ids';
@@ -21,19 +20,18 @@ import {SiteFields} from './SiteFields';
 /** It is hidden once the site has a check-in, since crew lists must be kept. */
 function DeleteSiteButton({site}) {
   const {t} = useTranslation();
-  // The site's own screen, under the form, closes with it.
-  const confirmDelete = useDeleteRecord('site', t('sites.form.deleteTitle'), 2);
   const {data: checkIns} = useRecordsQuery({
     entity: 'checkIn',
     parentId: site.id,
     limit: 1,
   });
+  // The site's own screen, under the form, closes with it.
   return checkIns?.length === 0 ? (
-    <IconButton
-      icon="trash-can-outline"
-      color="danger"
-      label={t('common.delete')}
-      onPress={() => confirmDelete(site)}
+    <DeleteButton
+      entity="site"
+      record={site}
+      title={t('sites.form.deleteTitle')}
+      screenCount={2}
     />
   ) : null;
 }
