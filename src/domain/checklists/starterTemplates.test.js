@@ -8,10 +8,13 @@ import {
 import {translateStarterText} from './starterTexts';
 import {TEMPLATE_SCHEMA, translateTemplate} from './template';
 
-test.each(STARTER_KEYS)('starter %s is valid and has a critical item', key => {
+test.each(STARTER_KEYS)('starter %s is valid', key => {
+  expect(TEMPLATE_SCHEMA.isValidSync(createStarterTemplate(key))).toBe(true);
+});
+
+test.each(STARTER_KEYS)('starter %s has a critical item', key => {
   const template = createStarterTemplate(key);
 
-  expect(TEMPLATE_SCHEMA.isValidSync(template)).toBe(true);
   expect(template.items.some(item => item.isCritical)).toBe(true);
 });
 
@@ -44,9 +47,14 @@ test('an edited item is shown as written, and the others are translated', () => 
   expect(items[1].text).toBe('Węże i złącza hydrauliczne');
 });
 
-test('a starter that was saved in another language counts as added', () => {
-  const starter = createStarterTemplate('scaffolding');
+test.each([
+  ['Rusztowanie', true],
+  ['Stillas (kopi)', false],
+])(
+  'with a template named %j, isStarterAdded for scaffolding is %s',
+  (name, expected) => {
+    const starter = createStarterTemplate('scaffolding');
 
-  expect(isStarterAdded(starter, [{name: 'Rusztowanie'}])).toBe(true);
-  expect(isStarterAdded(starter, [{name: 'Stillas (kopi)'}])).toBe(false);
-});
+    expect(isStarterAdded(starter, [{name}])).toBe(expected);
+  },
+);

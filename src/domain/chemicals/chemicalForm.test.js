@@ -9,11 +9,11 @@ test.each([
   expect(toChemicalFormValues({signalWord}).signalWord).toBe(expectedValue);
 });
 
-test('an attached file alone is not a value that a sheet would overwrite', () => {
-  const values = toChemicalFormValues({id: 'id', sdsKey: 'key.pdf'});
-
-  expect(hasLabelValues(values)).toBe(false);
-  expect(hasLabelValues({...values, pictograms: ['GHS02']})).toBe(true);
+test.each([
+  [{sdsKey: 'key.pdf'}, false],
+  [{pictograms: ['GHS02']}, true],
+])('hasLabelValues with %j is %s', (fields, expected) => {
+  expect(hasLabelValues(toChemicalFormValues(fields))).toBe(expected);
 });
 
 test('a sheet that lacks fields keeps the names, but not the date or the hazards', () => {

@@ -29,7 +29,10 @@ test('another kind of certificate is not an expert inspection', () => {
   ).toEqual({status: 'missing'});
 });
 
-test('a machine without requirements is not assessed', () => {
+test('training is not assessed without an operator class', () => {
   expect(assessTraining({}, [], TODAY)).toBeNull();
+});
+
+test('an expert inspection that is not required is not assessed', () => {
   expect(assessInspection({}, [], TODAY)).toBeNull();
 });

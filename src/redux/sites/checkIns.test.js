@@ -133,15 +133,25 @@ test.each([
   },
 );
 
-test('a clock-out counts for an earlier check-in and not for a later one', async () => {
-  const {reader} = phone.workspace;
-  const morning = await phone.dispatch(checkInUser(SCAN, WORK));
-  phone.advanceClock(8 * HOUR_MS);
-  await phone.dispatch(clockOut());
-  phone.advanceClock(HOUR_MS);
+describe('after a clock-out', () => {
+  let morningCheckIn;
 
-  const evening = await phone.dispatch(checkInUser(SCAN));
+  beforeEach(async () => {
+    morningCheckIn = await phone.dispatch(checkInUser(SCAN, WORK));
+    phone.advanceClock(8 * HOUR_MS);
+    await phone.dispatch(clockOut());
+    phone.advanceClock(HOUR_MS);
+  });
 
-  expect(await findClockOut(reader, morning)).toBe(addMinutes(START_TIME, 480));
-  expect(await findClockOut(reader, evening)).toBeNull();
+  test('findClockOut returns its time for an earlier check-in', async () => {
+    expect(await findClockOut(phone.workspace.reader, morningCheckIn)).toBe(
+      addMinutes(START_TIME, 480),
+    );
+  });
+
+  test('findClockOut returns null for a later check-in', async () => {
+    const checkIn = await phone.dispatch(checkInUser(SCAN));
+
+    expect(await findClockOut(phone.workspace.reader, checkIn)).toBeNull();
+  });
 });

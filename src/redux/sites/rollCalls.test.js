@@ -47,11 +47,18 @@ test('a roll call starts with the people on that site as missing', async () => {
   expect(await listMissingNames()).toEqual(['Kari Nordmann']);
 });
 
-test('ticks survive a restart, and a later check-in joins as missing', async () => {
+test('an accounted person stays accounted after a restart', async () => {
   await tickOwnName();
-  await checkInGuest('site-1');
 
   await phone.restartApp();
+
+  expect(await listMissingNames()).toEqual([]);
+});
+
+test('a person who checks in during the roll call is added as missing', async () => {
+  await tickOwnName();
+
+  await checkInGuest('site-1');
 
   expect(await listMissingNames()).toEqual(['Per Holm']);
 });
@@ -64,7 +71,7 @@ test('a person who checks out during the roll call is still missing', async () =
   expect(await listMissingNames()).toEqual(['Kari Nordmann']);
 });
 
-test('the ticks of a roll call abandoned for an hour do not carry over', async () => {
+test('a roll call that was idle for an hour is not resumed', async () => {
   await tickOwnName();
 
   phone.advanceClock(HOUR_MS);
@@ -72,13 +79,13 @@ test('the ticks of a roll call abandoned for an hour do not carry over', async (
   expect(await listMissingNames()).toEqual(['Kari Nordmann']);
 });
 
-test('the ticks of a finished roll call do not carry over', async () => {
+test('a finished roll call is not resumed', async () => {
   await phone.dispatch(finishRollCall(await tickOwnName(), ''));
 
   expect(await listMissingNames()).toEqual(['Kari Nordmann']);
 });
 
-test('a second tick makes the person missing again', async () => {
+test('a second toggle makes the person missing again', async () => {
   const rollCall = togglePerson(await tickOwnName(), 'user-1', START_TIME);
 
   expect(listMissingPeople(rollCall)).toMatchObject([{id: 'user-1'}]);

@@ -38,11 +38,12 @@ async function renderRun(language, deviations = []) {
   return phone.device.getState().sharedFiles[0].text;
 }
 
-test('starter items are translated, and comments stay as typed', async () => {
-  const html = await renderRun('pl');
+test('starter items are translated', async () => {
+  expect(await renderRun('pl')).toContain('Hamulce i układ kierowniczy');
+});
 
-  expect(html).toContain('Hamulce i układ kierowniczy');
-  expect(html).toContain('Trekker til venstre');
+test('comments are printed as typed', async () => {
+  expect(await renderRun('pl')).toContain('Trekker til venstre');
 });
 
 test('a failed item is listed before the passed ones', async () => {

@@ -1,7 +1,6 @@
+import {createReportContext} from '@dev/testing/createReportContext';
 import {createTestPhone} from '@dev/testing/createTestPhone';
 import {saveRecord} from '@redux/records';
-import {createFormatters} from '@translations/formatters';
-import {createI18n} from '@translations/i18n';
 import {buildChemicalBlocks} from './registerReport';
 
 async function buildBlocks(chemicals) {
@@ -17,12 +16,7 @@ async function buildBlocks(chemicals) {
       }),
     );
   }
-  const i18n = createI18n('nb');
-  return buildChemicalBlocks({
-    reader: phone.workspace.reader,
-    t: i18n.t,
-    format: createFormatters(i18n, '2026-05-04'),
-  });
+  return buildChemicalBlocks(createReportContext(phone, 'nb'));
 }
 
 test('lists the chemicals in Norwegian order', async () => {
@@ -49,7 +43,7 @@ test('flags a chemical without a data sheet', async () => {
   ]);
 });
 
-test('says that an empty register is empty', async () => {
+test('an empty register gives a notice', async () => {
   expect(await buildBlocks([])).toMatchObject([
     {type: 'notice', text: 'Stoffkartoteket er tomt'},
   ]);

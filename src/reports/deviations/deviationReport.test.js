@@ -1,15 +1,11 @@
+import {createReportContext} from '@dev/testing/createReportContext';
 import {
   createTestPhone,
   START_TIME,
   TEST_USER,
 } from '@dev/testing/createTestPhone';
 import {createDeviation} from '@domain/deviations/deviation';
-import {createFormatters} from '@translations/formatters';
-import {createI18n} from '@translations/i18n';
 import {buildDeviationReport} from './deviationReport';
-
-const i18n = createI18n('en');
-const TODAY = '2026-05-04';
 
 async function buildBlocks(deviationFields, commentFields) {
   const phone = await createTestPhone();
@@ -29,13 +25,7 @@ async function buildBlocks(deviationFields, commentFields) {
     ...commentFields,
   });
   await phone.syncRecords();
-  const context = {
-    reader: phone.workspace.reader,
-    t: i18n.t,
-    format: createFormatters(i18n, TODAY),
-    language: 'en',
-    today: TODAY,
-  };
+  const context = createReportContext(phone, 'en');
   return (await buildDeviationReport(context, deviation)).blocks.filter(
     Boolean,
   );

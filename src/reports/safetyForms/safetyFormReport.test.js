@@ -47,12 +47,13 @@ test('an outdated signature is named but not printed', async () => {
   expect(html).not.toContain(SIGNATURE_BASE64);
 });
 
-test('the draft notice is printed until the form is final', async () => {
-  const draftHtml = await renderHtml();
+test('a draft has the draft notice', async () => {
+  expect(await renderHtml()).toContain('not finalized');
+});
 
+test('a final form has no draft notice', async () => {
   await phone.dispatch(finalizeForm(await getForm()));
 
-  expect(draftHtml).toContain('not finalized');
   expect(await renderHtml()).not.toContain('not finalized');
 });
 

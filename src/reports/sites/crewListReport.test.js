@@ -1,7 +1,6 @@
+import {createReportContext} from '@dev/testing/createReportContext';
 import {createTestPhone, TEST_USER} from '@dev/testing/createTestPhone';
 import {toInstant} from '@domain/calendar';
-import {createFormatters} from '@translations/formatters';
-import {createI18n} from '@translations/i18n';
 import {buildCrewListBlocks} from './crewListReport';
 
 const MONDAY = '2026-04-27';
@@ -27,12 +26,7 @@ async function buildBlocks(firstDate, lastDate, maxDayCount) {
   });
   RECORDS.forEach(record => phone.server.storeRecord(...record));
   await phone.syncRecords();
-  const i18n = createI18n('en');
-  const context = {
-    reader: phone.workspace.reader,
-    t: i18n.t,
-    format: createFormatters(i18n, TUESDAY),
-  };
+  const context = createReportContext(phone, 'en');
   const now = phone.services.clock.now();
   const scope = {site: SITE, firstDate, lastDate, now, maxDayCount};
   return (await buildCrewListBlocks(context, scope)).filter(Boolean);
@@ -82,10 +76,15 @@ test('a period ends with who was there on each day', async () => {
   ]);
 });
 
-test('a period over maxDayCount lists the latest days, and says so', async () => {
+test('a period over maxDayCount has a notice', async () => {
   const blocks = await buildBlocks(MONDAY, TUESDAY, 1);
 
   expect(blocks.at(-2).text).toContain('the latest 1 of 2');
+});
+
+test('a period over maxDayCount lists the latest days', async () => {
+  const blocks = await buildBlocks(MONDAY, TUESDAY, 1);
+
   expect(listTableTexts(blocks).at(-1)).toEqual([
     ['28/04/2026', 'Kari Nordmann, Liv'],
   ]);

@@ -1,10 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {START_TIME, TEST_USER} from '@dev/testing/createTestPhone';
 import {
   createLoggedPhone,
   openScreen,
+  pressText,
   renderApp,
-  runAndSettle,
 } from '@dev/testing/renderApp';
 import {SITE_ROUTES} from '../routes';
 
@@ -27,9 +27,7 @@ test("a worker who is only checked in starts the clock on the site's project", a
   );
   await openScreen([SITE_ROUTES.briefing, {checkInId: CHECK_IN.id}]);
 
-  await runAndSettle(() =>
-    fireEvent.press(screen.getByText('Clock in on 9 Quay')),
-  );
+  await pressText('Clock in on 9 Quay');
 
   expect(screen.getByText('Clocked in on 9 Quay')).toBeVisible();
 });
