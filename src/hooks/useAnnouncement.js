@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has a screen reader say each new `message`. On a phone, `role="alert"` alone announces nothing. */
+/** Announces each new `message` to screen readers. On a phone, `role="alert"` alone announces nothing. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {

@@ -37,7 +37,7 @@ export function sortByExpiry(certificates) {
 }
 
 /**
- * Judges a requirement by the issued one of `certificates` that lasts longest.
+ * Assesses a requirement by the issued one of `certificates` with the latest expiry.
  *
  * @returns {{status: 'missing' | 'valid' | 'expiring' | 'expired', certificate?: Certificate}}
  */
@@ -69,8 +69,8 @@ function isRenewalOf(certificate, earlier) {
   );
 }
 
-/** Leaves out each certificate whose holder has a later one for the same thing. */
-export function omitRenewed(certificates) {
+/** Omits each certificate whose holder has a later one with the same subject. */
+export function omitRenewedCertificates(certificates) {
   const certificatesByHolder = groupBy(certificates, getHolderId);
   return certificates.filter(
     certificate =>

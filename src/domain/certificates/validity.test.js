@@ -1,4 +1,4 @@
-import {getValidity, omitRenewed} from './validity';
+import {getValidity, omitRenewedCertificates} from './validity';
 
 const CERTIFICATE = {
   userId: 'kari',
@@ -28,13 +28,13 @@ test('a later certificate of the same name renews an earlier one', () => {
     expiresOn: '2031-06-01',
   };
 
-  expect(omitRenewed([CERTIFICATE, renewal])).toEqual([renewal]);
+  expect(omitRenewedCertificates([CERTIFICATE, renewal])).toEqual([renewal]);
 });
 
 test('a suggested name in another language is the same name', () => {
   const renewal = {...CERTIFICATE, name: 'Hot work', expiresOn: '2031-06-01'};
 
-  expect(omitRenewed([CERTIFICATE, renewal])).toEqual([renewal]);
+  expect(omitRenewedCertificates([CERTIFICATE, renewal])).toEqual([renewal]);
 });
 
 test.each([{userId: 'ola'}, {name: 'HMS-kort'}, {operatorClasses: ['M4']}])(
@@ -42,6 +42,6 @@ test.each([{userId: 'ola'}, {name: 'HMS-kort'}, {operatorClasses: ['M4']}])(
   changes => {
     const later = {...CERTIFICATE, expiresOn: '2031-06-01', ...changes};
 
-    expect(omitRenewed([CERTIFICATE, later])).toHaveLength(2);
+    expect(omitRenewedCertificates([CERTIFICATE, later])).toHaveLength(2);
   },
 );

@@ -16,7 +16,7 @@ export function isCriticalFailure(answer) {
 }
 
 /** @param {Answer[]} answers */
-export function countAnswered(answers) {
+export function countAnsweredItems(answers) {
   return answers.filter(answer => answer.value).length;
 }
 

@@ -3,7 +3,7 @@ import {toIsoString} from '../calendar';
 import {meterHours} from '../machines/hoursMeter';
 import {list, reference, text} from '../validation';
 
-const ANSWER_SCHEMA = yup.object({
+const answerSchema = yup.object({
   value: yup.string().required('errors.answer_required'),
   comment: text.when('value', {
     is: 'notOk',
@@ -12,14 +12,14 @@ const ANSWER_SCHEMA = yup.object({
   assigneeId: reference,
 });
 
-export const RUN_FORM_SCHEMA = yup.object({
+export const runFormSchema = yup.object({
   projectId: reference,
   hoursMeter: meterHours,
-  answers: list.of(ANSWER_SCHEMA),
+  answers: list.of(answerSchema),
 });
 
 /**
- * The values have the shape of a run. Each answer also says whether to report it as a deviation.
+ * The values have the shape of a run. Each answer also holds whether to report it as a deviation.
  *
  * @param {import('./run').Run} run
  * @param {{hoursMeter: string, startedOn: string}} fields
@@ -41,7 +41,7 @@ export function toRunFormValues(run, fields) {
 }
 
 /**
- * @param {object} values Cast by `RUN_FORM_SCHEMA`.
+ * @param {object} values Cast by `runFormSchema`.
  * @returns {import('./run').Run}
  */
 export function toSubmittedRun(values, {userId, signatureKey, now}) {

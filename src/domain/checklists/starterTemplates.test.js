@@ -6,10 +6,10 @@ import {
   STARTER_KEYS,
 } from './starterTemplates';
 import {translateStarterText} from './starterTexts';
-import {TEMPLATE_SCHEMA, translateTemplate} from './template';
+import {templateSchema, translateTemplate} from './template';
 
 test.each(STARTER_KEYS)('starter %s is valid', key => {
-  expect(TEMPLATE_SCHEMA.isValidSync(createStarterTemplate(key))).toBe(true);
+  expect(templateSchema.isValidSync(createStarterTemplate(key))).toBe(true);
 });
 
 test.each(STARTER_KEYS)('starter %s has a critical item', key => {

@@ -10,7 +10,7 @@ import {translateStarterText} from './starterTexts';
 
 export const TEMPLATE_KINDS = ['checklist', ...MACHINE_CHECK_KINDS];
 
-export const TEMPLATE_SCHEMA = yup.object({
+export const templateSchema = yup.object({
   name: requiredText,
   items: list
     .of(yup.object({text: text.required('errors.item_text_required')}))

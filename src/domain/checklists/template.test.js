@@ -1,4 +1,4 @@
-import {duplicateTemplate, sortTemplates, TEMPLATE_SCHEMA} from './template';
+import {duplicateTemplate, sortTemplates, templateSchema} from './template';
 
 const TEMPLATE = {
   id: 'template-1',
@@ -14,7 +14,7 @@ test.each([
   [{items: []}, 'errors.items_required'],
   [{items: [{id: 'item-1', text: '\n'}]}, 'errors.item_text_required'],
 ])('a template with %j is refused with %s', (change, expectedMessage) => {
-  expect(() => TEMPLATE_SCHEMA.validateSync({...TEMPLATE, ...change})).toThrow(
+  expect(() => templateSchema.validateSync({...TEMPLATE, ...change})).toThrow(
     expectedMessage,
   );
 });

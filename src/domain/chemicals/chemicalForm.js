@@ -47,8 +47,8 @@ export function hasLabelValues(values) {
 }
 
 /**
- * Returns `values` with the label of a data sheet. Only the names outlive a sheet that lacks them:
- * the date and the hazards of an earlier revision must not pass for this one's.
+ * Returns `values` with the label of a data sheet. Only `product` and `supplier` are kept if it lacks them:
+ * the date and the hazards of an earlier revision must not be attributed to this one.
  *
  * @param {DataSheetLabel} label
  */

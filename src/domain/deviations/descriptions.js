@@ -47,7 +47,7 @@ export function formatPosition(deviation) {
  * @param {DeviationDetails} details
  * @returns {[label: string, value: string | undefined][]}
  */
-export function listReportFacts(t, {deviation, project, userNames}) {
+export function listReportFields(t, {deviation, project, userNames}) {
   return [
     [t('common.project'), getProjectLabel(project)],
     [t('deviations.location'), deviation.locationText],

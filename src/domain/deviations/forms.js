@@ -41,7 +41,7 @@ function applySharedValues(deviation, values) {
 
 /** @param {() => number} getNow */
 export function createReportSchema(getNow) {
-  const hasPassed = (time, {parent: {date}}) =>
+  const isInPast = (time, {parent: {date}}) =>
     !date ||
     !parseTimeOfDay(time) ||
     toTimestamp(toInstant(date, time)) <= getNow() ||
@@ -57,7 +57,7 @@ export function createReportSchema(getNow) {
     date: requiredText,
     time: timeOfDay
       .required()
-      .test('past', 'errors.deviation_in_future', hasPassed),
+      .test('past', 'errors.deviation_in_future', isInPast),
   });
 }
 

@@ -1,5 +1,5 @@
 import {sumBy} from '@utils/collections';
-import {omitRenewed} from '../certificates/validity';
+import {omitRenewedCertificates} from '../certificates/validity';
 
 const FORM_KINDS_BY_CHAPTER = {
   analyses: ['sja'],
@@ -28,8 +28,9 @@ export function listChapters(records) {
     meetings: listChapterForms(records, 'meetings').length,
     deviations: records.deviations.length,
     machineChecks: sumBy(records.machineStates, state => state.checkCount),
-    certificates: omitRenewed(records.certificates).filter(({userId}) => userId)
-      .length,
+    certificates: omitRenewedCertificates(records.certificates).filter(
+      ({userId}) => userId,
+    ).length,
     chemicals: records.chemicals.length,
   };
   return Object.entries(counts).map(([name, count]) => ({name, count}));

@@ -1,4 +1,8 @@
-import {getHolderId, getValidity, omitRenewed} from '../certificates/validity';
+import {
+  getHolderId,
+  getValidity,
+  omitRenewedCertificates,
+} from '../certificates/validity';
 import {isOverdue} from '../deviations/deviation';
 import {assessInspection, assessTraining} from '../machines/requirements';
 import {isFinal} from '../safetyForms/form';
@@ -45,9 +49,9 @@ function isUnmet(requirement) {
   return ['missing', 'expired'].includes(requirement?.status);
 }
 
-function listForMachine(state, {certificates, employees}, today) {
+function listMachineDeficiencies(state, {certificates, employees}, today) {
   const {machine, checks, nextService, operatorIds} = state;
-  const listHeld = holder =>
+  const listHeldCertificates = holder =>
     certificates.filter(certificate => getHolderId(certificate) === holder.id);
   const overdueChecks = checks.filter(check => check.status === 'overdue');
   return [
@@ -57,18 +61,20 @@ function listForMachine(state, {certificates, employees}, today) {
       createDeficiency('overdueCheck', machine, {checks: overdueChecks}),
     nextService?.status === 'overdue' &&
       createDeficiency('overdueService', machine),
-    isUnmet(assessInspection(machine, listHeld(machine), today)) &&
+    isUnmet(assessInspection(machine, listHeldCertificates(machine), today)) &&
       createDeficiency('expertInspection', machine),
     ...employees
       .filter(user => user.active && operatorIds.includes(user.id))
-      .filter(user => isUnmet(assessTraining(machine, listHeld(user), today)))
+      .filter(user =>
+        isUnmet(assessTraining(machine, listHeldCertificates(user), today)),
+      )
       .map(user => createDeficiency('operatorTraining', user, {machine})),
   ];
 }
 
 /** An expired expert inspection is reported with its machine. */
-function listForCertificates({certificates}, holders, today) {
-  return omitRenewed(certificates)
+function listCertificateDeficiencies({certificates}, holders, today) {
+  return omitRenewedCertificates(certificates)
     .filter(({isInspection, machineId}) => !(isInspection && machineId))
     .filter(certificate => getValidity(certificate, today) === 'expired')
     .map(certificate => {
@@ -79,7 +85,7 @@ function listForCertificates({certificates}, holders, today) {
     });
 }
 
-function findForDeviation(deviation, today) {
+function findDeviationDeficiency(deviation, today) {
   if (isOverdue(deviation, today)) {
     return createDeficiency('overdueDeviation', deviation);
   }
@@ -87,15 +93,15 @@ function findForDeviation(deviation, today) {
   return isUnassigned && createDeficiency('unassignedDeviation', deviation);
 }
 
-function listForCrewLists({sites, crew, employeesWithoutCheckIn}) {
-  const findIncomplete = (kind, subject, fields) =>
+function listCrewListDeficiencies({sites, crew, employeesWithoutCheckIn}) {
+  const findFieldDeficiency = (kind, subject, fields) =>
     fields.length > 0 && createDeficiency(kind, subject, {fields});
   return [
     ...sites.map(site =>
-      findIncomplete('siteFields', site, listMissingSiteFields(site)),
+      findFieldDeficiency('siteFields', site, listMissingSiteFields(site)),
     ),
     ...crew.map(person =>
-      findIncomplete('personFields', person, person.missingFields),
+      findFieldDeficiency('personFields', person, person.missingFields),
     ),
     sites.length > 0 &&
       employeesWithoutCheckIn.length > 0 &&
@@ -106,7 +112,7 @@ function listForCrewLists({sites, crew, employeesWithoutCheckIn}) {
 }
 
 /** A site and forms are expected only of a period in which someone worked on the project. */
-function listForProject({project, sites, forms, crew, employees}) {
+function listProjectDeficiencies({project, sites, forms, crew, employees}) {
   if (crew.length + employees.length === 0) {
     return [];
   }
@@ -131,17 +137,21 @@ export function listDeficiencies(records, today) {
     ...machineStates.map(state => state.machine),
   ];
   const deficiencies = [
-    ...machineStates.flatMap(state => listForMachine(state, records, today)),
-    ...listForCertificates(records, holders, today),
-    ...records.deviations.map(deviation => findForDeviation(deviation, today)),
+    ...machineStates.flatMap(state =>
+      listMachineDeficiencies(state, records, today),
+    ),
+    ...listCertificateDeficiencies(records, holders, today),
+    ...records.deviations.map(deviation =>
+      findDeviationDeficiency(deviation, today),
+    ),
     ...records.forms.map(
       form => !isFinal(form) && createDeficiency('draftForm', form),
     ),
     ...records.chemicals.map(
       chemical => !chemical.sdsKey && createDeficiency('dataSheet', chemical),
     ),
-    ...listForCrewLists(records),
-    ...listForProject(records),
+    ...listCrewListDeficiencies(records),
+    ...listProjectDeficiencies(records),
   ].filter(Boolean);
   return Object.keys(DEFICIENCY_STATUSES).flatMap(kind =>
     deficiencies

@@ -13,7 +13,7 @@ function submitForm(changes) {
   return applyMachineFormValues(READING, machineFormSchema.cast(values), NOW);
 }
 
-test('an edit that leaves the hours meter alone stores no reading', () => {
+test('an edit that does not change the hours meter stores no reading', () => {
   expect(submitForm({name: 'Renamed'})).toMatchObject(READING);
 });
 

@@ -37,7 +37,7 @@ export const maintenanceFormSchema = yup.object({
 
 export const releaseFormSchema = yup.object({description: requiredText});
 
-/** @returns {Maintenance} A service today, unless `fields` says otherwise. */
+/** @returns {Maintenance} A service today, unless `fields` overrides that. */
 export function createMaintenance({user, now, ...fields}) {
   return {
     id: createId(),

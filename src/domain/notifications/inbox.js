@@ -4,7 +4,7 @@ import {translatePresetSentences, translatePresetTitle} from '../presets';
 const MAX_NOTIFICATION_COUNT = 100;
 
 /**
- * Something in the phone's records that waits for the user, such as an assigned deviation.
+ * Something in the phone's records that needs the user's action, such as an assigned deviation.
  *
  * @typedef {object} Trigger
  * @property {string} kind Selects the title and the destination.

@@ -41,7 +41,7 @@ export function hasList(form, listName) {
   );
 }
 
-/** A form without a title goes by its first task, or else by its kind. */
+/** An empty `title` falls back to the first task, and then to the kind. */
 export function getFormTitle(form, t) {
   return (
     form.title || form.steps[0]?.task || t(`safetyForms.kinds.${form.kind}`)

@@ -24,7 +24,7 @@ function requireTextUnless(isEmptyElement) {
 }
 
 /** The rules for saving a draft. Finalizing has more. */
-export const FORM_SCHEMA = yup.object({
+export const safetyFormSchema = yup.object({
   title: text,
   projectId: reference.required('errors.project_required'),
   date: yup.string().required(),
@@ -44,7 +44,7 @@ export const FORM_SCHEMA = yup.object({
   notes: text,
 });
 
-export const EXTERNAL_PARTICIPANT_SCHEMA = yup.object({
+export const externalParticipantSchema = yup.object({
   name: requiredText,
   employer: requiredText,
 });

@@ -5,7 +5,7 @@ import {
   createAgendaItem,
   createFinding,
   createStep,
-  FORM_SCHEMA,
+  safetyFormSchema,
   toFormValues,
 } from './formValues';
 
@@ -14,7 +14,7 @@ const STORED_FORM = applyFormValues(null, buildFormValues());
 function editForm(changes, storedForm = STORED_FORM) {
   return applyFormValues(
     storedForm,
-    FORM_SCHEMA.validateSync({...toFormValues(storedForm), ...changes}),
+    safetyFormSchema.validateSync({...toFormValues(storedForm), ...changes}),
   );
 }
 

@@ -10,7 +10,7 @@ export function startRollCall({id, siteId, userId}, now) {
   return {id, siteId, userId, startedAt: toIsoString(now), people: []};
 }
 
-/** An abandoned roll call expires, so that its ticks cannot hide someone in a later evacuation. */
+/** An abandoned roll call expires, so that its `accountedAt` values are not reused in a later evacuation. */
 export function canResumeRollCall({startedAt, people}, now) {
   return [startedAt, ...people.map(person => person.accountedAt)].some(
     instant => instant && now - toTimestamp(instant) < MAX_IDLE_MS,
@@ -47,7 +47,7 @@ export function listAccountedPeople({people}) {
   return people.filter(person => person.accountedAt);
 }
 
-export function listMissingFirst(rollCall) {
+export function listPeopleByStatus(rollCall) {
   return [...listMissingPeople(rollCall), ...listAccountedPeople(rollCall)];
 }
 

@@ -3,7 +3,7 @@ import {toClassSearchTerm} from '@domain/certificates/operatorClasses';
 import {
   EXPIRING_DAY_COUNT,
   getValidity,
-  omitRenewed,
+  omitRenewedCertificates,
   sortByExpiry,
 } from '@domain/certificates/validity';
 import {joinTexts, matchesSearch} from '@domain/text';
@@ -34,10 +34,12 @@ async function listWatchedCertificates(reader, {user, today}) {
     id: certificates.flatMap(certificate => certificate.machineId ?? []),
   });
   const machineNames = new Map(machines.map(({id, name}) => [id, name]));
-  return sortByExpiry(omitRenewed(certificates)).map(certificate => ({
-    ...certificate,
-    machineName: machineNames.get(certificate.machineId),
-  }));
+  return sortByExpiry(omitRenewedCertificates(certificates)).map(
+    certificate => ({
+      ...certificate,
+      machineName: machineNames.get(certificate.machineId),
+    }),
+  );
 }
 
 /** Takes `{user, today}`. */
@@ -93,7 +95,7 @@ export function buildEmployeeQuery(
 }
 
 /** Counts the expiring certificates of the active employees other than `user`. */
-export async function countExpiringForOthers(reader, {user, today}) {
+export async function countExpiringEmployeeCertificates(reader, {user, today}) {
   const query = {entity: 'certificate', ...getExpiringRange(today)};
   const holders = await reader.summarizeGroups(query, ['userId']);
   const activeHolderIds = await reader.listIds({

@@ -10,7 +10,7 @@ export function getRunDraftKey(runId) {
   return DRAFT_KEY_PREFIX + runId;
 }
 
-/** Deletes a draft that outlived its submission, as it does if the app is killed between the two writes. */
+/** Deletes the draft of a submitted run, which remains if the app is killed between the two writes. */
 async function readUnsignedDraft({drafts, reader, userId}, key) {
   const draft = await drafts.readValue(key);
   const storedRun = await reader.getRecord('checklistRun', draft?.id);

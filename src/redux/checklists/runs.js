@@ -42,7 +42,7 @@ export async function readRunForm(workspace, request) {
 /**
  * Saves the signed run and the deviations that its failed answers ask for, atomically and once.
  *
- * @param {object} values Cast by `RUN_FORM_SCHEMA`.
+ * @param {object} values Cast by `runFormSchema`.
  * @param {{signatureKey: string, i18n: import('i18next').i18n}} options
  */
 export const submitRun =

@@ -5,7 +5,7 @@ import {
 } from '@dev/testing/createTestPhone';
 import {refuseItems} from '@dev/testing/responses';
 import {createRun} from '@domain/checklists/run';
-import {RUN_FORM_SCHEMA, toRunFormValues} from '@domain/checklists/runForm';
+import {runFormSchema, toRunFormValues} from '@domain/checklists/runForm';
 import {createI18n} from '@translations/i18n';
 import {countDrafts, writeDraft} from '../drafts';
 import {discardRunDraft, getRunDraftKey, listRunDrafts} from './runDrafts';
@@ -49,7 +49,7 @@ function storeDraft() {
 
 function signRun(answer) {
   return phone.dispatch(
-    submitRun(RUN_FORM_SCHEMA.cast(buildValues(answer)), {
+    submitRun(runFormSchema.cast(buildValues(answer)), {
       signatureKey: 'signature.png',
       i18n: createI18n('en'),
     }),
@@ -161,7 +161,7 @@ describe('readRunForm', () => {
 });
 
 describe('drafts', () => {
-  test('a draft that outlived its submission is deleted', async () => {
+  test('the remaining draft of a submitted run is deleted', async () => {
     await storeDraft();
     await signRun({value: 'ok'});
     await phone.restartApp();

@@ -69,8 +69,8 @@ export function useCheckTemplatesQuery() {
 }
 
 /**
- * Takes `{today, machineId?}`. Its data says whether the machine, or without `machineId` any
- * machine, is old enough to have checks that a first pull leaves out.
+ * Takes `{today, machineId?}`. Its data indicates whether the machine, or without `machineId` any
+ * machine, is old enough to have checks that a first pull omits.
  */
 export const useHasArchivedChecksQuery = defineLocalQuery(
   'hasArchivedChecks',

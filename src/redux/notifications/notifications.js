@@ -87,16 +87,16 @@ export const markNotificationsAsRead =
       }
     });
 
-/** Leaves out the notifications whose record was deleted or may no longer be read. */
+/** Omits the notifications whose record was deleted or may no longer be read. */
 export async function listNotifications(workspace) {
   const {notifications} = (await readInbox(workspace)) ?? EMPTY_INBOX;
-  const availabilities = await Promise.all(
+  const availabilityFlags = await Promise.all(
     notifications.map(
       ({entity, recordId}) =>
         !entity || workspace.reader.getRecord(entity, recordId),
     ),
   );
-  return notifications.filter((_, index) => availabilities[index]);
+  return notifications.filter((_, index) => availabilityFlags[index]);
 }
 
 export const useNotificationsQuery = defineLocalQuery(

@@ -11,8 +11,8 @@ function listSignatures(reader, formIds) {
 }
 
 /**
- * Resolves to the participants of `form` with their names. Whoever has signed goes by the name
- * under which they signed.
+ * Resolves to the participants of `form` with their names. A signature's `signerName` takes
+ * precedence over the current name.
  *
  * @param {import('@storage/RecordReader').RecordReader} reader
  * @returns {Promise<import('@domain/safetyForms/attendance').Participant[]>}

@@ -27,7 +27,7 @@ async function readRollCall() {
   return (await phone.dispatch(openRollCall('site-1'))).rollCall;
 }
 
-async function tickOwnName() {
+async function markUserAsAccounted() {
   const rollCall = togglePerson(await readRollCall(), 'user-1', START_TIME);
   await phone.dispatch(storeRollCall(rollCall));
   return rollCall;
@@ -48,7 +48,7 @@ test('a roll call starts with the people on that site as missing', async () => {
 });
 
 test('an accounted person stays accounted after a restart', async () => {
-  await tickOwnName();
+  await markUserAsAccounted();
 
   await phone.restartApp();
 
@@ -56,7 +56,7 @@ test('an accounted person stays accounted after a restart', async () => {
 });
 
 test('a person who checks in during the roll call is added as missing', async () => {
-  await tickOwnName();
+  await markUserAsAccounted();
 
   await checkInGuest('site-1');
 
@@ -72,7 +72,7 @@ test('a person who checks out during the roll call is still missing', async () =
 });
 
 test('a roll call that was idle for an hour is not resumed', async () => {
-  await tickOwnName();
+  await markUserAsAccounted();
 
   phone.advanceClock(HOUR_MS);
 
@@ -80,13 +80,17 @@ test('a roll call that was idle for an hour is not resumed', async () => {
 });
 
 test('a finished roll call is not resumed', async () => {
-  await phone.dispatch(finishRollCall(await tickOwnName(), ''));
+  await phone.dispatch(finishRollCall(await markUserAsAccounted(), ''));
 
   expect(await listMissingNames()).toEqual(['Kari Nordmann']);
 });
 
 test('a second toggle makes the person missing again', async () => {
-  const rollCall = togglePerson(await tickOwnName(), 'user-1', START_TIME);
+  const rollCall = togglePerson(
+    await markUserAsAccounted(),
+    'user-1',
+    START_TIME,
+  );
 
   expect(listMissingPeople(rollCall)).toMatchObject([{id: 'user-1'}]);
 });

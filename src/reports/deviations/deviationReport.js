@@ -2,7 +2,7 @@ import {
   formatPosition,
   getDeviationHeading,
   getSourceName,
-  listReportFacts,
+  listReportFields,
   listReportTexts,
   listTimelineEntries,
 } from '@domain/deviations/descriptions';
@@ -33,7 +33,7 @@ function listReportBlocks(context, details) {
     createFieldList([
       [t('deviations.type'), t(`deviations.types.${deviation.type}`)],
       [t('deviations.occurredAt'), format.formatDateTime(deviation.occurredAt)],
-      ...listReportFacts(t, details),
+      ...listReportFields(t, details),
       [t('deviations.position'), formatPosition(deviation)],
       [
         t('deviations.machine'),

@@ -44,7 +44,7 @@ test.each([
   },
 );
 
-test('the report of an unsynced deviation says that its timeline may be incomplete', async () => {
+test('the report of an unsynced deviation notes that its timeline may be incomplete', async () => {
   const blocks = await buildBlocks({syncState: 'pending'});
 
   expect(blocks.at(-1).text).toMatch(/^Changes that were not yet synced/);

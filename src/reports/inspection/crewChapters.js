@@ -2,7 +2,10 @@ import {
   describeValidity,
   VALIDITY_TONES,
 } from '@domain/certificates/descriptions';
-import {getValidity, omitRenewed} from '@domain/certificates/validity';
+import {
+  getValidity,
+  omitRenewedCertificates,
+} from '@domain/certificates/validity';
 import {translatePresetTitle} from '@domain/presets';
 import {groupBy} from '@utils/collections';
 import {createParagraph, createRecordTitle, createTable} from '../blocks';
@@ -52,7 +55,7 @@ export function buildCertificateChapter(context, {records}) {
   const {t, format} = context;
   const {employees, certificates} = records;
   const certificatesByUser = groupBy(
-    omitRenewed(certificates),
+    omitRenewedCertificates(certificates),
     ({userId}) => userId,
   );
   const rows = employees.flatMap(user =>

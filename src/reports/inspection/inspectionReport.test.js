@@ -82,7 +82,7 @@ test('an incident is listed without its content', async () => {
   expect(html).not.toMatch(/wrist|seriously|Image missing/i);
 });
 
-test('a comment from when a deviation was an incident is left out', async () => {
+test('a comment from when a deviation was an incident is omitted', async () => {
   const comment = {
     entity: 'deviationEvent',
     deviationId: 'deviation-1',

@@ -17,8 +17,14 @@ import {createLimitedTable} from './limits';
 const MAX_FAILURES_PER_MACHINE = 30;
 
 function createInspectionCell(context, machine, {certificates}) {
-  const own = certificates.filter(({machineId}) => machineId === machine.id);
-  const inspection = assessInspection(machine, own, context.today);
+  const machineCertificates = certificates.filter(
+    ({machineId}) => machineId === machine.id,
+  );
+  const inspection = assessInspection(
+    machine,
+    machineCertificates,
+    context.today,
+  );
   if (inspection?.certificate) {
     return createValidityCell(context, inspection.certificate);
   }

@@ -1,5 +1,5 @@
 import {getOsloDate, getOsloTime} from '@domain/calendar';
-import {describeOutcome, listMissingFirst} from '@domain/sites/rollCall';
+import {describeOutcome, listPeopleByStatus} from '@domain/sites/rollCall';
 import {joinTexts} from '@domain/text';
 import {
   createFieldList,
@@ -57,7 +57,7 @@ export async function buildRollCallReport(context, rollCall) {
           t('sites.stay.in'),
           t('common.status'),
         ],
-        rows: listMissingFirst(rollCall).map(person =>
+        rows: listPeopleByStatus(rollCall).map(person =>
           createPersonRow(context, person),
         ),
       }),

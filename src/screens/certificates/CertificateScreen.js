@@ -15,7 +15,7 @@ import {useHasMediaQuery} from '@redux/media';
 import {AlertPermissionBanner} from './AlertPermissionBanner';
 import {CertificateBoundary} from './CertificateBoundary';
 import {CertificateCard} from './CertificateCard';
-import {CertificateFacts} from './CertificateFacts';
+import {CertificateFieldList} from './CertificateFieldList';
 import {CERTIFICATE_ROUTES} from './routes';
 
 function PhotoCard({photoKey}) {
@@ -84,7 +84,7 @@ function CertificateDetail({certificate}) {
         {certificate.expiresOn && <AlertPermissionBanner />}
         {certificate.photoKey && <PhotoCard photoKey={certificate.photoKey} />}
         <Card>
-          <CertificateFacts certificate={certificate} />
+          <CertificateFieldList certificate={certificate} />
         </Card>
       </ScrollBody>
     </Screen>

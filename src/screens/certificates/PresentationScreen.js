@@ -15,7 +15,7 @@ import {useToday} from '@hooks/useNow';
 import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {CardPhoto} from './CardPhoto';
 import {CertificateBoundary} from './CertificateBoundary';
-import {CertificateFacts} from './CertificateFacts';
+import {CertificateFieldList} from './CertificateFieldList';
 import {useHolder} from './useHolder';
 import {useValidityText} from './useValidityText';
 import {getValidityAppearance} from './ValidityBadge';
@@ -67,7 +67,7 @@ function Presentation({certificate}) {
             <AppText variant="figure">{name}</AppText>
             {identifier ? <AppText color="muted">{identifier}</AppText> : null}
           </View>
-          <CertificateFacts certificate={certificate} />
+          <CertificateFieldList certificate={certificate} />
           <LabelledText
             label={t('certificates.company')}
             value={

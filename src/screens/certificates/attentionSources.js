@@ -5,7 +5,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {EXPIRING_DAY_COUNT} from '@domain/certificates/validity';
 import {hasRole} from '@domain/roles';
 import {
-  countExpiringForOthers,
+  countExpiringEmployeeCertificates,
   listCertificatesToRenew,
 } from '@redux/certificates/certificateReads';
 import {CertificateRow} from './CertificateRow';
@@ -51,7 +51,7 @@ export const certificateAttentionSources = [
     entities: ['certificate', 'user'],
     listItems: async ({reader}, context) => {
       const count = hasRole(context.user, 'supervisor')
-        ? await countExpiringForOthers(reader, context)
+        ? await countExpiringEmployeeCertificates(reader, context)
         : 0;
       return count > 0 ? [{id: 'expiring', count}] : [];
     },

@@ -11,7 +11,7 @@ import {RunResultBadge} from './RunResultBadge';
 import {useRunTarget} from './useRunTarget';
 import {useStarterText} from './useStarterText';
 
-/** `isDateHidden` and `isTargetHidden` leave out the date, and the machine or project, where the screen shows them. */
+/** `isDateHidden` and `isTargetHidden` omit the date, and the machine or project, where the screen shows them. */
 export function ChecklistRunRow({run, isDateHidden, isTargetHidden}) {
   const navigation = useNavigation();
   const {formatRelativeDateTime} = useFormat();

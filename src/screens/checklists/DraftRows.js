@@ -4,7 +4,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {RowGroup} from '@components/cards/RowGroup';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {SectionHeader} from '@components/layout/SectionHeader';
-import {countAnswered} from '@domain/checklists/answers';
+import {countAnsweredItems} from '@domain/checklists/answers';
 import {joinTexts} from '@domain/text';
 import {useRunDraftsQuery} from '@redux/checklists/queries';
 import {ChecklistIcon} from './ChecklistIcon';
@@ -27,7 +27,7 @@ export function DraftRow({draft}) {
           tone="info"
           icon="pencil-outline"
           label={t('checklists.progress', {
-            number: countAnswered(draft.answers),
+            number: countAnsweredItems(draft.answers),
             total: draft.answers.length,
           })}
         />

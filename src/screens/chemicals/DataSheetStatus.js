@@ -22,7 +22,7 @@ function useStatus(sdsKey) {
   return isOnPhone ? 'onPhone' : 'notOnPhone';
 }
 
-/** Says whether a data sheet opens without coverage. */
+/** Shows whether a data sheet opens offline. */
 export function DataSheetStatus({sdsKey, style}) {
   const {t} = useTranslation();
   const status = useStatus(sdsKey);

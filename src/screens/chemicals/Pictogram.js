@@ -7,7 +7,7 @@ import {
   PICTOGRAM_VIEW_BOX,
 } from '@domain/chemicals/pictograms';
 
-function Drawing({code, size}) {
+function PictogramSvg({code, size}) {
   return (
     <Svg width={size} height={size} viewBox={PICTOGRAM_VIEW_BOX}>
       <G strokeLinecap="round" strokeLinejoin="round">
@@ -27,7 +27,7 @@ export function Pictogram({code, size}) {
       accessible
       role="img"
       aria-label={t(`chemicals.pictogramNames.${code}`)}>
-      <Drawing code={code} size={size} />
+      <PictogramSvg code={code} size={size} />
     </View>
   );
 }
@@ -37,7 +37,7 @@ export function NamedPictogram({code, size}) {
   const {t} = useTranslation();
   return (
     <>
-      <Drawing code={code} size={size} />
+      <PictogramSvg code={code} size={size} />
       <AppText variant="tab" align="center">
         {t(`chemicals.pictogramNames.${code}`)}
       </AppText>

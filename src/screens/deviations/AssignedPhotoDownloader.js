@@ -6,7 +6,7 @@ import {
 } from '@redux/deviations/assignedPhotos';
 import {selectIsOnline} from '@redux/syncSlice';
 
-/** Downloads the photos of the user's assigned deviations, so that they show without coverage. */
+/** Downloads the photos of the user's assigned deviations, so that they are available offline. */
 export function AssignedPhotoDownloader() {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);

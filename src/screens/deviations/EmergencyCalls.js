@@ -13,7 +13,7 @@ const PHONE_NUMBERS = {
   labourInspection: '73 19 97 00',
 };
 
-/** Says who must be called after a serious injury, with a button for each. */
+/** Shows who must be called after a serious injury, with a button for each. */
 export function EmergencyCalls() {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);

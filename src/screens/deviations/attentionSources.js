@@ -38,7 +38,7 @@ export const assignedSource = {
 };
 
 /**
- * Shows supervisors the reports that would otherwise be on nobody's Home.
+ * Shows supervisors the reports that no assignee's Home lists.
  *
  * @type {import('@navigation/features').AttentionSource}
  */

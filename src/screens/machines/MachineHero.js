@@ -15,7 +15,7 @@ import {ROUTES} from '@navigation/routes';
 import {useStyles} from '@providers/ThemeProvider';
 import {useNextServiceFigure} from './useNextServiceFigure';
 
-function MachinePicture({machine}) {
+function MachineImage({machine}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -39,14 +39,14 @@ function MachinePicture({machine}) {
   );
 }
 
-/** The machine's picture over its hours meter and next service. */
+/** The machine's image over its hours meter and next service. */
 export function MachineHero({overview: {machine, hoursMeter, nextService}}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const serviceFigure = useNextServiceFigure(nextService);
   return (
     <Card style={styles.card}>
-      <MachinePicture machine={machine} />
+      <MachineImage machine={machine} />
       <View style={styles.badge}>
         <SyncStateBadge record={machine} />
       </View>

@@ -21,7 +21,7 @@ function getFormDestination(requirement, machine, user) {
 }
 
 /**
- * Says whether the user may operate the machine, and whether its expert inspection is valid.
+ * Shows whether the user may operate the machine, and whether its expert inspection is valid.
  * `overview` is the data of `useMachineOverviewQuery`.
  */
 export function RequirementBanners({overview}) {

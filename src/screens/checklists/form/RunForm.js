@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
 import {getCheckSubject} from '@domain/checklists/run';
-import {RUN_FORM_SCHEMA, toRunFormValues} from '@domain/checklists/runForm';
+import {runFormSchema, toRunFormValues} from '@domain/checklists/runForm';
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {getRunDraftKey} from '@redux/checklists/runDrafts';
@@ -19,7 +19,7 @@ export function RunForm({run, machine, lastHours, isResumed}) {
   const {formatNumberInput} = useFormat();
   const translateText = useStarterText();
   const today = useToday();
-  const {signAndSubmit, signatureSheet} = useRunSigning(lastHours);
+  const {signAndSubmitRun, signatureSheet} = useRunSigning(lastHours);
   return (
     <>
       <FormScreen
@@ -31,8 +31,8 @@ export function RunForm({run, machine, lastHours, isResumed}) {
           hoursMeter: formatNumberInput(run.hoursMeter ?? (lastHours || null)),
           startedOn: today,
         })}
-        schema={RUN_FORM_SCHEMA}
-        onSubmit={signAndSubmit}
+        schema={runFormSchema}
+        onSubmit={signAndSubmitRun}
         footer={
           <SubmitButton icon="draw" label={t('checklists.signAndSubmit')} />
         }>

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {ProgressBar} from '@components/feedback/ProgressBar';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
-import {countAnswered} from '@domain/checklists/answers';
+import {countAnsweredItems} from '@domain/checklists/answers';
 import {useStyles} from '@providers/ThemeProvider';
 import {useRunTarget} from '../useRunTarget';
 
@@ -13,7 +13,7 @@ export function RunProgress() {
   const styles = useStyles(createStyles);
   const {values} = useFormikContext();
   const target = useRunTarget(values);
-  const number = countAnswered(values.answers);
+  const number = countAnsweredItems(values.answers);
   const total = values.answers.length;
   return (
     <Stack gap="sm" style={styles.progress}>

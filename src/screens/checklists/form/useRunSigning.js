@@ -36,8 +36,8 @@ function RunSignatureSheet({values, onClosed}) {
 }
 
 /**
- * `signAndSubmit` is the form's `onSubmit`. It has a reading below `lastHours` confirmed, collects
- * the signature in `signatureSheet` and leaves the form, or resolves to false if the user cancels.
+ * `signAndSubmitRun` is the form's `onSubmit`. It confirms a reading below `lastHours`, collects
+ * the signature in `signatureSheet` and closes the form, or resolves to false if the user cancels.
  */
 export function useRunSigning(lastHours) {
   const {t} = useTranslation();
@@ -46,7 +46,7 @@ export function useRunSigning(lastHours) {
   const showToast = useToast();
   const [request, setRequest] = useState(null);
 
-  const leaveForm = run => {
+  const closeForm = run => {
     if (getRunResult(run) === 'critical') {
       const subject = getCheckSubject(run);
       showToast(t(`checklists.submittedCritical.${subject}`), 'danger');
@@ -60,7 +60,7 @@ export function useRunSigning(lastHours) {
     }
   };
 
-  const signAndSubmit = async values => {
+  const signAndSubmitRun = async values => {
     if (!(await confirmReading(values.hoursMeter, lastHours))) {
       return false;
     }
@@ -69,7 +69,7 @@ export function useRunSigning(lastHours) {
     );
     setRequest(null);
     if (isSigned) {
-      leaveForm(values);
+      closeForm(values);
     }
     return isSigned;
   };
@@ -77,5 +77,5 @@ export function useRunSigning(lastHours) {
   const signatureSheet = request && (
     <RunSignatureSheet values={request.values} onClosed={request.resolve} />
   );
-  return {signAndSubmit, signatureSheet};
+  return {signAndSubmitRun, signatureSheet};
 }

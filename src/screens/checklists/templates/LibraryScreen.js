@@ -25,12 +25,14 @@ export function LibraryScreen() {
   });
   const [starters] = useState(() => STARTER_KEYS.map(createStarterTemplate));
   const [selectedIds, setSelectedIds] = useState([]);
-  const [previewed, setPreviewed] = useState(null);
+  const [previewedStarter, setPreviewedStarter] = useState(null);
 
-  const available = starters.filter(
+  const availableStarters = starters.filter(
     starter => !isStarterAdded(starter, query.data ?? []),
   );
-  const selected = available.filter(({id}) => selectedIds.includes(id));
+  const selectedStarters = availableStarters.filter(({id}) =>
+    selectedIds.includes(id),
+  );
   const toggleStarter = ({id}) =>
     setSelectedIds(
       selectedIds.includes(id)
@@ -45,24 +47,24 @@ export function LibraryScreen() {
       t('checklists.library.addedCount', {count: records.length}),
     );
   const addButton =
-    selected.length > 0 ? (
+    selectedStarters.length > 0 ? (
       <Button
         icon="plus"
-        label={t('checklists.library.add', {count: selected.length})}
-        onPress={() => addTemplates(selected)}
+        label={t('checklists.library.add', {count: selectedStarters.length})}
+        onPress={() => addTemplates(selectedStarters)}
       />
     ) : (
       <Button
         variant="secondary"
         icon="plus"
         label={t('checklists.library.addAll')}
-        onPress={() => addTemplates(available)}
+        onPress={() => addTemplates(availableStarters)}
       />
     );
   return (
     <Screen
       title={t('checklists.library.title')}
-      footer={query.data && available.length > 0 && addButton}>
+      footer={query.data && availableStarters.length > 0 && addButton}>
       <QueryBoundary query={query}>
         {() => (
           <VirtualList
@@ -77,19 +79,19 @@ export function LibraryScreen() {
             renderItem={starter => (
               <StarterRow
                 starter={starter}
-                isAdded={!available.includes(starter)}
-                isSelected={selected.includes(starter)}
+                isAdded={!availableStarters.includes(starter)}
+                isSelected={selectedStarters.includes(starter)}
                 onToggle={() => toggleStarter(starter)}
-                onPreview={() => setPreviewed(starter)}
+                onPreview={() => setPreviewedStarter(starter)}
               />
             )}
           />
         )}
       </QueryBoundary>
-      {previewed && (
+      {previewedStarter && (
         <StarterPreviewSheet
-          starter={previewed}
-          onClosed={() => setPreviewed(null)}
+          starter={previewedStarter}
+          onClosed={() => setPreviewedStarter(null)}
         />
       )}
     </Screen>

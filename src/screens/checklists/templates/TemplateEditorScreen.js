@@ -11,7 +11,7 @@ import {
   createTemplate,
   duplicateTemplate,
   TEMPLATE_KINDS,
-  TEMPLATE_SCHEMA,
+  templateSchema,
   translateTemplate,
 } from '@domain/checklists/template';
 import {useToast} from '@providers/ToastProvider';
@@ -62,7 +62,7 @@ function TemplateForm({source, isDuplicate}) {
       title={t(`checklists.templates.${isNew ? 'newTitle' : 'editTitle'}`)}
       draftKey={`checklistTemplate/${draftId}`}
       initialValues={initialValues}
-      schema={TEMPLATE_SCHEMA}
+      schema={templateSchema}
       onSubmit={saveValues}
       footer={<SubmitButton icon="check" label={t('common.save')} />}>
       <TextField

@@ -93,5 +93,5 @@ export function ChemicalFormScreen({route}) {
   );
 }
 
-// The skeleton brings the padding of a screen, which the form already has.
+// The skeleton includes the padding of a screen, which the form already has.
 const styles = StyleSheet.create({skeleton: {margin: -16}});

@@ -5,7 +5,7 @@ import {useFormat} from '@hooks/useFormat';
 
 const UNREADABLE_FILE_STATUS = 422;
 
-/** Says what was read from a data sheet (`label`), or why nothing was (`error`). */
+/** Shows what was read from a data sheet (`label`), or why nothing was (`error`). */
 export function ExtractionBanners({label, error, onRetry}) {
   const {t} = useTranslation();
   const {formatError} = useFormat();

@@ -15,14 +15,14 @@ import {StatementRow} from '../StatementRow';
 export function StatementsField({name, exampleCode}) {
   const {t} = useTranslation();
   const field = useFormField(name);
-  const [edited, setEdited] = useState(null);
+  const [editedStatement, setEditedStatement] = useState(null);
   const addLabel = t(`chemicals.statements.add.${name}`);
 
   const saveText = ({text}) =>
-    field.setValue(replaceStatement(field.value, edited.index, text));
+    field.setValue(replaceStatement(field.value, editedStatement.index, text));
   const removeStatement = () => {
     saveText({text: ''});
-    setEdited(null);
+    setEditedStatement(null);
   };
   return (
     <FieldFrame field={field} label={t(`chemicals.${name}`)}>
@@ -33,7 +33,7 @@ export function StatementsField({name, exampleCode}) {
               <StatementRow
                 key={text}
                 statement={text}
-                onPress={() => setEdited({index, text})}
+                onPress={() => setEditedStatement({index, text})}
               />
             ))}
           </RowGroup>
@@ -43,20 +43,24 @@ export function StatementsField({name, exampleCode}) {
           variant="secondary"
           icon="plus"
           label={addLabel}
-          onPress={() => setEdited({index: field.value.length, text: ''})}
+          onPress={() =>
+            setEditedStatement({index: field.value.length, text: ''})
+          }
         />
       </Stack>
-      {edited && (
+      {editedStatement && (
         <FormSheet
-          title={edited.text ? t('chemicals.statements.edit') : addLabel}
-          initialValues={{text: edited.text}}
+          title={
+            editedStatement.text ? t('chemicals.statements.edit') : addLabel
+          }
+          initialValues={{text: editedStatement.text}}
           schema={statementFormSchema}
           onSubmit={saveText}
-          onClosed={() => setEdited(null)}
+          onClosed={() => setEditedStatement(null)}
           footer={
             <>
               <SubmitButton icon="check" label={t('common.done')} />
-              {edited.text ? (
+              {editedStatement.text ? (
                 <Button
                   variant="dangerText"
                   label={t('common.remove')}

@@ -17,7 +17,7 @@ import {DeviationBoundary} from '../DeviationBoundary';
 import {EmergencyCalls} from '../EmergencyCalls';
 import {DEVIATION_ROUTES} from '../routes';
 import {DeviationActions} from './DeviationActions';
-import {FactsSection} from './FactsSection';
+import {DetailsSection} from './DetailsSection';
 import {FollowUpSection} from './FollowUpSection';
 import {ReportCard} from './ReportCard';
 import {Timeline} from './Timeline';
@@ -41,7 +41,7 @@ function DeviationBody({details}) {
       {injury === 'serious' && status !== 'closed' && <EmergencyCalls />}
       <ReportCard deviation={details.deviation} />
       <FollowUpSection details={details} />
-      <FactsSection details={details} />
+      <DetailsSection details={details} />
       <Timeline details={details} />
     </ScrollBody>
   );

@@ -4,7 +4,7 @@ import {Banner} from '@components/feedback/Banner';
 import {SAFETY_FORM_ROUTES} from '../routes';
 
 /**
- * Says why a form cannot be finalized, and opens the step at fault if there is one.
+ * Shows why a form cannot be finalized, and opens the step at fault if there is one.
  *
  * @param {{formId: string, error: import('@domain/safetyForms/finalization').FinalizationError}} props
  */

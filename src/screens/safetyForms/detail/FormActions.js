@@ -8,7 +8,7 @@ import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {buildSafetyFormReport} from '@reports/safetyForms/safetyFormReport';
 import {SAFETY_FORM_ROUTES} from '../routes';
 
-/** The actions that the footer has no room for. */
+/** The actions that do not fit in the footer. */
 export function FormActions({form}) {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import {isFinal} from '@domain/safetyForms/form';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
 
-/** Says who finalized `form`, and when. It renders nothing for a draft. */
+/** Shows who finalized `form`, and when. It renders nothing for a draft. */
 export function LockedBanner({form}) {
   const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormat();

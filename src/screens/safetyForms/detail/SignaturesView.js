@@ -23,7 +23,7 @@ export function SignaturesView({form, participants, onSign}) {
   const isEditable = canEditForm(form, useCurrentUser());
   const signers = participants.filter(hasSigned);
   const others = participants.filter(participant => !hasSigned(participant));
-  // On a phone that is passed round, the next person to sign stays at the top.
+  // When participants share one phone, the next person to sign stays at the top.
   const orderedParticipants = isEditable
     ? [...others, ...signers]
     : [...signers, ...others];

@@ -3,7 +3,7 @@ import {SubmitButton} from '@components/forms/Form';
 import {FormSheet} from '@components/forms/FormSheet';
 import {TextField} from '@components/forms/TextField';
 import {AppText} from '@components/text/AppText';
-import {EXTERNAL_PARTICIPANT_SCHEMA} from '@domain/safetyForms/formValues';
+import {externalParticipantSchema} from '@domain/safetyForms/formValues';
 import {createId} from '@utils/ids';
 
 export function ExternalParticipantSheet({defaultEmployer, onAdd, onClosed}) {
@@ -12,7 +12,7 @@ export function ExternalParticipantSheet({defaultEmployer, onAdd, onClosed}) {
     <FormSheet
       title={t('safetyForms.external')}
       initialValues={{name: '', employer: defaultEmployer}}
-      schema={EXTERNAL_PARTICIPANT_SCHEMA}
+      schema={externalParticipantSchema}
       onSubmit={person => onAdd({id: createId(), ...person})}
       onClosed={onClosed}
       footer={<SubmitButton icon="plus" label={t('common.add')} />}>

@@ -4,7 +4,7 @@ import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {FormScreen} from '@components/forms/FormScreen';
-import {FORM_SCHEMA} from '@domain/safetyForms/formValues';
+import {safetyFormSchema} from '@domain/safetyForms/formValues';
 import {useToast} from '@providers/ToastProvider';
 import {deleteDraft} from '@redux/drafts';
 import {saveForm} from '@redux/safetyForms/formWrites';
@@ -68,7 +68,7 @@ export function SafetyFormEditor({
       title={<PageTitle title={title} stepIndex={stepIndex} />}
       draftKey={draftKey}
       initialValues={initialValues}
-      schema={FORM_SCHEMA}
+      schema={safetyFormSchema}
       onSubmit={saveValues}
       footer={<EditorFooter stepIndex={stepIndex} onOpenPage={setPage} />}>
       {({values}) =>

@@ -29,7 +29,7 @@ export function CheckInScreen({navigation}) {
       setArrival({site, method: 'gps', position});
     }
   };
-  const leaveOutOfRangeSheet = choice => {
+  const closeOutOfRangeSheet = choice => {
     setArrival(null);
     if (choice === 'retry') {
       chooseSite(arrival.site);
@@ -63,7 +63,7 @@ export function CheckInScreen({navigation}) {
         <CheckInSheet arrival={arrival} onDismissed={() => setArrival(null)} />
       )}
       {arrival && !isInside && (
-        <OutOfRangeSheet arrival={arrival} onClosed={leaveOutOfRangeSheet} />
+        <OutOfRangeSheet arrival={arrival} onClosed={closeOutOfRangeSheet} />
       )}
     </Screen>
   );

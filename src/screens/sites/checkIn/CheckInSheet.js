@@ -25,26 +25,26 @@ import {canStartClock, ClockFields} from './ClockFields';
 const schema = yup.object({startsClock: yup.boolean(), jobId: reference});
 
 /** Returns what the sheet offers, or null while loading. It is read once, since saving changes it. */
-function useInitialOffer(site) {
+function useInitialOptions(site) {
   const now = useNow();
   const project = useRecord('project', site.projectId);
   const {data: runningEntry} = useRunningEntryQuery();
   const {data: openCheckIn} = useOpenCheckInQuery();
   const {data: recentProjects} = useRecentProjectsQuery();
-  const [offer, setOffer] = useState(null);
+  const [options, setOptions] = useState(null);
   const inputs = [project, runningEntry, openCheckIn, recentProjects];
-  if (!offer && !inputs.includes(undefined)) {
-    const isHere =
+  if (!options && !inputs.includes(undefined)) {
+    const isOnSite =
       openCheckIn?.siteId === site.id && !isOverlong(openCheckIn, now);
-    setOffer({
+    setOptions({
       project,
       clockAction: getClockAction(project, runningEntry, now),
-      currentStay: isHere ? openCheckIn : null,
+      currentStay: isOnSite ? openCheckIn : null,
       lastJob: recentProjects.find(usage => usage.project.id === project?.id)
         ?.job,
     });
   }
-  return offer;
+  return options;
 }
 
 /**
@@ -58,13 +58,13 @@ export function CheckInSheet({arrival, onDismissed}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {formatRelativeDateTime} = useFormat();
-  const offer = useInitialOffer(arrival.site);
+  const options = useInitialOptions(arrival.site);
   /** @type {[{checkInId?: string} | null, Function]} */
   const [result, setResult] = useState(null);
-  if (!offer) {
+  if (!options) {
     return null;
   }
-  const {project, clockAction, currentStay, lastJob} = offer;
+  const {project, clockAction, currentStay, lastJob} = options;
   const isLeaving = currentStay && clockAction === 'running';
 
   const saveCheckIn = async ({startsClock, projectId, jobId}) => {
@@ -72,7 +72,7 @@ export function CheckInSheet({arrival, onDismissed}) {
     const checkIn = await dispatch(checkInUser(arrival, work));
     setResult({checkInId: checkIn.id});
   };
-  const leaveSheet = () =>
+  const handleSheetHidden = () =>
     result.checkInId
       ? navigation.replace(SITE_ROUTES.briefing, result)
       : onDismissed();
@@ -90,7 +90,7 @@ export function CheckInSheet({arrival, onDismissed}) {
           isVisible={!result}
           title={t('sites.checkIn.title')}
           onClose={() => setResult(current => current ?? {})}
-          onHidden={leaveSheet}
+          onHidden={handleSheetHidden}
           footer={
             <>
               <FormError />

@@ -4,7 +4,7 @@ import {Banner} from '@components/feedback/Banner';
 import {saveRecord} from '@redux/records';
 import {selectSyncErrorCode} from '@redux/syncSlice';
 
-/** Says that the server lacks a check-in. A refused one can be sent again without its GPS claim. */
+/** Shows that the server lacks a check-in. A refused one can be sent again without its GPS claim. */
 export function CheckInSyncBanner({checkIn}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();

@@ -55,7 +55,7 @@ export function CheckOutButton({checkIn, onCheckedOut, ...buttonProps}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const now = useNow();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const saveCheckOut = async outAt => {
     await dispatch(checkOutPerson(checkIn.id, outAt));
@@ -68,15 +68,15 @@ export function CheckOutButton({checkIn, onCheckedOut, ...buttonProps}) {
         icon="logout"
         label={t('sites.checkOut.title')}
         onPress={() =>
-          isOverlong(checkIn, now) ? setIsAsking(true) : saveCheckOut()
+          isOverlong(checkIn, now) ? setIsSheetOpen(true) : saveCheckOut()
         }
         {...buttonProps}
       />
-      {isAsking && (
+      {isSheetOpen && (
         <DepartureSheet
           checkIn={checkIn}
           onSubmit={saveCheckOut}
-          onClosed={() => setIsAsking(false)}
+          onClosed={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import {Columns, Stack} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {Figure} from '@components/text/Figure';
 import {useOpenStaysQuery} from '@redux/sites/queries';
-import {ListAge} from './ListAge';
+import {ListSyncStatus} from './ListSyncStatus';
 import {StayRow} from './StayRow';
 
 function CountCard({icon, accent, label, count}) {
@@ -53,7 +53,7 @@ export function OnSiteView({site}) {
           header={
             <>
               <Headcounts stays={stays} />
-              <ListAge />
+              <ListSyncStatus />
             </>
           }
           items={stays}

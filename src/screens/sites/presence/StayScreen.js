@@ -30,7 +30,7 @@ function StayCard({checkIn}) {
   const site = useRecord('site', checkIn.siteId);
   const supervisor = useRecord('user', checkIn.registeredById);
   const {inAt, outAt, lat} = checkIn;
-  const facts = {
+  const fields = {
     in: format.formatRelativeDateTime(inAt),
     out: outAt ? format.formatRelativeDateTime(outAt) : t('sites.stay.notOut'),
     method: !supervisor && describeMethod(t, checkIn),
@@ -44,7 +44,7 @@ function StayCard({checkIn}) {
     <Card>
       {site && <SiteRow isFlush site={site} onPress={undefined} />}
       <Columns>
-        {Object.entries(facts)
+        {Object.entries(fields)
           .filter(([, value]) => value)
           .map(([name, value]) => (
             <LabelledText

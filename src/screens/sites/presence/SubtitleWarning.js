@@ -1,7 +1,7 @@
 import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 
-/** A status on its own line in the subtitle of a row that has no room for a badge. */
+/** A status on its own line in the subtitle of a row in which a badge does not fit. */
 export function SubtitleWarning({tone = 'warning', icon, text}) {
   return (
     <AppText variant="captionStrong" color={tone}>

@@ -14,7 +14,7 @@ export function describeMissingFields(t, fields) {
   });
 }
 
-/** Returns `In 06:58`, with the day unless it is today. Without `inAt` it says that there is no check-in. */
+/** Returns `In 06:58`, with the day unless it is today. Without `inAt` it reports that there is no check-in. */
 export function useArrivalText(inAt) {
   const {t} = useTranslation();
   const {formatRelativeDate} = useFormat();

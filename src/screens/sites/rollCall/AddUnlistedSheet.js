@@ -17,7 +17,7 @@ const MAX_SUGGESTION_COUNT = 8;
 
 const schema = yup.object({name: requiredText, isAccounted: yup.boolean()});
 
-/** Adds someone who was not checked in. A colleague's name brings their phone number along. */
+/** Adds someone who was not checked in. A `name` that matches a user also sets `id` and `phone`. */
 export function AddUnlistedSheet({rollCall, onAdd, onClosed}) {
   const {t} = useTranslation();
   const {clock} = useServices();

@@ -8,10 +8,10 @@ import {RollCallRow} from './RollCallRow';
 const REORDER_DELAY_MS = 1500;
 
 /**
- * The people to tick off, with the missing on top. A row moves only after a pause in the ticking:
- * otherwise a double tap would tick off whoever slides under the finger.
+ * One checkbox for each person, the missing first. Reordering is debounced by `REORDER_DELAY_MS`:
+ * otherwise a double tap would toggle the row that moves to the tapped position.
  */
-export function RollCallChecklist({rollCall, header, onTick}) {
+export function RollCallChecklist({rollCall, header, onToggle}) {
   const {t} = useTranslation();
   const movedIds = useDebouncedValue(
     listAccountedPeople(rollCall)
@@ -40,7 +40,7 @@ export function RollCallChecklist({rollCall, header, onTick}) {
           person={person}
           role="checkbox"
           aria-checked={Boolean(person.accountedAt)}
-          onPress={() => onTick(person)}
+          onPress={() => onToggle(person)}
         />
       )}
       empty={

@@ -6,7 +6,7 @@ import {Screen} from '@components/layout/Screen';
 import {Columns, Row} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {LabelledText} from '@components/text/LabelledText';
-import {listMissingFirst} from '@domain/sites/rollCall';
+import {listPeopleByStatus} from '@domain/sites/rollCall';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
 import {buildRollCallReport} from '@reports/sites/rollCallReport';
@@ -51,7 +51,7 @@ function RollCallResult({rollCall}) {
       <VirtualList
         isGrouped
         header={header}
-        items={listMissingFirst(rollCall)}
+        items={listPeopleByStatus(rollCall)}
         getSectionTitle={({accountedAt}) =>
           t(accountedAt ? 'sites.rollCall.accounted' : 'sites.rollCall.missing')
         }

@@ -7,7 +7,7 @@ import {CallableRow} from '../presence/CallableRow';
 import {useArrivalText} from '../presence/stayTexts';
 
 /**
- * A person in a roll call. Other props go to `ListRow`. With `onPress` a tick changes only the icon,
+ * A person in a roll call. Other props go to `ListRow`. With `onPress` a toggle changes only the icon,
  * so that the rows below keep their position.
  */
 export function RollCallRow({person, ...rowProps}) {

@@ -8,7 +8,7 @@ import {Row} from '@components/layout/Stack';
 import {getOsloTime} from '@domain/calendar';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useRecord} from '@redux/records';
-import {ListAge} from '../presence/ListAge';
+import {ListSyncStatus} from '../presence/ListSyncStatus';
 import {AddUnlistedSheet} from './AddUnlistedSheet';
 import {FinishSheet} from './FinishSheet';
 import {RollCallChecklist} from './RollCallChecklist';
@@ -46,7 +46,8 @@ export function RollCallScreen({route}) {
   const {t} = useTranslation();
   const {siteId} = route.params;
   const site = useRecord('site', siteId);
-  const {query, tickPerson, addPerson, restartRollCall} = useRollCall(siteId);
+  const {query, toggleAccountedState, addPerson, restartRollCall} =
+    useRollCall(siteId);
   /** @type {['add' | 'finish' | null, Function]} */
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
@@ -78,7 +79,7 @@ export function RollCallScreen({route}) {
             <RollCallChecklist
               key={rollCall.id}
               rollCall={rollCall}
-              onTick={tickPerson}
+              onToggle={toggleAccountedState}
               header={
                 <>
                   {isResumed && (
@@ -88,7 +89,7 @@ export function RollCallScreen({route}) {
                     />
                   )}
                   <RollCallSummary rollCall={rollCall} />
-                  <ListAge />
+                  <ListSyncStatus />
                 </>
               }
             />

@@ -51,7 +51,7 @@ export function useRollCall(siteId) {
       isError: Boolean(error),
       refetch: loadRollCall,
     },
-    tickPerson: person =>
+    toggleAccountedState: person =>
       changeRollCall(togglePerson(rollCall, person.id, clock.now())),
     addPerson: person => changeRollCall(addPeople(rollCall, [person])),
     async restartRollCall() {

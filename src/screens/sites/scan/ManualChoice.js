@@ -48,7 +48,7 @@ function SiteChoice({search, header}) {
   );
 }
 
-/** Sites and machines to choose from without a camera. `children` says why. */
+/** Sites and machines to choose from without a camera. `children` shows the reason. */
 export function ManualChoice({children}) {
   const {t} = useTranslation();
   const [section, setSection] = useState('sites');

@@ -11,7 +11,7 @@ import {LabelledText} from '@components/text/LabelledText';
 import {
   formatPosition,
   getSourceName,
-  listReportFacts,
+  listReportFields,
 } from '@domain/deviations/descriptions';
 import {hasPosition} from '@domain/deviations/deviation';
 import {CHECKLIST_ROUTES} from '@screens/checklists/routes';
@@ -62,7 +62,7 @@ function SourceRow({details}) {
 }
 
 /** @param {{details: import('@domain/deviations/descriptions').DeviationDetails}} props */
-export function FactsSection({details}) {
+export function DetailsSection({details}) {
   const {t} = useTranslation();
   const {deviation, machine, checklistRun, safetyForm} = details;
   const hasSource = Boolean(checklistRun ?? safetyForm);
@@ -70,7 +70,7 @@ export function FactsSection({details}) {
     <>
       <SectionHeader title={t('deviations.details')} />
       <Card>
-        {listReportFacts(t, details).map(([label, value]) => (
+        {listReportFields(t, details).map(([label, value]) => (
           <LabelledText key={label} label={label} value={value} />
         ))}
       </Card>

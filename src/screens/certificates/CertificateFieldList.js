@@ -4,7 +4,7 @@ import {LabelledText} from '@components/text/LabelledText';
 import {describeOperatorClass} from '@domain/certificates/operatorClasses';
 import {useFormat} from '@hooks/useFormat';
 
-export function CertificateFacts({certificate}) {
+export function CertificateFieldList({certificate}) {
   const {t} = useTranslation();
   const {formatDate} = useFormat();
   const {issuedOn, expiresOn, issuer, number, operatorClasses} = certificate;

@@ -8,8 +8,8 @@ import {useFormat} from '@hooks/useFormat';
 import {useSyncOverviewQuery} from '@redux/outbox';
 import {selectSyncStatus} from '@redux/syncSlice';
 
-/** Says whether the list of people is live, or how old it is. */
-export function ListAge() {
+/** Shows whether the list of people is live, or how old it is. */
+export function ListSyncStatus() {
   const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormat();
   const {isOnline, isLive, error} = useSelector(selectSyncStatus);
