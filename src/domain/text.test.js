@@ -1,10 +1,7 @@
+import {sortBy} from '@utils/collections';
 import {matchesSearch, toSortKey} from './text';
 
-function sortByKey(texts) {
-  return [...texts].sort((first, second) =>
-    toSortKey(first) < toSortKey(second) ? -1 : 1,
-  );
-}
+const sortByKey = texts => sortBy(texts, toSortKey);
 
 test.each([
   ['åse', 'ÅSE Lillevik'],

@@ -46,7 +46,7 @@ export const LIMITS = {
 };
 
 /** Identifies a flag: an overtime flag by its window, any other by its date. */
-export function getFlagKey({kind, dayCount, date}) {
+function getFlagKey({kind, dayCount, date}) {
   return `${kind}/${dayCount ?? date}`;
 }
 

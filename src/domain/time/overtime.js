@@ -1,4 +1,4 @@
-import {groupBy, sumBy} from '@utils/collections';
+import {groupBy, sortBy, sumBy} from '@utils/collections';
 import {toTimestamp} from '../calendar';
 import {getDurationMinutes, getEntryDate} from './entries';
 
@@ -77,9 +77,7 @@ function toDayEntry(entry) {
 
 /** Returns `entries`, which cover whole days of `user`, in order of start with `overtimeMin` set. */
 export function calculateOvertime(entries, user) {
-  const sortedEntries = [...entries].sort(
-    (first, second) => toTimestamp(first.start) - toTimestamp(second.start),
-  );
+  const sortedEntries = sortBy(entries, entry => toTimestamp(entry.start));
   return [...groupBy(sortedEntries, getEntryDate)].flatMap(
     ([date, dayEntries]) =>
       assignOvertime(

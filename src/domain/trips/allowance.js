@@ -21,7 +21,7 @@ export const PER_DIEM_RATE_FIELDS = {
   withCooking: 'overnightWithCooking',
 };
 
-export const MEAL_DEDUCTION_PERCENTS = {breakfast: 20, lunch: 30, dinner: 50};
+const MEAL_DEDUCTION_PERCENTS = {breakfast: 20, lunch: 30, dinner: 50};
 export const MEALS = Object.keys(MEAL_DEDUCTION_PERCENTS);
 
 export const toOre = kroner => Math.round(kroner * 100);

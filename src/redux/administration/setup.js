@@ -18,7 +18,7 @@ export const useSetupProgressQuery = defineLocalQuery(
       await Promise.all(
         Object.entries(MINIMUM_COUNTS).map(async ([entity, limit]) => [
           entity,
-          (await reader.listRecords({entity, limit})).length === limit,
+          (await reader.listIds({entity, limit})).length === limit,
         ]),
       ),
     ),

@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '@utils/collections';
 import {defineRemoteQuery, remoteApi} from '../queries';
 
 // The server answers once its SMTP server has accepted each message, which can take seconds.
@@ -41,13 +42,9 @@ export const sendInvitations =
   userIds =>
   async (dispatch, _getState, {workspace}) => {
     const failedUserIds = [];
-    for (
-      let index = 0;
-      index < userIds.length;
-      index += INVITATION_BATCH_SIZE
-    ) {
+    for (const batch of splitIntoChunks(userIds, INVITATION_BATCH_SIZE)) {
       const response = await workspace.api.sendRequest('POST', '/invitations', {
-        body: {userIds: userIds.slice(index, index + INVITATION_BATCH_SIZE)},
+        body: {userIds: batch},
         timeoutMs: INVITATION_TIMEOUT_MS,
       });
       failedUserIds.push(...response.failedUserIds);

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {AppError} from '@domain/AppError';
 import {toIsoString} from '@domain/calendar';
 import {
@@ -10,6 +11,7 @@ import {deleteRecord, saveRecord} from '../records';
 import {fetchSummary} from './summary';
 
 const entity = 'payrollExport';
+const CONFIRMED_FIELDS = ['totals', 'employees', 'overlappingExports'];
 
 /** The file is never decoded as text, which would drop the byte order mark of the Excel format. */
 async function downloadExport({api, services}, payrollExport) {
@@ -28,11 +30,7 @@ async function downloadExport({api, services}, payrollExport) {
   return {fileName, mimeType: 'text/csv', base64};
 }
 
-function serializeFigures({totals, employees, overlappingExports}) {
-  return JSON.stringify([totals, employees, overlappingExports]);
-}
-
-/** Rejects unless the server knows this phone's exports and still has the figures that the user saw. */
+/** Rejects if an export is pending, or if the server's summary differs from `displayedSummary`. */
 async function confirmSummary(workspace, selection, displayedSummary) {
   await workspace.requestSync();
   const isUnsentExport = item => item.entity === entity && !item.lastError;
@@ -40,7 +38,8 @@ async function confirmSummary(workspace, selection, displayedSummary) {
     throw new AppError('unreachable', 'the outbox holds an unsent export');
   }
   const summary = await fetchSummary(workspace, selection);
-  if (serializeFigures(summary) !== serializeFigures(displayedSummary)) {
+  const isUnchanged = field => isEqual(summary[field], displayedSummary[field]);
+  if (!CONFIRMED_FIELDS.every(isUnchanged)) {
     throw new AppError(
       'payroll_changed',
       `pay has changed since dataVersion ${displayedSummary.dataVersion}`,

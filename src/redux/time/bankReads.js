@@ -1,6 +1,6 @@
 import {getBankMinutes, getEntryDate} from '@domain/time/entries';
 import {calculateOvertime} from '@domain/time/overtime';
-import {listDistinct, sumBy} from '@utils/collections';
+import {listDistinct, sortBy, sumBy} from '@utils/collections';
 import {listStoredEntries} from './entryReads';
 
 function listUnsyncedPayloads(outbox, entity, userId) {
@@ -111,8 +111,8 @@ export async function listBankLines(workspace, {userId, limit}) {
     amountMin: getBankMinutes(entry),
     syncState: entry.syncState,
   }));
-  return [...adjustments, ...entryLines]
-    .filter(line => line.amountMin !== 0)
-    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
-    .slice(0, limit);
+  const lines = [...adjustments, ...entryLines].filter(
+    line => line.amountMin !== 0,
+  );
+  return sortBy(lines, line => -Date.parse(line.date)).slice(0, limit);
 }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import * as yup from 'yup';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
@@ -11,7 +10,7 @@ import {TextField} from '@components/forms/TextField';
 import {orgNumber} from '@domain/orgNumber';
 import {requiredText} from '@domain/validation';
 import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveRecord} from '@redux/records';
 import {TIME_ROUTES} from '@screens/time/routes';
 
@@ -22,15 +21,11 @@ const schema = yup.object({
 
 export function CompanyScreen({navigation}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const {companyId} = useCurrentUser();
 
-  const saveCompany = async company => {
-    await dispatch(saveRecord('company', company));
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
+  const saveCompany = company =>
+    saveAndGoBack(saveRecord('company', company), t('common.saved'));
   return (
     <RecordBoundary entity="company" id={companyId} title={t('company.title')}>
       {company => (

@@ -10,6 +10,7 @@ import {Row, Stack} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {AppText} from '@components/text/AppText';
 import {Figure} from '@components/text/Figure';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useImportTexts} from './useImportTexts';
 
@@ -31,8 +32,8 @@ function ImportRow({entity, row}) {
     <Stack accessible gap="xs" style={styles.row}>
       <ListRow
         isFlush
-        title={[number, name].filter(Boolean).join(' ') || t('import.unnamed')}
-        subtitle={[email, roleName, address].filter(Boolean).join(' · ')}
+        title={joinTexts([number, name], ' ') || t('import.unnamed')}
+        subtitle={joinTexts([email, roleName, address])}
         badges={
           <StatusBadge
             {...appearance}

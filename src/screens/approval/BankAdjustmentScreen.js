@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
@@ -11,22 +9,20 @@ import {
   toAdjustmentFormValues,
 } from '@domain/time/adjustmentForm';
 import {useToday} from '@hooks/useNow';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveRecord, useRecord} from '@redux/records';
 import {createId} from '@utils/ids';
 import {BankAdjustmentFields} from './BankAdjustmentFields';
 
 function BankAdjustmentForm({adjustment, draftKey}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const user = useRecord('user', adjustment.userId);
-  const saveValues = async values => {
-    await dispatch(saveRecord('timeBankAdjustment', toAdjustment(values)));
-    showToast(t('adjustment.saved'));
-    navigation.goBack();
-  };
+  const saveValues = values =>
+    saveAndGoBack(
+      saveRecord('timeBankAdjustment', toAdjustment(values)),
+      t('adjustment.saved'),
+    );
   return (
     <FormScreen
       overline={user?.name}

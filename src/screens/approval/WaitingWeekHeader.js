@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
+import {joinTexts} from '@domain/text';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
@@ -31,7 +32,7 @@ export function WaitingWeekHeader({week, waitingCount}) {
     ];
     const isConfirmed = await requestConfirmation({
       title: t('approval.bulkTitle', {number, count}),
-      message: sentences.filter(Boolean).join(' '),
+      message: joinTexts(sentences, ' '),
       confirmLabel: t('approval.approveAll'),
     });
     if (isConfirmed) {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {joinTexts} from '@domain/text';
 import {useRecord} from '@redux/records';
 import {formatSignedDuration} from '@translations/formatters';
 import {APPROVAL_ROUTES} from './routes';
@@ -7,7 +8,7 @@ function useDescription({userId, kind, amountMin, reason}) {
   const {t} = useTranslation();
   const user = useRecord('user', userId);
   return {
-    title: [t('time.bank'), user?.name].filter(Boolean).join(', '),
+    title: joinTexts([t('time.bank'), user?.name], ', '),
     subtitle: `${t(`time.bankLines.${kind}`)} · ${formatSignedDuration(amountMin)}`,
     details: [reason],
   };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {RowGroup} from '@components/cards/RowGroup';
+import {joinTexts} from '@domain/text';
 import {sumBy} from '@utils/collections';
 import {PAYROLL_ROUTES} from './routes';
 import {usePayrollFormat} from './usePayrollFormat';
@@ -54,7 +55,7 @@ export function ExportWarnings({selection, summary, onChange}) {
         <WarningRow
           icon="clock-alert-outline"
           title={t('payroll.unapprovedLeftOut')}
-          subtitle={unapprovedParts.filter(Boolean).join(' · ')}
+          subtitle={joinTexts(unapprovedParts)}
           onPress={() =>
             navigation.navigate(PAYROLL_ROUTES.unapproved, {selection})
           }

@@ -1,6 +1,5 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {Banner} from '@components/feedback/Banner';
 import {QueryBoundary} from '@components/feedback/QueryBoundary';
 import {SubmitButton} from '@components/forms/Form';
@@ -14,7 +13,7 @@ import {
   WAGE_KINDS_BY_UNIT,
   wageNumbersSchema,
 } from '@domain/payroll/wageTypes';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveWageNumbers} from '@redux/payroll/wageTypes';
 import {useRecordsQuery} from '@redux/records';
 
@@ -39,10 +38,9 @@ function WageTypeFields({missingKinds = []}) {
   ));
 }
 
-export function WageTypesScreen({navigation, route}) {
+export function WageTypesScreen({route}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const query = useRecordsQuery({entity: 'wageType'});
   if (!query.data) {
     return (
@@ -54,11 +52,11 @@ export function WageTypesScreen({navigation, route}) {
   const initialValues = mapWageKinds(
     kind => findWageType(query.data, kind)?.number ?? '',
   );
-  const saveValues = async ({originalValues, ...numbersByKind}) => {
-    await dispatch(saveWageNumbers(numbersByKind, originalValues));
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
+  const saveValues = ({originalValues, ...numbersByKind}) =>
+    saveAndGoBack(
+      saveWageNumbers(numbersByKind, originalValues),
+      t('common.saved'),
+    );
   return (
     <FormScreen
       title={t('payroll.wageTypes')}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/text/AppText';
+import {joinTexts} from '@domain/text';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {countUnsyncedRecords} from '@redux/outbox';
 import {sharePersonalData} from '@redux/personalData';
@@ -21,7 +22,7 @@ export function ExportButton() {
     ];
     const isConfirmed = await requestConfirmation({
       title: t('privacy.export.title'),
-      message: paragraphs.filter(Boolean).join('\n\n'),
+      message: joinTexts(paragraphs, '\n\n'),
       confirmLabel: t('privacy.export.confirm'),
     });
     if (isConfirmed) {

@@ -6,6 +6,7 @@ import {Card} from '@components/cards/Card';
 import {StatusBadge} from '@components/feedback/StatusBadge';
 import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useStyles} from '@providers/ThemeProvider';
 import {dismissNotice, restoreLosingVersion} from '@redux/outbox';
@@ -17,7 +18,7 @@ function RecordLines({entity, record}) {
   const {title, subtitle, details = []} = useDescription(record);
   return (
     <AppText variant="caption" selectable>
-      {[title, subtitle, ...details].filter(Boolean).join('\n')}
+      {joinTexts([title, subtitle, ...details], '\n')}
     </AppText>
   );
 }

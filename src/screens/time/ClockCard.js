@@ -10,6 +10,7 @@ import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {getOsloTime} from '@domain/calendar';
 import {getProjectLabel} from '@domain/projects';
+import {joinTexts} from '@domain/text';
 import {isLongShift} from '@domain/time/clock';
 import {useNow} from '@hooks/useNow';
 import {useStyles} from '@providers/ThemeProvider';
@@ -65,7 +66,7 @@ function WorkLine({entry, onPress}) {
   );
   const job = useRecord('job', entry ? entry.jobId : lastUsed?.job?.id);
   const label =
-    [getProjectLabel(project), job?.title].filter(Boolean).join(' · ') ||
+    joinTexts([getProjectLabel(project), job?.title]) ||
     t('time.chooseProject');
   return (
     <Touchable

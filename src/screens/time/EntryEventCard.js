@@ -6,6 +6,7 @@ import {Banner} from '@components/feedback/Banner';
 import {LabelledText} from '@components/text/LabelledText';
 import {translatePresetSentences} from '@domain/presets';
 import {getProjectLabel} from '@domain/projects';
+import {joinTexts} from '@domain/text';
 import {formatTimeRange} from '@domain/time/entries';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord} from '@redux/records';
@@ -78,9 +79,10 @@ export function EntryEventCard({event}) {
         isFlush
         leading={<AccentIcon {...APPEARANCES[action]} />}
         title={t(`entryHistory.actions.${action}`)}
-        subtitle={[author?.name, formatRelativeDateTime(event.modifiedAt)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinTexts([
+          author?.name,
+          formatRelativeDateTime(event.modifiedAt),
+        ])}
       />
       {action === 'added' && (
         <LabelledText

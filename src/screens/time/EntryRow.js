@@ -7,6 +7,7 @@ import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
 import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {getOsloTime} from '@domain/calendar';
+import {joinTexts} from '@domain/text';
 import {getMinutesUntil} from '@domain/time/clock';
 import {formatTimeRange, getEntryDate} from '@domain/time/entries';
 import {useNow} from '@hooks/useNow';
@@ -26,7 +27,7 @@ function describeTimes(t, entry, isDetailed) {
     entry.overtimeMin > 0 &&
       t('time.overtimeLength', {duration: formatDuration(entry.overtimeMin)}),
   ];
-  return lines.filter(Boolean).join('\n');
+  return joinTexts(lines, '\n');
 }
 
 /** With `isDetailed` it also shows the break and the note. The badge wraps, so that no time is cut off. */

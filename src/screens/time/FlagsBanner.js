@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/feedback/Banner';
+import {joinTexts} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {describeFlags} from '@translations/time/flagTexts';
 
@@ -14,7 +15,7 @@ export function FlagsBanner({flags, heading, dayStyle = 'weekday', ...props}) {
   return (
     <Banner
       tone="warning"
-      message={[heading, ...sentences].filter(Boolean).join('\n')}
+      message={joinTexts([heading, ...sentences], '\n')}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
 import {getIsoWeek} from '@domain/calendar';
 import {isRecordLocked} from '@domain/review';
+import {joinTexts} from '@domain/text';
 import {getDurationMinutes} from '@domain/time/entries';
 import {canSubmitEntry} from '@domain/time/weekStatus';
 import {useConfirmation} from '@providers/ConfirmationProvider';
@@ -32,7 +33,7 @@ export function SubmitWeekButton({timesheet, ...buttonProps}) {
     ];
     const isConfirmed = await requestConfirmation({
       title: t('time.submitTitle', {number}),
-      message: sentences.filter(Boolean).join('\n\n'),
+      message: joinTexts(sentences, '\n\n'),
       confirmLabel: t('time.submitConfirm'),
     });
     if (isConfirmed) {

@@ -8,6 +8,7 @@ import {NumberField, TextField} from '@components/forms/TextField';
 import {TimeField} from '@components/forms/TimeField';
 import {Columns} from '@components/layout/Stack';
 import {getOsloTime} from '@domain/calendar';
+import {joinTexts} from '@domain/text';
 import {ENTRY_KINDS} from '@domain/time/entries';
 import {previewEntryFormValues} from '@domain/time/entryForm';
 import {formatDuration} from '@translations/formatters';
@@ -36,7 +37,7 @@ function DurationSummary({entry, values}) {
     <Banner
       tone={endsNextDay ? 'warning' : 'info'}
       icon={endsNextDay ? 'weather-night' : 'timer-outline'}
-      message={parts.filter(Boolean).join(' · ')}
+      message={joinTexts(parts)}
     />
   );
 }

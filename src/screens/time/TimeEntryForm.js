@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {IconButton} from '@components/buttons/IconButton';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {Banner} from '@components/feedback/Banner';
 import {SubmitButton} from '@components/forms/Form';
 import {FormScreen} from '@components/forms/FormScreen';
@@ -11,8 +9,7 @@ import {
   listEntryDates,
   toEntryFormValues,
 } from '@domain/time/entryForm';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {saveEntries} from '@redux/time/entries';
 import {RejectionBanner} from '@screens/review/RejectionBanner';
 import {createId} from '@utils/ids';
@@ -29,13 +26,10 @@ import {useColleagueName} from './timeEntryPresenter';
  */
 export function TimeEntryForm({entry, isNew, endTimeReason, notice}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const colleagueName = useColleagueName(entry.userId);
-  const confirmDelete = useDeleteRecord('timeEntry', t('time.deleteTitle'));
 
-  const saveValues = async values => {
+  const saveValues = values => {
     const entries = listEntryDates(values).map((date, index) =>
       applyEntryFormValues(entry, {
         ...values,
@@ -43,9 +37,7 @@ export function TimeEntryForm({entry, isNew, endTimeReason, notice}) {
         id: index === 0 ? values.id : createId(),
       }),
     );
-    await dispatch(saveEntries(entries));
-    showToast(t('time.saved'));
-    navigation.goBack();
+    return saveAndGoBack(saveEntries(entries), t('time.saved'));
   };
   return (
     <FormScreen
@@ -59,11 +51,10 @@ export function TimeEntryForm({entry, isNew, endTimeReason, notice}) {
       onSubmit={saveValues}
       actions={
         !isNew && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => confirmDelete(entry)}
+          <DeleteButton
+            entity="timeEntry"
+            record={entry}
+            title={t('time.deleteTitle')}
           />
         )
       }

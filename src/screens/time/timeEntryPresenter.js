@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {addDays, getInstantRange} from '@domain/calendar';
 import {getProjectLabel} from '@domain/projects';
+import {joinTexts} from '@domain/text';
 import {
   findOverlappingEntry,
   formatTimeRange,
@@ -40,7 +41,7 @@ function useDescription(entry) {
     title: t('time.entryOn', {
       date: formatDate(getEntryDate(entry), 'weekdayDayMonth'),
     }),
-    subtitle: subtitleParts.filter(Boolean).join(' · '),
+    subtitle: joinTexts(subtitleParts),
     details: [
       job?.title,
       t('time.breakLength', {minutes: entry.breakMin}),

@@ -1,8 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {IconButton} from '@components/buttons/IconButton';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {Banner} from '@components/feedback/Banner';
 import {RecordBoundary} from '@components/feedback/QueryBoundary';
 import {SubmitButton} from '@components/forms/Form';
@@ -14,9 +12,8 @@ import {
   PER_DIEM_RATE_FIELDS,
 } from '@domain/trips/allowance';
 import {mapRateFields, rateTableSchema} from '@domain/trips/rates';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useFormat} from '@hooks/useFormat';
-import {useToast} from '@providers/ToastProvider';
+import {useSaveAndGoBack} from '@hooks/useSaveAndGoBack';
 import {useRateTablesQuery} from '@redux/trips/queries';
 import {saveRateTable} from '@redux/trips/trips';
 import {createId} from '@utils/ids';
@@ -41,17 +38,11 @@ function RateFields({title, fieldsByKind}) {
 
 function RateTableForm({table, isNew, hint}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const saveAndGoBack = useSaveAndGoBack();
   const {formatNumber} = useFormat();
   const {id, version, year, syncState} = table;
   // The year is fixed once the server has the table, or may still accept it.
   const isYearEditable = isNew || (syncState === 'failed' && !version);
-  const confirmDelete = useDeleteRecord(
-    'rateTable',
-    t('rates.deleteTitle', {year}),
-  );
 
   const formatRate = field =>
     field in table
@@ -60,11 +51,8 @@ function RateTableForm({table, isNew, hint}) {
           minimumFractionDigits: 2,
         })
       : '';
-  const saveValues = async values => {
-    await dispatch(saveRateTable(values));
-    showToast(t('common.saved'));
-    navigation.goBack();
-  };
+  const saveValues = values =>
+    saveAndGoBack(saveRateTable(values), t('common.saved'));
   return (
     <FormScreen
       title={isNew ? t('rates.addYear') : t('rates.forYear', {year})}
@@ -79,11 +67,10 @@ function RateTableForm({table, isNew, hint}) {
       onSubmit={saveValues}
       actions={
         !isNew && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => confirmDelete(table)}
+          <DeleteButton
+            entity="rateTable"
+            record={table}
+            title={t('rates.deleteTitle', {year})}
           />
         )
       }

@@ -4,6 +4,7 @@ import {DateStamp} from '@components/cards/DateStamp';
 import {ListRow} from '@components/cards/ListRow';
 import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
 import {AppText} from '@components/text/AppText';
+import {joinTexts} from '@domain/text';
 import {sumTotalNok} from '@domain/trips/allowance';
 import {formatRoute, getPerDiemBasis} from '@domain/trips/trips';
 import {useRecord} from '@redux/records';
@@ -25,7 +26,7 @@ export function TripRow({trip, showsOwner}) {
     <ListRow
       leading={<DateStamp date={trip.date} />}
       title={formatRoute(trip)}
-      subtitle={parts.filter(Boolean).join(' · ')}
+      subtitle={joinTexts(parts)}
       value={
         trip.rates && (
           <AppText variant="heading">

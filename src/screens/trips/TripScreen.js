@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
+import {DeleteButton} from '@components/buttons/DeleteButton';
 import {IconButton} from '@components/buttons/IconButton';
 import {ReviewButtons} from '@components/buttons/ReviewButtons';
 import {ShareReportButton} from '@components/buttons/ShareReportButton';
@@ -10,7 +11,6 @@ import {ScrollBody} from '@components/layout/ScrollBody';
 import {canEditRecord, canReviewRecord} from '@domain/review';
 import {canSubmitTrip} from '@domain/trips/trips';
 import {useCurrentUser} from '@hooks/useCurrentUser';
-import {useDeleteRecord} from '@hooks/useDeleteRecord';
 import {useRecord} from '@redux/records';
 import {buildTravelClaimReport} from '@reports/trips/travelClaimReport';
 import {LockBanner} from '@screens/review/LockBanner';
@@ -24,7 +24,6 @@ import {useSubmitTrip} from './useSubmitTrip';
 function EditActions({trip}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirmDelete = useDeleteRecord('trip', t('trips.deleteTitle'));
   return (
     <>
       <IconButton
@@ -32,11 +31,10 @@ function EditActions({trip}) {
         label={t('common.edit')}
         onPress={() => navigation.navigate(TRIP_ROUTES.form, {tripId: trip.id})}
       />
-      <IconButton
-        icon="trash-can-outline"
-        color="danger"
-        label={t('common.delete')}
-        onPress={() => confirmDelete(trip)}
+      <DeleteButton
+        entity="trip"
+        record={trip}
+        title={t('trips.deleteTitle')}
       />
     </>
   );
