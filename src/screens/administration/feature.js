@@ -1,34 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {CompanyScreen} from './CompanyScreen';
 import {ImportScreen} from './ImportScreen';
+import {ADMINISTRATION_PRESENTERS} from './presenters';
 import {ADMINISTRATION_ROUTES} from './routes';
 import {SetupChecklist} from './SetupChecklist';
 import {UserFormScreen} from './UserFormScreen';
 import {UserScreen} from './UserScreen';
 import {UsersScreen} from './UsersScreen';
-
-function useCompanyDescription(company) {
-  const {t} = useTranslation();
-  return {
-    title: t('company.title'),
-    subtitle: company.name,
-    details: [company.orgNumber, t(`limits.sets.${company.workingTimeLimits}`)],
-  };
-}
-
-function useUserDescription(user) {
-  const {t} = useTranslation();
-  return {
-    title: user.name,
-    subtitle: t(`roles.${user.role}`),
-    details: [
-      user.email,
-      user.phone,
-      user.employeeNumber,
-      !user.active && t('sync.disabledUser'),
-    ],
-  };
-}
 
 const ADMIN_TILE = {
   accent: 'administration',
@@ -60,17 +37,5 @@ export const administrationFeature = {
     },
   ],
   homeSections: [SetupChecklist],
-  recordPresenters: {
-    company: {
-      icon: 'domain',
-      accent: 'administration',
-      useDescription: useCompanyDescription,
-      getEditDestination: () => [ADMINISTRATION_ROUTES.company],
-    },
-    user: {
-      icon: 'account-outline',
-      accent: 'administration',
-      useDescription: useUserDescription,
-    },
-  },
+  recordPresenters: ADMINISTRATION_PRESENTERS,
 };

@@ -9,7 +9,7 @@ import {Stack} from '@components/layout/Stack';
 import {VirtualList} from '@components/lists/VirtualList';
 import {hasWageTypes, isDifferenceFile} from '@domain/payroll/exports';
 import {usePayrollSummaryQuery} from '@redux/payroll/summary';
-import {ExportTotals, WageTypeTotals} from './ExportTotals';
+import {ExportTotals} from './ExportTotals';
 import {ExportWarnings} from './ExportWarnings';
 import {OverlapCard} from './OverlapCard';
 import {PayFigures} from './PayFigures';
@@ -17,6 +17,7 @@ import {SelectionCard} from './SelectionCard';
 import {ShareExportButton} from './ShareExportButton';
 import {useEmployeeRows} from './useEmployeeRows';
 import {usePayrollFormat} from './usePayrollFormat';
+import {WageTypeTotals} from './WageTypeTotals';
 
 function EmployeeRow({user, totals}) {
   const {t} = useTranslation();

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '@components/buttons/Button';
-import {AppText} from '@components/text/AppText';
 import {useFormat} from '@hooks/useFormat';
 import {useToast} from '@providers/ToastProvider';
-import {syncNow, useSyncOverviewQuery} from '@redux/outbox';
+import {syncNow} from '@redux/outbox';
 import {selectSyncStatus} from '@redux/syncSlice';
 
 export function SyncNowButton(props) {
@@ -29,15 +28,4 @@ export function SyncNowButton(props) {
       {...props}
     />
   );
-}
-
-export function LastSyncedText() {
-  const {t} = useTranslation();
-  const {formatRelativeDateTime} = useFormat();
-  const lastSyncedAt = useSyncOverviewQuery().data?.lastSyncedAt;
-  return lastSyncedAt ? (
-    <AppText variant="caption" color="muted" align="center">
-      {t('sync.lastSynced', {time: formatRelativeDateTime(lastSyncedAt)})}
-    </AppText>
-  ) : null;
 }

@@ -10,9 +10,10 @@ import {shareUnsyncedItems, useSyncOverviewQuery} from '@redux/outbox';
 import {selectSyncStatus} from '@redux/syncSlice';
 import {AccessBanner} from './AccessBanner';
 import {FailedItemCard} from './FailedItemCard';
+import {LastSyncedText} from './LastSyncedText';
 import {NoticeCard} from './NoticeCard';
 import {PendingItemRow} from './PendingItemRow';
-import {LastSyncedText, SyncNowButton} from './SyncNowButton';
+import {SyncNowButton} from './SyncNowButton';
 import {UploadProgress} from './UploadProgress';
 
 const ACCESS_ERROR_CODES = ['session_expired', 'account_disabled'];

@@ -3,16 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {SelectField} from '@components/forms/SelectField';
 import {useRecord, useRecordsQuery} from '@redux/records';
 
-/** Returns a function that sets the form's project and clears the job of the previous one. */
-export function useProjectSelection() {
-  const {values, setValues} = useFormikContext();
-  return projectId => {
-    if (projectId !== values.projectId) {
-      setValues({...values, projectId, jobId: ''});
-    }
-  };
-}
-
 /** Picks an open job of the form's project. It is hidden if there is none. */
 export function JobField() {
   const {t} = useTranslation();

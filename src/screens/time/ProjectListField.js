@@ -10,7 +10,7 @@ import {getProjectLabel} from '@domain/projects';
 import {matchesSearch} from '@domain/text';
 import {useFormat} from '@hooks/useFormat';
 import {useRecord, useRecordsQuery} from '@redux/records';
-import {useProjectSelection} from './JobField';
+import {useProjectSelection} from './useProjectSelection';
 
 const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_STEP = 20;

@@ -12,7 +12,8 @@ import {joinTexts} from '@domain/text';
 import {ENTRY_KINDS} from '@domain/time/entries';
 import {previewEntryFormValues} from '@domain/time/entryForm';
 import {formatDuration} from '@translations/formatters';
-import {JobField, useProjectSelection} from './JobField';
+import {JobField} from './JobField';
+import {useProjectSelection} from './useProjectSelection';
 
 const KIND_ICONS = {
   work: 'hard-hat',
