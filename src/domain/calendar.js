@@ -34,7 +34,7 @@ export function toTimestamp(instant) {
   return new Date(instant).getTime();
 }
 
-/** Returns the instant in the one spelling that sorts as a string. */
+/** Returns the instant in the canonical UTC format, which sorts as a string. */
 export function toIsoString(instant) {
   return new Date(instant).toISOString();
 }

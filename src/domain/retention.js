@@ -1,7 +1,7 @@
 import {addDays, addMonths} from './calendar';
 
 const RETENTION_MONTH_COUNT = 13;
-// The server carries 31 February into March, where `addMonths` stops at the end of the month.
+// The server normalizes 31 February to March, whereas `addMonths` clamps to the end of the month.
 const MARGIN_DAY_COUNT = 3;
 
 /** Returns the date before which a phone deletes other people's finished records. */

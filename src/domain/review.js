@@ -10,7 +10,7 @@ export function isRecordLocked(record) {
   );
 }
 
-/** Reports whether the server refused a write because the record is submitted or approved, so that no edit helps. */
+/** Reports whether the server refused a write because the record is submitted or approved. */
 export function isLockError({code}) {
   return code === 'record_submitted' || code === 'record_approved';
 }

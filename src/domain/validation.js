@@ -5,22 +5,22 @@ import {parseDecimal, parseTimeOfDay} from './input';
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_LIST_LENGTH = 500;
 
-function withLimits(key) {
+function createLimitMessage(key) {
   return ({min, max}) => ({key, values: {min, max}});
 }
 
 yup.setLocale({
   mixed: {required: 'errors.required', notType: 'errors.invalid_value'},
   string: {
-    max: withLimits('errors.max_length'),
+    max: createLimitMessage('errors.max_length'),
     email: 'errors.invalid_email',
   },
   number: {
-    min: withLimits('errors.min_value'),
-    max: withLimits('errors.max_value'),
+    min: createLimitMessage('errors.min_value'),
+    max: createLimitMessage('errors.max_value'),
     integer: 'errors.not_integer',
   },
-  array: {max: withLimits('errors.max_items')},
+  array: {max: createLimitMessage('errors.max_items')},
 });
 
 export const text = yup.string().trim().max(MAX_TEXT_LENGTH).default('');

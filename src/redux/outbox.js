@@ -52,7 +52,7 @@ export const dismissNotice =
     workspace.events.emit('changed', ['sync']);
   };
 
-/** Saves the version of a conflict that lost, over the one that won. */
+/** Saves the version that conflict resolution discarded, over the one that it kept. */
 export const restoreLosingVersion =
   notice =>
   async (dispatch, _getState, {workspace}) => {

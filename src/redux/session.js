@@ -60,7 +60,7 @@ export const startApp = () => async (dispatch, _getState, runtime) => {
 
 /**
  * Signs in by posting `body` to a route that returns a login. If the user's session had expired,
- * their workspace carries on with the new tokens.
+ * their workspace is reused with the new tokens.
  */
 export const startSession =
   (path, body) => async (dispatch, _getState, runtime) => {

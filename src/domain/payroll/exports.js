@@ -6,7 +6,7 @@ const WAGE_FORMATS = ['tripletex', 'poweroffice', 'visma'];
 
 export const PAYROLL_FORMATS = ['standard', 'excel', ...WAGE_FORMATS];
 
-/** Tells a payroll system's format from one that holds only worked hours. */
+/** Reports whether `format` has a line per wage type. The other formats hold only worked hours. */
 export function hasWageTypes({format}) {
   return WAGE_FORMATS.includes(format);
 }
@@ -57,7 +57,7 @@ export function dependsOnExport(later, earlier) {
   );
 }
 
-/** The data version tells the difference files of one period apart. */
+/** `dataVersion` distinguishes the difference files of one period. */
 export function getExportFileName({from, to, format, scope, dataVersion}) {
   const suffix = scope === 'unexported' ? `_changes-${dataVersion}` : '';
   return `payroll_${from}_${to}_${format}${suffix}.csv`;

@@ -9,8 +9,8 @@ export function isCalendarMonth({from, to}) {
 }
 
 /**
- * Sets one end of a period. If the other end would then be on the wrong side of it,
- * that end moves to the edge of the same month.
+ * Sets `field` to `date`. If `from` would then be after `to`, the other field becomes the first
+ * or last day of the month of `date`.
  *
  * @param {Period} period
  * @param {'from' | 'to'} field

@@ -38,7 +38,7 @@ export function endBreak({breakStartedAt, ...entry}, now) {
   return {...entry, breakMin: entry.breakMin + Math.max(addedMin, 0)};
 }
 
-/** Returns the time worked so far on a running entry. It stands still during a break. */
+/** Returns the time worked so far on a running entry. It does not increase during a break. */
 export function getRunningMs(entry, now) {
   const elapsedMs =
     toTimestamp(entry.breakStartedAt ?? now) - toTimestamp(entry.start);

@@ -21,15 +21,15 @@ const MIN_FORECAST_MIN = 60;
 const EARLIEST_USUAL_START = '06:00';
 
 /**
- * What a user should know before breaking a limit.
+ * The limits that a user is about to exceed.
  *
  * @typedef {object} Forecast
  * @property {import('./limits').Flag[]} flags
  * @property {string} [plannedEnd] While the clock runs, `flags` assume work until this instant.
- * @property {string} [restEnd] Set while a daily rest that reaches into the working day is incomplete.
+ * @property {string} [restEnd] Set while a daily rest that overlaps the working day is incomplete.
  */
 
-/** Assumes that work goes on until the contract hours are done, and for at least an hour. */
+/** Assumes that work continues until the contract hours are reached, and for at least an hour. */
 function forecastRunningEntry(running, entries, {user, limits, now}) {
   const date = getEntryDate(running);
   const {workedMin} = summarizeEntries(

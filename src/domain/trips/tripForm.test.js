@@ -77,9 +77,12 @@ test('a preview needs only the times', () => {
   const values = {...TYPED_VALUES, from: '', to: '', km: ''};
 
   expect(previewTripFormValues(EMPTY_TRIP, values)).toMatchObject({km: 0});
-  expect(
-    previewTripFormValues(EMPTY_TRIP, {...values, endTime: ''}),
-  ).toBeNull();
+});
+
+test('values without an end time have no preview', () => {
+  const values = {...TYPED_VALUES, endTime: ''};
+
+  expect(previewTripFormValues(EMPTY_TRIP, values)).toBeNull();
 });
 
 test('a repeated trip is a new draft with the same number of nights', () => {

@@ -33,7 +33,7 @@ async function createReviewerPhone(entries, role = 'supervisor') {
   return phone;
 }
 
-async function listWaiting({workspace}, limit = 10) {
+async function listSubmissionLabels({workspace}, limit = 10) {
   const submissions = await listSubmissions(workspace, {limit});
   return submissions.map(({week, user}) => `${week.number} ${user.name}`);
 }
@@ -47,7 +47,11 @@ test('submissions are listed by week, then in Norwegian name order', async () =>
     createSubmitted('per', {status: 'approved'}),
   ]);
 
-  expect(await listWaiting(phone)).toEqual(['17 Åse', '18 Jan', '18 Åse']);
+  expect(await listSubmissionLabels(phone)).toEqual([
+    '17 Åse',
+    '18 Jan',
+    '18 Åse',
+  ]);
 });
 
 test('a page counts everyone who waits in the week', async () => {
@@ -69,9 +73,9 @@ test.each([
     createSubmitted('jan'),
   ];
 
-  expect(await listWaiting(await createReviewerPhone(entries, role))).toEqual(
-    expected,
-  );
+  expect(
+    await listSubmissionLabels(await createReviewerPhone(entries, role)),
+  ).toEqual(expected);
 });
 
 test.each([
@@ -84,7 +88,7 @@ test.each([
 
     await phone.dispatch(review(await phone.listRecords('timeEntry')));
 
-    expect(await listWaiting(phone)).toEqual([]);
+    expect(await listSubmissionLabels(phone)).toEqual([]);
   },
 );
 
@@ -126,25 +130,30 @@ test('bulk approval leaves out drafts and other weeks', async () => {
   expect(entries).toMatchObject([{date: WEEK.firstDate}]);
 });
 
-test.each([
+describe.each([
   ['jan', [], 'empty', true],
   ['jan', [{status: 'approved'}, {status: 'draft'}], 'draft', true],
   ['jan', [{status: 'draft', rejectReason: 'No break'}], 'rejected', true],
   ['jan', [{status: 'approved'}, {status: 'submitted'}], 'submitted', false],
   ['per', [], 'empty', false],
   ['per', [{status: 'draft'}], 'draft', true],
-])(
-  'the week of %s with %j is %s, missing: %s',
-  async (userId, entryFields, status, isMissing) => {
-    const {workspace} = await createReviewerPhone(
-      entryFields.map((fields, index) =>
-        createSubmitted(userId, {date: `2026-04-${27 + index}`, ...fields}),
-      ),
-    );
+])('the week of %s with %j', (userId, entryFields, status, isMissing) => {
+  let workspace;
 
+  beforeAll(async () => {
+    const entries = entryFields.map((fields, index) =>
+      createSubmitted(userId, {date: `2026-04-${27 + index}`, ...fields}),
+    );
+    workspace = (await createReviewerPhone(entries)).workspace;
+  });
+
+  test(`has the status ${status}`, async () => {
+    expect(await readWeekStatus(workspace, {userId, week: WEEK})).toBe(status);
+  });
+
+  test(`is missing: ${isMissing}`, async () => {
     const missingIds = await listMissingUserIds(workspace, WEEK);
 
-    expect(await readWeekStatus(workspace, {userId, week: WEEK})).toBe(status);
     expect(missingIds.includes(userId)).toBe(isMissing);
-  },
-);
+  });
+});

@@ -5,7 +5,7 @@ import {listWaitingUserIds} from './approvalReads';
 
 /**
  * Finds the submitted entries of `week` whose owners have no flags. For a week whose history
- * reaches beyond what the phone keeps, it needs a connection.
+ * starts before the retention period, it needs a connection.
  *
  * Resolves to `{entries, unflaggedCount, flaggedCount}`, where the counts are of users.
  */

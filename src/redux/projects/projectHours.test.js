@@ -60,6 +60,6 @@ test.each([
     {start: toInstant('2026-06-01', '00:30')},
     0,
   ],
-])('%s counts as expected', async (_name, fields, expectedMinutes) => {
+])('%s, %j, counts as %i minutes', async (_name, fields, expectedMinutes) => {
   expect((await readMayHours([fields])).workedMin).toBe(expectedMinutes);
 });

@@ -57,7 +57,7 @@ export async function buildClockInChanges(workspace, {projectId, jobId}) {
 }
 
 /**
- * Returns the plan of `planClockOut` for the running `entry`, and the changes that carry it out.
+ * Returns the plan of `planClockOut` for the running `entry`, and the changes that apply it.
  * Call it inside `saveChanges`.
  *
  * @param {{projectId: string, jobId?: string}} [next] Work that the last change starts the clock on.

@@ -11,9 +11,9 @@ const TRIP = {
   km: 100,
   status: 'draft',
 };
-const STAY = {
+const OVERNIGHT_TRIP = {
   ...TRIP,
-  id: 'stay',
+  id: 'overnight',
   overnight: true,
   lodging: 'hotel',
   date: '2026-04-01',
@@ -58,7 +58,7 @@ test('a corrected trip keeps the rates of its approval', async () => {
 });
 
 test.each([
-  ['a stay that began weeks earlier', STAY],
+  ['an overnight trip that began weeks earlier', OVERNIGHT_TRIP],
   [
     "the previous evening's day trip",
     {...TRIP, id: 'evening', date: '2026-05-03', startTime: '22:00'},
@@ -77,9 +77,9 @@ test.each([
     'a trip from the time of return',
     {...TRIP, startTime: '09:00', endTime: '18:00'},
   ],
-  ['an edit of the stay', {...STAY, purpose: 'Course'}],
-])('a stay does not block %s', async (_name, trip) => {
-  await phone.dispatch(saveTrip(STAY));
+  ['an edit of itself', {...OVERNIGHT_TRIP, purpose: 'Course'}],
+])('an overnight trip does not block %s', async (_name, trip) => {
+  await phone.dispatch(saveTrip(OVERNIGHT_TRIP));
 
   await phone.dispatch(saveTrip(trip));
 

@@ -17,12 +17,12 @@ import {useInvitations} from './useInvitations';
 function Invitation({user}) {
   const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormat();
-  const {pendingUsers, isMailMissing, inviteUsers} = useInvitations();
+  const {pendingUsers, isMailUnconfigured, inviteUsers} = useInvitations();
   const pendingUser = pendingUsers.find(({userId}) => userId === user.id);
   if (!pendingUser) {
     return null;
   }
-  if (isMailMissing) {
+  if (isMailUnconfigured) {
     return (
       <Banner
         tone="warning"

@@ -28,14 +28,14 @@ export function ImportScreen({navigation, route}) {
   const [{file, report, error}, setPreview] = useState({});
 
   const chooseFile = async () => {
-    const chosen = await pickers.chooseDocument('spreadsheet');
-    if (!chosen) {
+    const pickedFile = await pickers.chooseDocument('spreadsheet');
+    if (!pickedFile) {
       return;
     }
     try {
       setPreview({
-        file: chosen,
-        report: await dispatch(previewImport(entity, chosen)),
+        file: pickedFile,
+        report: await dispatch(previewImport(entity, pickedFile)),
       });
     } catch ({code, field}) {
       setPreview({

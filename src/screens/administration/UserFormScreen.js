@@ -27,13 +27,13 @@ function NewUserForm({schema}) {
   const navigation = useNavigation();
   const showToast = useToast();
   const {formatNumberInput} = useFormat();
-  const {isMailMissing, inviteUsers} = useInvitations();
+  const {isMailUnconfigured, inviteUsers} = useInvitations();
 
   const saveUser = async ({sendsInvitation, ...values}) => {
     const {id: userId} = await dispatch(
       createUser(getChangedUserFields(values)),
     );
-    if (!sendsInvitation || isMailMissing) {
+    if (!sendsInvitation || isMailUnconfigured) {
       showToast(t('common.saved'));
       navigation.replace(ADMINISTRATION_ROUTES.user, {userId});
       return;
@@ -57,7 +57,7 @@ function NewUserForm({schema}) {
       footer={<SubmitButton icon="check" label={t('common.save')} />}>
       <ConnectionBanner />
       <UserFields isNew />
-      {!isMailMissing && (
+      {!isMailUnconfigured && (
         <CheckboxField
           name="sendsInvitation"
           label={t('users.invite')}

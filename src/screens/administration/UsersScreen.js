@@ -18,14 +18,14 @@ import {ListActions} from './ListActions';
 import {ADMINISTRATION_ROUTES} from './routes';
 import {useInvitations} from './useInvitations';
 
-function InvitationPrompt({pendingUsers, isMailMissing, inviteUsers}) {
+function InvitationPrompt({pendingUsers, isMailUnconfigured, inviteUsers}) {
   const {t} = useTranslation();
   const requestConfirmation = useConfirmation();
   const userIds = pendingUsers
     .filter(user => !user.invitedAt)
     .map(user => user.userId);
   const count = userIds.length;
-  if (isMailMissing) {
+  if (isMailUnconfigured) {
     return (
       <Banner
         tone="warning"

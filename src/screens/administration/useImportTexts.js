@@ -5,7 +5,7 @@ import {LANGUAGE_NAMES} from '@translations/i18n';
 const BUNDLE_NAMES = {user: 'users', project: 'projects'};
 const MAX_QUOTED_LENGTH = 60;
 
-/** Returns functions that put the fields and rows of an `ImportReport` in the user's words. */
+/** Returns functions that translate the fields and rows of an `ImportReport`. */
 export function useImportTexts(entity) {
   const {t} = useTranslation();
   const {formatDate, formatError, formatNumber} = useFormat();

@@ -9,8 +9,8 @@ import {
 import {selectIsOnline} from '@redux/syncSlice';
 
 /**
- * Returns who has no password yet, and a function that invites users and reports the result.
- * `pendingUsers` is empty and `isMailMissing` false until the server has answered.
+ * Returns the users without a password, and a function that invites users and reports the result.
+ * `pendingUsers` is empty and `isMailUnconfigured` false until the server has answered.
  */
 export function useInvitations() {
   const {t} = useTranslation();
@@ -38,7 +38,7 @@ export function useInvitations() {
   };
   return {
     pendingUsers: status?.pendingUsers ?? [],
-    isMailMissing: status?.isMailConfigured === false,
+    isMailUnconfigured: status?.isMailConfigured === false,
     inviteUsers,
   };
 }

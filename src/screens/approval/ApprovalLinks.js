@@ -12,7 +12,7 @@ import {
 import {TRIP_ROUTES} from '@screens/trips/routes';
 import {APPROVAL_ROUTES} from './routes';
 
-/** Leads to who has not submitted last week, and to the trips that wait for review. */
+/** Links to the users who have not submitted last week, and to the trips that wait for review. */
 export function ApprovalLinks() {
   const {t} = useTranslation();
   const navigation = useNavigation();

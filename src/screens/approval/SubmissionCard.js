@@ -29,7 +29,7 @@ function useEntryLabels(entries) {
   return listDistinct(labels.filter(Boolean)).join(', ');
 }
 
-/** One user's submitted hours in `week`. It reads them itself, so that only visible cards cost anything. */
+/** One user's submitted hours in `week`. It reads them itself, so that only visible cards run a query. */
 export function SubmissionCard({user, week, onApprove, onReject}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -87,7 +87,7 @@ export function SubmissionCard({user, week, onApprove, onReject}) {
 
 const createStyles = ({colors, radii}) =>
   StyleSheet.create({
-    // As high as the totals and buttons, so that the list stays still when they load.
+    // As high as the totals and buttons, to avoid a layout shift when they load.
     placeholder: {
       backgroundColor: colors.neutralTint,
       borderRadius: radii.input,

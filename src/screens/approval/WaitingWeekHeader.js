@@ -53,7 +53,6 @@ export function WaitingWeekHeader({week, waitingCount}) {
       {waitingCount > 1 && (
         <Button
           variant="text"
-
           label={t('approval.approveUnflagged')}
           onPress={approveUnflagged}
           style={styles.action}

@@ -7,7 +7,7 @@ import {getWageUnit} from '@domain/payroll/wageTypes';
 import {useRecord} from '@redux/records';
 import {usePayrollFormat} from './usePayrollFormat';
 
-const SIGNED = {signDisplay: 'exceptZero'};
+const SIGNED_FORMAT_OPTIONS = {signDisplay: 'exceptZero'};
 
 /**
  * One record's pay now less its pay as exported, in the terms of the selected format.
@@ -22,7 +22,7 @@ export function ChangeRow({change, hasWageTypes}) {
   const describeHours = (label, quantity) =>
     quantity === 0
       ? []
-      : [{label, quantity, text: formatHours(quantity, SIGNED)}];
+      : [{label, quantity, text: formatHours(quantity, SIGNED_FORMAT_OPTIONS)}];
   const describeLine = ({kind, quantity, amountNok}) => {
     const label = t(`wageKinds.${kind}`);
     const text = `${amountNok > 0 ? '+' : '−'}${formatKroner(Math.abs(amountNok))}`;

@@ -24,7 +24,7 @@ function listRows(changedPeriods) {
   ]);
 }
 
-/** What has been approved or corrected since its period was exported. */
+/** The records that were approved or corrected after their period was exported. */
 export function ChangesScreen({navigation, route}) {
   const {t} = useTranslation();
   const {formatPayrollPeriod} = usePayrollFormat();

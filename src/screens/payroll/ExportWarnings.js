@@ -17,7 +17,7 @@ function WarningRow({icon, accent = 'machines', ...rowProps}) {
   );
 }
 
-/** Everything that blocks the file, or that would stay unpaid after it. */
+/** The conditions that block the export, and the pay that it would exclude. */
 export function ExportWarnings({selection, summary, onChange}) {
   const {t} = useTranslation();
   const navigation = useNavigation();

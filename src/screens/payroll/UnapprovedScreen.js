@@ -41,7 +41,7 @@ function UnapprovedRow({work}) {
   );
 }
 
-/** Who has hours or trips that the selected file leaves out. */
+/** The users with hours or trips that the selected file excludes. */
 export function UnapprovedScreen({route}) {
   const {t} = useTranslation();
   const {formatPayrollPeriod} = usePayrollFormat();

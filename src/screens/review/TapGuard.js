@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 const GUARD_DURATION_MS = 500;
 
 /**
- * Ignores taps for a moment after `contentKey` changes. When a card leaves a list, the next one
- * moves under the finger, and a double tap would act on it too.
+ * Ignores taps for `GUARD_DURATION_MS` after `contentKey` changes. When a card is removed from a
+ * list, the next one takes its position, and a double tap would act on it too.
  */
 export function TapGuard({contentKey, children}) {
   const [settledKey, setSettledKey] = useState(contentKey);

@@ -3,7 +3,7 @@ import {AccentIcon} from '@components/cards/AccentIcon';
 import {ListRow} from '@components/cards/ListRow';
 import {PRESENTERS} from './presenters';
 
-/** Names a record in the user's words. `subtitle` replaces the record's own. */
+/** Shows the presenter's description of `record`. `subtitle` overrides the description's. */
 export function RecordSummaryRow({
   entity,
   record,

@@ -4,7 +4,7 @@ import {Banner} from '@components/feedback/Banner';
 import {ROUTES} from '@navigation/routes';
 import {useSyncOverviewQuery} from '@redux/outbox';
 
-/** Points to the Sync screen while it has failed items or notices. */
+/** Links to the Sync screen while it has failed items or notices. */
 export function SyncProblemBanner() {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -17,12 +17,11 @@ export function RunningTime({entry}) {
       role="timer"
       variant="display"
       color="onPrimary"
-
       style={styles.time}>
       {`${formatDuration(Math.floor(secondCount / 60))}:${seconds}`}
     </AppText>
   );
 }
 
-// Poppins has no tabular figures, so a minimum width stops its neighbour from moving.
+// Poppins has no tabular figures, so a minimum width prevents a layout shift.
 const styles = StyleSheet.create({time: {minWidth: 156}});

@@ -12,7 +12,7 @@ export function useSelectedWeek() {
   const week = getIsoWeek(useRoute().params?.date ?? today);
   const moveWeek = weekCount => {
     const next = getIsoWeek(addDays(week.firstDate, weekCount * 7));
-    // Without the param, a screen that stays open moves on when a new week begins.
+    // Without the param, a mounted screen advances when a new week begins.
     navigation.setParams({
       date: isInPeriod(today, next) ? undefined : next.firstDate,
     });

@@ -15,7 +15,7 @@ import {useTripFormat} from './useTripFormat';
 
 const ICON_SIZE = 26;
 
-function Place({icon, name}) {
+function Waypoint({icon, name}) {
   return (
     <Row gap="md">
       <Icon name={icon} size={ICON_SIZE} color="link" />
@@ -39,13 +39,13 @@ export function RouteCard({trip}) {
     <Card>
       <Row wraps style={styles.header}>
         <Stack gap="xs" style={styles.route}>
-          <Place icon="circle-slice-8" name={trip.from} />
+          <Waypoint icon="circle-slice-8" name={trip.from} />
           <View style={styles.leg}>
             <AppText variant="caption" color="muted">
               {`${formatKm(trip.km)} · ${duration}`}
             </AppText>
           </View>
-          <Place icon="map-marker" name={trip.to} />
+          <Waypoint icon="map-marker" name={trip.to} />
         </Stack>
         <ReviewStatusBadge record={trip} />
       </Row>

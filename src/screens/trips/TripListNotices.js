@@ -6,7 +6,7 @@ import {useReviewableTripCountQuery} from '@redux/approval/queries';
 import {useRecordsQuery} from '@redux/records';
 import {TRIP_ROUTES} from './routes';
 
-/** Points to the trips that the month's list does not show. */
+/** Links to the trips that the month's list does not show. */
 export function TripListNotices({period, archiveQuery}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
