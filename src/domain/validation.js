@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import {parseDecimal, parseTimeOfDay} from './input';
 
 export const MAX_TEXT_LENGTH = 10_000;
-export const MAX_LIST_LENGTH = 500;
+const MAX_LIST_LENGTH = 500;
 
 function createLimitMessage(key) {
   return ({min, max}) => ({key, values: {min, max}});
