@@ -81,12 +81,16 @@ export function InputButton({
       aria-label={`${label}: ${value || placeholder}`}
       style={[styles.frame, hasError && styles.invalid]}
       {...props}>
-      <AppText color={value ? 'text' : 'muted'} style={styles.content}>
+      <AppText
+        color={value ? 'text' : 'muted'}
+        style={[styles.content, styles.pickedValue]}>
         {value || placeholder}
       </AppText>
-      <View style={styles.unit}>
-        <Icon name={icon} color="muted" />
-      </View>
+      {icon && (
+        <View style={styles.unit}>
+          <Icon name={icon} color="muted" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -115,6 +119,7 @@ const createStyles = ({colors, radii, sizes, spacing, typography}) =>
       fontFamily: typography.body.fontFamily,
       fontSize: typography.body.fontSize,
     },
+    pickedValue: {paddingRight: spacing.xs},
     multiline: {maxHeight: 200, minHeight: 76, textAlignVertical: 'top'},
     unit: {flexShrink: 0, paddingRight: spacing.md},
   });

@@ -11,9 +11,11 @@ import {
 import {useFormat} from '@hooks/useFormat';
 import {useToday} from '@hooks/useNow';
 import {useServices} from '@providers/ServicesProvider';
+import {useTheme} from '@providers/ThemeProvider';
 
 export function PeriodSelector({period, onChange}) {
   const {t} = useTranslation();
+  const {isNarrow} = useTheme();
   const {formatDate} = useFormat();
   const {DateTimePicker} = useServices().components;
   const today = useToday();
@@ -44,7 +46,7 @@ export function PeriodSelector({period, onChange}) {
         {['firstDate', 'lastDate'].map(field => (
           <InputButton
             key={field}
-            icon="calendar-outline"
+            icon={!isNarrow && 'calendar-outline'}
             label={t(`inspection.dates.${field}`)}
             value={formatDate(period[field], 'numeric')}
             onPress={() => setPickedField(field)}
