@@ -5,6 +5,9 @@ import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 import {Touchable} from './Touchable';
 
+// A Norwegian compound such as "sikkerhetsdatablad" still fits on one line.
+const MAX_LABEL_FONT_SCALE = 1.75;
+
 const CONTENT_COLORS = {
   primary: 'onPrimary',
   secondary: 'link',
@@ -58,7 +61,8 @@ export function Button({
           <AppText
             variant={isText ? 'label' : 'heading'}
             color={color}
-            align="center">
+            align="center"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {label}
           </AppText>
         </>
