@@ -46,18 +46,25 @@ async function prependResentItems(outbox, items) {
   await outbox.prependItems(items);
 }
 
-/** Fails the edits of other people's lost records. A pull that delivers the record requeues them. */
+/**
+ * Holds the writes that need another phone to send their record back first: an edit that would
+ * make this user its author, and a delete that would leave no tombstone.
+ */
 function holdItemsForAuthors(outbox, lostCopies, user) {
-  const heldIds = new Set(
-    lostCopies
-      .filter(({entity}) => ENTITY_RULES[entity]?.isSenderAuthor)
-      .filter(({record}) => record.userId !== user.id)
-      .map(({record}) => record.id),
+  const items = outbox.listPendingItems();
+  const lostRecordsById = new Map(
+    lostCopies.map(({record}) => [record.id, record]),
   );
+  const resentIds = new Set(
+    items.filter(item => item.resend).map(item => item.payload.id),
+  );
+  const needsAuthor = ({entity, op, payload: {id}}) =>
+    (op === 'delete' && !resentIds.has(id)) ||
+    (ENTITY_RULES[entity].isSenderAuthor &&
+      lostRecordsById.get(id).userId !== user.id);
   return outbox.storeItems(
-    outbox
-      .listPendingItems()
-      .filter(item => heldIds.has(item.payload.id))
+    items
+      .filter(item => lostRecordsById.has(item.payload.id) && needsAuthor(item))
       .map(holdItem),
   );
 }

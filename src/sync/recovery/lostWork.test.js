@@ -156,3 +156,12 @@ test('a delete that left no tombstone is repeated when another phone sends the r
 
   expect(phone.server.listRecords('timeEntry')).toEqual([]);
 });
+
+test("an unsent delete of another user's lost record waits for its author", async () => {
+  await receiveRecord('project', PROJECT);
+  await phone.dispatch(deleteRecord('project', PROJECT));
+
+  expect(await listItemsAfterRestore()).toMatchObject([
+    {op: 'delete', lastError: {code: 'awaiting_author'}},
+  ]);
+});
