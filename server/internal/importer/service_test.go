@@ -44,6 +44,15 @@ func findUser(company *apitest.Company, email string) apitest.Object {
 	return nil
 }
 
+func TestTradeIsImportedAsTheWorkerRole(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+
+	uploadFile(company.Admin, "user", "Navn;E-post;Rolle\nJan;jan@example.com;Maskinfører")
+
+	assert.Equal(t, "worker", findUser(company, "jan@example.com")["role"])
+}
+
 func TestPreviewChangesNothing(t *testing.T) {
 	t.Parallel()
 	admin := apitest.NewCompany(t).Admin
