@@ -9,8 +9,8 @@ import (
 	"feltvern.no/server/internal/recordsync"
 )
 
-// AdjustmentPayout is the kind of adjustment that payroll pays.
-const AdjustmentPayout = "payout"
+// kindPayout is the kind of adjustment that payroll pays.
+const kindPayout = "payout"
 
 // TimeBankAdjustment is an administrator's change to a time bank. It is never edited or deleted.
 type TimeBankAdjustment struct {
@@ -45,7 +45,7 @@ func newAdjustmentEntity() recordsync.Entity {
 
 func applyAdjustment(_ *recordsync.Tx, write *recordsync.Write[TimeBankAdjustment]) error {
 	next, payload := write.Next, write.Payload
-	if payload.Kind == AdjustmentPayout && payload.AmountMin >= 0 {
+	if payload.Kind == kindPayout && payload.AmountMin >= 0 {
 		return apperror.NewInvalid("invalid_value", "amountMin", "amountMin is %d, expected a negative value for a payout", payload.AmountMin)
 	}
 	next.UserID, next.Kind, next.Date = payload.UserID, payload.Kind, payload.Date

@@ -16,15 +16,21 @@ const summedBalanceQuery = `SELECT
 	(SELECT coalesce(sum(CASE kind WHEN 'timeOff' THEN -duration_min ELSE overtime_min END), 0) FROM time_entries WHERE NOT deleted) +
 	(SELECT coalesce(sum(amount_min), 0) FROM time_bank_adjustments)`
 
-// newRandomEntryItem writes or deletes one of ten entries around today. Some overlap and are refused.
-func newRandomEntryItem(company *apitest.Company, random *rand.Rand) apitest.Object {
+// newRandomItem writes or deletes the worker's entry number entryIndex, with a random kind and status.
+func newRandomItem(company *apitest.Company, random *rand.Rand, entryIndex int, entry object) object {
 	chooseValue := func(values ...string) string { return values[random.IntN(len(values))] }
-	start := fmt.Sprintf("2026-06-%d %s", 13+random.IntN(5), chooseValue("00:00", "12:00"))
-	entry := company.NewTimeEntry(start, time.Duration(60+random.IntN(660))*time.Minute).With(apitest.Object{
-		"id": fmt.Sprintf("00000000-0000-4000-8000-%012d", random.IntN(10)), "userId": company.Worker.UserID,
+	entry = entry.With(object{
+		"id": fmt.Sprintf("00000000-0000-4000-8000-%012d", entryIndex), "userId": company.Worker.UserID,
 		"kind": chooseValue("work", "work", "work", "timeOff", "vacation"), "status": chooseValue("draft", "approved"),
 	})
-	return company.Admin.NewItem("timeEntry", entry).With(apitest.Object{"op": chooseValue("update", "update", "delete")})
+	return company.Admin.NewItem("timeEntry", entry).With(object{"op": chooseValue("update", "update", "delete")})
+}
+
+// newRandomEntryItem changes one of ten entries around apitest.StartTime. Some overlap and are refused.
+func newRandomEntryItem(company *apitest.Company, random *rand.Rand) object {
+	start := fmt.Sprintf("2026-06-%d %02d:00", 13+random.IntN(5), 12*random.IntN(2))
+	entry := company.NewTimeEntry(start, time.Duration(60+random.IntN(660))*time.Minute)
+	return newRandomItem(company, random, random.IntN(10), entry)
 }
 
 func TestBalanceEqualsTheSumOfEntriesAndAdjustments(t *testing.T) {

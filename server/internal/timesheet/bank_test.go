@@ -30,7 +30,7 @@ func TestBalanceIsOvertimeLessTimeOffPlusAdjustments(t *testing.T) {
 	assert.EqualValues(t, 270-60+600, getBalance(company))
 }
 
-func TestDeletedEntryLeavesTheBalance(t *testing.T) {
+func TestDeletedEntryIsSubtractedFromTheBalance(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 

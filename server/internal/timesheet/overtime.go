@@ -2,17 +2,17 @@ package timesheet
 
 import "slices"
 
-// DayEntry is what the overtime rule needs to know about one entry of a day.
-type DayEntry struct {
+// dayEntry is what the overtime rule needs to know about one entry of a day.
+type dayEntry struct {
 	WorkedMin int
 	// ApprovedOvertimeMin is the overtime with which the entry was approved, or nil if it is unapproved.
 	ApprovedOvertimeMin *int
 }
 
-// AssignOvertime returns the overtime of each of a day's entries, which are in order of start.
+// assignOvertime returns the overtime of each of a day's entries, which are in order of start.
 // The sum is the work beyond contractMin, and the latest entries carry it. Approved entries
 // keep their overtime as far as the unapproved ones can take the difference.
-func AssignOvertime(entries []DayEntry, contractMin int) []int {
+func assignOvertime(entries []dayEntry, contractMin int) []int {
 	overtime := make([]int, len(entries))
 	workedMin, assignedMin := 0, 0
 	for index, entry := range entries {

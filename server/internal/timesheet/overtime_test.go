@@ -1,4 +1,4 @@
-package timesheet_test
+package timesheet
 
 import (
 	"encoding/json"
@@ -8,8 +8,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-
-	"feltvern.no/server/internal/timesheet"
 )
 
 func TestAssignOvertimeMatchesTheSharedCases(t *testing.T) {
@@ -18,14 +16,14 @@ func TestAssignOvertimeMatchesTheSharedCases(t *testing.T) {
 	var cases []struct {
 		Name        string
 		ContractMin int
-		Entries     []timesheet.DayEntry
+		Entries     []dayEntry
 		Expected    []int
 	}
 	require.NoError(t, json.Unmarshal(encoded, &cases))
 	require.NotEmpty(t, cases)
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {
-			assert.Equal(t, testCase.Expected, timesheet.AssignOvertime(testCase.Entries, testCase.ContractMin))
+			assert.Equal(t, testCase.Expected, assignOvertime(testCase.Entries, testCase.ContractMin))
 		})
 	}
 }
@@ -33,7 +31,7 @@ func TestAssignOvertimeMatchesTheSharedCases(t *testing.T) {
 func TestAssignOvertimeSumsToTheWorkBeyondTheContract(t *testing.T) {
 	random := rand.New(rand.NewPCG(1, 2))
 	for range 1000 {
-		entries := make([]timesheet.DayEntry, random.IntN(6))
+		entries := make([]dayEntry, random.IntN(6))
 		workedMin, overtimeMin := 0, 0
 		for index := range entries {
 			entries[index].WorkedMin = random.IntN(400)
@@ -43,7 +41,7 @@ func TestAssignOvertimeSumsToTheWorkBeyondTheContract(t *testing.T) {
 			}
 		}
 
-		for _, minutes := range timesheet.AssignOvertime(entries, 450) {
+		for _, minutes := range assignOvertime(entries, 450) {
 			overtimeMin += minutes
 		}
 

@@ -1,34 +1,23 @@
 package timesheet
 
 import (
-	"cmp"
 	"fmt"
 	"slices"
 
-	"feltvern.no/server/internal/calendar"
 	"feltvern.no/server/internal/company"
 	"feltvern.no/server/internal/postgres"
 	"feltvern.no/server/internal/recordsync"
-	"feltvern.no/server/internal/review"
 )
-
-type userDay struct {
-	userID string
-	date   calendar.Date
-}
-
-func getUserDay(entry *TimeEntry) userDay {
-	return userDay{entry.UserID, entry.Date}
-}
 
 // RecalculateUsers creates the time bank of a new user, and applies a changed contract to the
 // entries from its start on.
 func RecalculateUsers(tx *recordsync.Tx, writes []*recordsync.Write[company.User]) error {
 	var userIDs []string
+	var users []*company.User
 	var newBanks []*TimeBank
 	for _, write := range writes {
 		userID := write.Next.ID
-		userIDs = append(userIDs, userID)
+		userIDs, users = append(userIDs, userID), append(users, write.Next)
 		if write.IsCreate() {
 			newBanks = append(newBanks, &TimeBank{Metadata: recordsync.Metadata{ID: userID}, UserID: userID, UpdatedAt: tx.Now})
 		}
@@ -41,7 +30,11 @@ func RecalculateUsers(tx *recordsync.Tx, writes []*recordsync.Write[company.User
 	if err := tx.QueryRecords().Where("user_id IN ? AND date >= ?", userIDs, firstDate).Find(&entries).Error; err != nil {
 		return fmt.Errorf("read entries under the current contract: %w", err)
 	}
-	return recalculateDays(tx, userIDs, entries, nil)
+	days := newDaySet(users, entries)
+	for day := range days.entriesByDay {
+		days.recalculateDay(day, nil)
+	}
+	return days.saveChanges(tx)
 }
 
 // entriesOfDaysQuery reads each day with one index lookup; OFFSET keeps the subquery from being
@@ -51,7 +44,9 @@ const entriesOfDaysQuery = `
 		LATERAL (SELECT * FROM time_entries WHERE user_id = days.user_id AND date = days.date OFFSET 0) entries
 	WHERE company_id = ? AND NOT deleted`
 
-// recalculateWrittenDays recalculates every day that writes add an entry to or remove one from.
+// recalculateWrittenDays sets the overtime of writes, and saves the other entries and the banks that
+// change. It applies one write at a time, because an approval fixes the overtime that an entry has
+// at that point.
 func recalculateWrittenDays(tx *recordsync.Tx, writes []*entryWrite) error {
 	var userIDs, dates []string
 	for _, write := range writes {
@@ -66,88 +61,30 @@ func recalculateWrittenDays(tx *recordsync.Tx, writes []*entryWrite) error {
 	if err != nil {
 		return fmt.Errorf("read entries of the written days: %w", err)
 	}
-	return recalculateDays(tx, listDistinct(userIDs), entries, writes)
-}
-
-// recalculateDays takes storedEntries, which cover whole days, and the writes about to be saved on
-// those days. It sets the overtime of the writes, and saves the other entries and the banks that change.
-func recalculateDays(tx *recordsync.Tx, userIDs []string, storedEntries []*TimeEntry, writes []*entryWrite) error {
-	usersByID, err := findUsers(tx, userIDs)
+	users, err := findUsers(tx, slices.Compact(slices.Sorted(slices.Values(userIDs))))
 	if err != nil {
 		return err
 	}
-	approvedOvertimeByID := map[string]*int{}
-	entriesByID := map[string]*TimeEntry{}
-	bankedMinutesByUserID := map[string]int{}
-	for _, entry := range storedEntries {
-		bankedMinutesByUserID[entry.UserID] -= entry.getBankedMinutes()
-		entriesByID[entry.ID] = entry
-		if entry.Status == review.Approved {
-			approvedOvertimeByID[entry.ID] = new(entry.OvertimeMin)
-		}
-	}
-	isWritten := map[string]bool{}
+	days := newDaySet(users, entries)
 	for _, write := range writes {
-		entriesByID[write.Next.ID], isWritten[write.Next.ID] = write.Next, true
-		if write.Next.Status != review.Approved {
-			delete(approvedOvertimeByID, write.Next.ID)
-		}
+		days.applyWrite(write)
 	}
-
-	var changedEntries []*TimeEntry
-	for day, entries := range groupByDay(entriesByID) {
-		dayEntries := make([]DayEntry, len(entries))
-		for index, entry := range entries {
-			if entry.Kind == KindWork {
-				dayEntries[index] = DayEntry{WorkedMin: entry.DurationMin, ApprovedOvertimeMin: approvedOvertimeByID[entry.ID]}
-			}
-		}
-		for index, overtimeMin := range AssignOvertime(dayEntries, usersByID[day.userID].GetContractMinutes(day.date)) {
-			entry := entries[index]
-			if entry.OvertimeMin != overtimeMin && !isWritten[entry.ID] {
-				changedEntries = append(changedEntries, entry)
-			}
-			entry.OvertimeMin = overtimeMin
-			bankedMinutesByUserID[entry.UserID] += entry.getBankedMinutes()
-		}
+	for _, write := range writes {
+		// recordsync stores these.
+		delete(days.changedEntriesByID, write.Next.ID)
 	}
-	if err := recordsync.SaveRecords(tx, changedEntries...); err != nil {
-		return err
-	}
-	return addToBanks(tx, bankedMinutesByUserID)
+	return days.saveChanges(tx)
 }
 
-// groupByDay returns the entries that are not deleted, each day's in order of start.
-func groupByDay(entriesByID map[string]*TimeEntry) map[userDay][]*TimeEntry {
-	entriesByDay := map[userDay][]*TimeEntry{}
-	for _, entry := range entriesByID {
-		if !entry.Deleted {
-			entriesByDay[getUserDay(entry)] = append(entriesByDay[getUserDay(entry)], entry)
-		}
-	}
-	for _, entries := range entriesByDay {
-		slices.SortFunc(entries, func(first, second *TimeEntry) int { return first.Start.Compare(second.Start) })
-	}
-	return entriesByDay
-}
-
-func findUsers(tx *recordsync.Tx, userIDs []string) (map[string]*company.User, error) {
+func findUsers(tx *recordsync.Tx, userIDs []string) ([]*company.User, error) {
 	users, err := recordsync.FindRecords[company.User](tx, userIDs)
 	if err != nil {
 		return nil, fmt.Errorf("read contracts: %w", err)
 	}
-	usersByID := map[string]*company.User{}
-	for _, user := range users {
-		usersByID[user.ID] = user
-	}
 	for _, userID := range userIDs {
-		if usersByID[userID] == nil {
+		if !slices.ContainsFunc(users, func(user *company.User) bool { return user.ID == userID }) {
 			return nil, recordsync.NewUnknownReferenceError("userId", userID)
 		}
 	}
-	return usersByID, nil
-}
-
-func listDistinct[T cmp.Ordered](values []T) []T {
-	return slices.Compact(slices.Sorted(slices.Values(values)))
+	return users, nil
 }
