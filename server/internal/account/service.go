@@ -3,12 +3,12 @@ package account
 
 import (
 	"context"
-	"encoding/json"
 	"maps"
 
 	"github.com/google/uuid"
 
 	"feltvern.no/server/internal/access"
+	"feltvern.no/server/internal/apischema"
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/auth"
 	"feltvern.no/server/internal/company"
@@ -104,8 +104,8 @@ func (s *Service) hashOptionalPassword(fields map[string]any) (string, error) {
 
 // saveUser stores base with fields applied over it, and returns the stored user.
 func saveUser(tx *recordsync.Tx, base *company.User, fields map[string]any, passwordHash string) (*company.User, error) {
-	payload, err := convertToPayload(base)
-	if err != nil {
+	var payload map[string]any
+	if err := apischema.ConvertValue(base, &payload); err != nil {
 		return nil, err
 	}
 	maps.Copy(payload, fields)
@@ -117,13 +117,4 @@ func saveUser(tx *recordsync.Tx, base *company.User, fields map[string]any, pass
 		return user, err
 	}
 	return user, auth.SetPasswordHash(tx.DB, user, passwordHash, tx.Actor.SessionID)
-}
-
-func convertToPayload(user *company.User) (payload map[string]any, err error) {
-	encoded, err := json.Marshal(user)
-	if err != nil {
-		return nil, err
-	}
-	err = json.Unmarshal(encoded, &payload)
-	return payload, err
 }

@@ -25,14 +25,19 @@ func Decode(schema *openapi3.Schema, object map[string]any, target any) error {
 	if err := Validate(schema, object); err != nil {
 		return err
 	}
-	encoded, err := json.Marshal(object)
-	if err != nil {
-		return err
-	}
-	if err := json.Unmarshal(encoded, target); err != nil {
+	if err := ConvertValue(object, target); err != nil {
 		return ConvertError(err)
 	}
 	return nil
+}
+
+// ConvertValue stores the JSON form of source in target, such as a record in a payload map.
+func ConvertValue(source, target any) error {
+	encoded, err := json.Marshal(source)
+	if err != nil {
+		return err
+	}
+	return json.Unmarshal(encoded, target)
 }
 
 // ConvertError converts a validation error to a 422 error that names the field.

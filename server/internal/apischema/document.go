@@ -4,6 +4,7 @@ package apischema
 import (
 	_ "embed"
 	"fmt"
+	"strings"
 	"sync"
 	"time"
 
@@ -39,6 +40,11 @@ func GetSchema(name string) *openapi3.Schema {
 		panic(fmt.Sprintf("api/openapi.yaml has no component schema %q", name))
 	}
 	return reference.Value
+}
+
+// GetEntitySchema returns the component schema that is named after entityName.
+func GetEntitySchema(entityName string) *openapi3.Schema {
+	return GetSchema(strings.ToUpper(entityName[:1]) + entityName[1:])
 }
 
 func validateUUID(value string) error {

@@ -18,8 +18,8 @@ func WaitUntil(t testing.TB, isDone func() bool) {
 	require.Eventually(t, isDone, Timeout, 20*time.Millisecond)
 }
 
-// OpenConnection returns a connection to the server's database that closes when the test ends.
-func (s *Server) OpenConnection() *pgx.Conn {
+// openConnection returns a connection to the server's database that closes when the test ends.
+func (s *Server) openConnection() *pgx.Conn {
 	s.t.Helper()
 	connection, err := pgx.Connect(s.t.Context(), s.Settings.Database.URL)
 	require.NoError(s.t, err)
@@ -30,7 +30,7 @@ func (s *Server) OpenConnection() *pgx.Conn {
 // WaitForSessions waits until condition selects expectedCount rows of pg_stat_activity for the server's database.
 func (s *Server) WaitForSessions(condition string, expectedCount int) {
 	s.t.Helper()
-	connection := s.OpenConnection()
+	connection := s.openConnection()
 	WaitUntil(s.t, func() bool {
 		var sessionCount int
 		row := connection.QueryRow(s.t.Context(), "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND "+condition)
@@ -47,7 +47,7 @@ type TableLock struct {
 // LockTable locks a table until Release is called, or for at most one minute.
 func (s *Server) LockTable(table string) *TableLock {
 	s.t.Helper()
-	connection := s.OpenConnection()
+	connection := s.openConnection()
 	_, err := connection.Exec(s.t.Context(), "SET idle_in_transaction_session_timeout = '1min'; BEGIN; LOCK "+table+" IN EXCLUSIVE MODE")
 	require.NoError(s.t, err)
 	return &TableLock{server: s, connection: connection}

@@ -13,6 +13,7 @@ import (
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/company"
+	"feltvern.no/server/internal/postgres"
 )
 
 var (
@@ -92,10 +93,5 @@ func (s *Service) FindActiveUser(ctx context.Context, email string) (*company.Us
 	if strings.ContainsRune(email, 0) {
 		return nil, nil
 	}
-	var users []*company.User
-	err := s.db.WithContext(ctx).Where("email = ? AND active", company.NormalizeEmail(email)).Find(&users).Error
-	if err != nil || len(users) == 0 {
-		return nil, err
-	}
-	return users[0], nil
+	return postgres.FindFirst[company.User](s.db.WithContext(ctx).Where("email = ? AND active", company.NormalizeEmail(email)))
 }

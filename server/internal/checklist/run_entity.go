@@ -57,12 +57,9 @@ func resolveRunConflict(write *runWrite) recordsync.Resolution {
 
 func applyRun(tx *recordsync.Tx, write *runWrite) error {
 	next, payload := write.Next, write.Payload
-	template, err := recordsync.FindRecord[Template](tx, payload.TemplateID)
+	template, err := recordsync.FindReferencedRecord[Template](tx, "templateId", payload.TemplateID)
 	if err != nil {
 		return err
-	}
-	if template == nil {
-		return recordsync.NewUnknownReferenceError("templateId", payload.TemplateID)
 	}
 	next.UserID, next.TemplateID, next.Status = tx.Actor.UserID, template.ID, payload.Status
 	next.TemplateName = cmp.Or(strings.TrimSpace(payload.TemplateName), template.Name)

@@ -11,8 +11,8 @@ import (
 	"feltvern.no/server/internal/recordsync"
 )
 
-// DefaultContractHours is the working day of a user without another contract.
-const DefaultContractHours = 7.5
+// defaultContractHours is the working day of a user without another contract.
+const defaultContractHours = 7.5
 
 const defaultLanguage = "nb"
 

@@ -3,9 +3,7 @@ package company
 import (
 	"cmp"
 	"fmt"
-	"regexp"
 	"slices"
-	"strconv"
 	"strings"
 
 	"feltvern.no/server/internal/access"
@@ -16,9 +14,6 @@ import (
 
 // maxContractBackdatingDays bounds the number of entries that one write recalculates.
 const maxContractBackdatingDays = 366
-
-// numericPattern matches the employee numbers that fit in 64 bits.
-var numericPattern = regexp.MustCompile(`^[0-9]{1,18}$`)
 
 // The refusals of a user that depend on other users.
 var (
@@ -71,7 +66,7 @@ func applyUser(tx *recordsync.Tx, write *recordsync.Write[User]) error {
 	next.EmployeeNumber = cmp.Or(strings.TrimSpace(payload.EmployeeNumber), next.EmployeeNumber)
 	next.BirthDate, next.HMSCardNumber = payload.BirthDate, strings.TrimSpace(payload.HMSCardNumber)
 	next.Language = cmp.Or(payload.Language, next.Language, defaultLanguage)
-	contractHours := cmp.Or(payload.ContractHoursPerDay, next.ContractHoursPerDay, DefaultContractHours)
+	contractHours := cmp.Or(payload.ContractHoursPerDay, next.ContractHoursPerDay, defaultContractHours)
 	today := calendar.GetDate(tx.Now)
 	contractStartsOn := cmp.Or(payload.ContractStartsOn, today)
 	next.setContractHours(contractHours, contractStartsOn)
@@ -83,7 +78,7 @@ func applyUser(tx *recordsync.Tx, write *recordsync.Write[User]) error {
 	if !IsValidEmail(next.Email) {
 		return apperror.NewInvalid("invalid_email", "email", "email %q is not an e-mail address", payload.Email)
 	}
-	if next.BirthDate > calendar.GetDate(tx.Now) {
+	if next.BirthDate > today {
 		return apperror.NewInvalid("invalid_birth_date", "birthDate", "birthDate %s is in the future", next.BirthDate)
 	}
 	return nil
@@ -112,33 +107,6 @@ func requireActiveAdmin(tx *recordsync.Tx, writes []*recordsync.Write[User]) err
 	}
 	if adminCount == 0 {
 		return ErrLastAdmin
-	}
-	return nil
-}
-
-// assignEmployeeNumbers continues from the highest numeric employee number, stored or about to be.
-func assignEmployeeNumbers(tx *recordsync.Tx, writes []*recordsync.Write[User]) error {
-	var unnumberedUsers []*User
-	var highestNumber int64
-	for _, write := range writes {
-		if write.Next.EmployeeNumber == "" {
-			unnumberedUsers = append(unnumberedUsers, write.Next)
-		} else if numericPattern.MatchString(write.Next.EmployeeNumber) {
-			number, _ := strconv.ParseInt(write.Next.EmployeeNumber, 10, 64)
-			highestNumber = max(highestNumber, number)
-		}
-	}
-	if len(unnumberedUsers) == 0 {
-		return nil
-	}
-	err := tx.QueryRecords().Model(&User{}).Where("employee_number ~ ?", numericPattern.String()).
-		Select("greatest(max(employee_number::bigint), ?)", highestNumber).Scan(&highestNumber).Error
-	if err != nil {
-		return fmt.Errorf("read the highest employee number: %w", err)
-	}
-	for _, user := range unnumberedUsers {
-		highestNumber++
-		user.EmployeeNumber = strconv.FormatInt(highestNumber, 10)
 	}
 	return nil
 }

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"strings"
-	"time"
 
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
@@ -23,7 +22,7 @@ func applyDeviation(tx *recordsync.Tx, write *deviationWrite) error {
 	isAssignedByOther := next.AssignedByID != nil && *next.AssignedByID != tx.Actor.UserID
 
 	if canEditReport {
-		next.setReport(payload.Report, write.ModifiedAt)
+		applyReport(write)
 	}
 	if isSupervisor || canEditReport {
 		next.setClassification(payload.Classification)
@@ -42,7 +41,7 @@ func applyDeviation(tx *recordsync.Tx, write *deviationWrite) error {
 func initializeDeviation(tx *recordsync.Tx, write *deviationWrite) error {
 	next := write.Next
 	next.UserID, next.Status, next.Source = tx.Actor.UserID, statusOpen, write.Payload.Source
-	next.CreatedAt = limitInstant(write.Payload.CreatedAt, write.ModifiedAt)
+	next.CreatedAt = write.LimitInstant(&write.Payload.CreatedAt)
 	next.OccurredAt = next.CreatedAt
 	// The transaction holds the company's lock, so no other writer can take the same number.
 	err := tx.QueryRecords().Model(&Deviation{}).Select("coalesce(max(number), 0) + 1").Scan(&next.Number).Error
@@ -52,19 +51,20 @@ func initializeDeviation(tx *recordsync.Tx, write *deviationWrite) error {
 	return nil
 }
 
-func (d *Deviation) setReport(report Report, modifiedAt time.Time) {
-	d.Title, d.Description = strings.TrimSpace(report.Title), strings.TrimSpace(report.Description)
-	d.ImmediateAction, d.LocationText = strings.TrimSpace(report.ImmediateAction), strings.TrimSpace(report.LocationText)
-	d.Lat, d.Lng, d.MachineID = report.Lat, report.Lng, report.MachineID
-	d.PhotoKeys = append([]string{}, report.PhotoKeys...)
+func applyReport(write *deviationWrite) {
+	next, report := write.Next, write.Payload.Report
+	next.Title, next.Description = strings.TrimSpace(report.Title), strings.TrimSpace(report.Description)
+	next.ImmediateAction, next.LocationText = strings.TrimSpace(report.ImmediateAction), strings.TrimSpace(report.LocationText)
+	next.Lat, next.Lng, next.MachineID = report.Lat, report.Lng, report.MachineID
+	next.PhotoKeys = append([]string{}, report.PhotoKeys...)
 	if !report.OccurredAt.IsZero() {
-		d.OccurredAt = limitInstant(report.OccurredAt, modifiedAt)
+		next.OccurredAt = write.LimitInstant(&report.OccurredAt)
 	}
 }
 
 func (d *Deviation) setClassification(classification Classification) {
 	d.Classification = Classification{Type: classification.Type, ProjectID: classification.ProjectID}
-	if !d.isIncident() {
+	if !d.IsIncident() {
 		d.WasPublic = true
 		return
 	}
@@ -85,16 +85,8 @@ func applyStatus(write *deviationWrite) error {
 	case next.ClosedAt == nil:
 		next.ClosedAt = new(write.ModifiedAt)
 		if payload.ClosedAt != nil && payload.ClosedAt.After(next.CreatedAt) {
-			next.ClosedAt = new(limitInstant(*payload.ClosedAt, write.ModifiedAt))
+			next.ClosedAt = new(write.LimitInstant(payload.ClosedAt))
 		}
 	}
 	return nil
-}
-
-// limitInstant returns a client's instant, or latest if it is absent or the client's clock is ahead.
-func limitInstant(instant, latest time.Time) time.Time {
-	if instant.IsZero() || instant.After(latest) {
-		return latest
-	}
-	return instant.UTC()
 }

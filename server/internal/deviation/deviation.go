@@ -70,7 +70,8 @@ func (*Deviation) GetEntityName() string { return "deviation" }
 // ListMediaKeys implements recordsync.MediaReferrer.
 func (d *Deviation) ListMediaKeys() []string { return d.PhotoKeys }
 
-func (d *Deviation) isIncident() bool {
+// IsIncident reports whether the deviation has the confidential type.
+func (d *Deviation) IsIncident() bool {
 	return d.Type == typeIncident
 }
 

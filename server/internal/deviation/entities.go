@@ -24,10 +24,10 @@ func NewEntities() []recordsync.Entity {
 			AfterSave:       updateTimelines,
 		}),
 		recordsync.NewEntity(recordsync.Definition[Event]{
-			Read:      eventReadAccess,
-			WriteRole: access.Worker,
-			CheckLock: refuseEventChange,
-			Apply:     applyComment,
+			Read:        eventReadAccess,
+			WriteRole:   access.Worker,
+			IsImmutable: true,
+			Apply:       applyComment,
 		}),
 	}
 }

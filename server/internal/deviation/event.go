@@ -2,11 +2,9 @@ package deviation
 
 import (
 	"cmp"
-	"fmt"
 	"strings"
 	"time"
 
-	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/recordsync"
 )
@@ -43,39 +41,25 @@ func (*Event) TableName() string { return "deviation_events" }
 // ListMediaKeys implements recordsync.MediaReferrer.
 func (e *Event) ListMediaKeys() []string { return e.PhotoKeys }
 
-func refuseEventChange(_ access.Actor, current *Event) error {
-	return apperror.NewConflict("record_locked", "", "deviationEvent %s is immutable; add a comment", current.ID)
-}
-
 func applyComment(tx *recordsync.Tx, write *eventWrite) error {
 	next, payload := write.Next, write.Payload
 	if cmp.Or(payload.Kind, kindComment) != kindComment {
 		return apperror.NewForbidden("kind is %q; a client may only write kind comment", payload.Kind)
 	}
-	deviation, err := findReadableDeviation(tx, payload.DeviationID)
+	deviation, err := recordsync.FindReferencedRecord[Deviation](tx, "deviationId", payload.DeviationID)
 	if err != nil {
 		return err
 	}
+	if !deviation.isReadableBy(tx.Actor) {
+		return apperror.NewForbidden("the caller may not read deviationId %s", deviation.ID)
+	}
 	next.DeviationID, next.UserID, next.Kind = deviation.ID, tx.Actor.UserID, kindComment
-	next.CreatedAt = limitInstant(payload.CreatedAt, write.ModifiedAt)
+	next.CreatedAt = write.LimitInstant(&payload.CreatedAt)
 	next.Text, next.PhotoKeys = strings.TrimSpace(payload.Text), append([]string{}, payload.PhotoKeys...)
 	// The payload's flag covers a comment that was written offline, before the type changed.
-	next.IsConfidential = deviation.isIncident() || payload.IsConfidential
+	next.IsConfidential = deviation.IsIncident() || payload.IsConfidential
 	if next.Text == "" && len(next.PhotoKeys) == 0 {
 		return apperror.NewInvalid("empty_comment", "text", "text is blank and photoKeys is empty, expected either")
 	}
 	return nil
-}
-
-func findReadableDeviation(tx *recordsync.Tx, id string) (*Deviation, error) {
-	deviation, err := recordsync.FindRecord[Deviation](tx, id)
-	switch {
-	case err != nil:
-		return nil, fmt.Errorf("read deviation %s: %w", id, err)
-	case deviation == nil:
-		return nil, recordsync.NewUnknownReferenceError("deviationId", id)
-	case !deviation.isReadableBy(tx.Actor):
-		return nil, apperror.NewForbidden("the caller may not read deviationId %s", id)
-	}
-	return deviation, nil
 }

@@ -40,7 +40,7 @@ func (d *Deviation) isInvolved(userID string) bool {
 }
 
 func (d *Deviation) isReadableBy(actor access.Actor) bool {
-	return !d.isIncident() || d.isInvolved(actor.UserID) || actor.HasRole(access.Supervisor)
+	return !d.IsIncident() || d.isInvolved(actor.UserID) || actor.HasRole(access.Supervisor)
 }
 
 // redactDeviation clears the content of an incident that actor may not read. The change history

@@ -40,7 +40,7 @@ func listChangeEvents(write *deviationWrite, userID string) []*Event {
 		events = append(events, &Event{Kind: kindAssignee, AssigneeID: next.AssigneeID})
 	}
 	if next.CorrectiveAction != previous.CorrectiveAction {
-		events = append(events, &Event{Kind: kindCorrectiveAction, Text: next.CorrectiveAction, IsConfidential: next.isIncident()})
+		events = append(events, &Event{Kind: kindCorrectiveAction, Text: next.CorrectiveAction, IsConfidential: next.IsIncident()})
 	}
 	if next.Status != previous.Status {
 		events = append(events, &Event{Kind: kindStatus, Status: next.Status})

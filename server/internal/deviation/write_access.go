@@ -43,7 +43,7 @@ func authorizeWorker(userID string, current *Deviation, requestedStatus string) 
 
 // resolveDeviationConflict keeps a stale copy from publishing an incident that its writer has not seen.
 func resolveDeviationConflict(write *deviationWrite) recordsync.Resolution {
-	if write.Current.isIncident() && !write.Payload.isIncident() {
+	if write.Current.IsIncident() && !write.Payload.IsIncident() {
 		return recordsync.RefuseWrite
 	}
 	return recordsync.LastWriteWins

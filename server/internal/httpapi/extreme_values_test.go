@@ -49,7 +49,7 @@ func assertPushIsHandled(t *testing.T, client *apitest.Client, entity string, pa
 	response.DecodeJSON(&body)
 	if response.Code == http.StatusOK && body.Results[0].Status == http.StatusOK {
 		record := readFromRevisions(client, entity, item["payload"].(object).ID())
-		assert.NoError(t, apischema.Validate(getEntitySchema(entity), record), "%s %v", entity, payload)
+		assert.NoError(t, apischema.Validate(apischema.GetEntitySchema(entity), record), "%s %v", entity, payload)
 	}
 }
 

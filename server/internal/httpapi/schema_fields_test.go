@@ -3,7 +3,6 @@ package httpapi_test
 import (
 	"maps"
 	"slices"
-	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
@@ -20,13 +19,9 @@ type schemaField struct {
 	wrapValue func(value any) object
 }
 
-func getEntitySchema(entity string) *openapi3.Schema {
-	return apischema.GetSchema(strings.ToUpper(entity[:1]) + entity[1:])
-}
-
 // listWritableFields returns every field of entity that a client may set, except its id.
 func listWritableFields(entity string) (fields []schemaField) {
-	properties := getEntitySchema(entity).Properties
+	properties := apischema.GetEntitySchema(entity).Properties
 	for _, name := range slices.Sorted(maps.Keys(properties)) {
 		if schema := properties[name].Value; !schema.ReadOnly && name != "id" {
 			fields = appendWithChildren(fields, schemaField{name, schema, func(value any) object { return object{name: value} }})

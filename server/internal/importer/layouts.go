@@ -20,7 +20,6 @@ type layout struct {
 	// assignedField, if set, is a unique field that the server fills in where a row omits it.
 	assignedField string
 	defaults      fields
-	schemaName    string
 	findRecords   func(query *gorm.DB) ([]fields, error)
 	// markConflicts, if set, invalidates the rows that would be refused because of another record.
 	markConflicts func(db *gorm.DB, storedRecords []fields, writes []rowWrite) error
@@ -41,8 +40,8 @@ type column struct {
 
 var userLayout = &layout{
 	entity: "user", minimumRole: access.Admin, keyField: "email", assignedField: "employeeNumber",
-	defaults:   fields{"role": "worker", "active": true},
-	schemaName: "User", findRecords: findRecords[company.User], markConflicts: markUserConflicts,
+	defaults:    fields{"role": "worker", "active": true},
+	findRecords: findRecords[company.User], markConflicts: markUserConflicts,
 	columns: []column{
 		{field: "name", isRequired: true, parseCell: parseText,
 			headings: strings.Fields("navn name fulltnavn fullname ansattnavn employeename"),
@@ -81,8 +80,8 @@ var userLayout = &layout{
 
 var projectLayout = &layout{
 	entity: "project", minimumRole: access.Supervisor, keyField: "number",
-	defaults:   fields{"status": "active"},
-	schemaName: "Project", findRecords: findRecords[project.Project],
+	defaults:    fields{"status": "active"},
+	findRecords: findRecords[project.Project],
 	columns: []column{
 		{field: "number", isRequired: true, parseCell: parseProjectNumber,
 			headings: strings.Fields("prosjektnr prosjektnummer prosjektkode projectnumber projectno projectcode nummer number nr no")},

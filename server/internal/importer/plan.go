@@ -36,7 +36,7 @@ func planWrites(db *gorm.DB, companyID string, layout *layout, rows []*Row) ([]r
 	}
 	writes := listWrites(layout, rows, storedRecords)
 	for _, write := range writes {
-		if refusal, isRefused := apperror.As(apischema.Validate(apischema.GetSchema(layout.schemaName), write.buildPayload())); isRefused {
+		if refusal, isRefused := apperror.As(apischema.Validate(apischema.GetEntitySchema(layout.entity), write.buildPayload())); isRefused {
 			write.row.addError(refusal)
 		}
 	}

@@ -2,13 +2,13 @@ package importer
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"slices"
 
 	"gorm.io/gorm"
 
 	"feltvern.no/server/internal/access"
+	"feltvern.no/server/internal/apischema"
 	"feltvern.no/server/internal/recordsync"
 )
 
@@ -57,10 +57,6 @@ func findRecords[T any](query *gorm.DB) (records []fields, err error) {
 	if err := query.Find(&stored).Error; err != nil {
 		return nil, err
 	}
-	encoded, err := json.Marshal(stored)
-	if err != nil {
-		return nil, err
-	}
-	err = json.Unmarshal(encoded, &records)
+	err = apischema.ConvertValue(stored, &records)
 	return records, err
 }

@@ -78,9 +78,9 @@ func getReadingTime(write *machineWrite) *time.Time {
 	stored, requested := write.Next.HoursMeterAt, write.Payload.HoursMeterAt
 	hasNewTime := requested != nil && (stored == nil || !requested.Equal(*stored))
 	switch {
-	case hasNewTime && requested.Before(write.ModifiedAt):
-		return new(requested.UTC())
-	case hasNewTime, write.Payload.HoursMeter != write.Next.HoursMeter:
+	case hasNewTime:
+		return new(write.LimitInstant(requested))
+	case write.Payload.HoursMeter != write.Next.HoursMeter:
 		return &write.ModifiedAt
 	}
 	return stored

@@ -9,13 +9,13 @@ import (
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/calendar"
+	"feltvern.no/server/internal/money"
 	"feltvern.no/server/internal/recordsync"
 )
 
 const (
 	kindService = "service"
 	kindRelease = "release"
-	orePerKrone = 100
 )
 
 // Maintenance is a service, a repair, or a supervisor's release of a machine that was out of service.
@@ -95,5 +95,5 @@ func roundCost(kroner *float64) *float64 {
 	if kroner == nil {
 		return nil
 	}
-	return new(math.Round(*kroner*orePerKrone) / orePerKrone)
+	return new(math.Round(*kroner*float64(money.Krone)) / float64(money.Krone))
 }

@@ -1,8 +1,6 @@
 package machine
 
 import (
-	"fmt"
-
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/checklist"
 	"feltvern.no/server/internal/recordsync"
@@ -21,13 +19,11 @@ func validateTemplateKinds(tx *recordsync.Tx, machine *Machine) error {
 		if reference.templateID == nil {
 			continue
 		}
-		template, err := recordsync.FindRecord[checklist.Template](tx, *reference.templateID)
-		switch {
-		case err != nil:
-			return fmt.Errorf("read template %s: %w", *reference.templateID, err)
-		case template == nil:
-			return recordsync.NewUnknownReferenceError(reference.field, *reference.templateID)
-		case template.Kind != reference.expectedKind:
+		template, err := recordsync.FindReferencedRecord[checklist.Template](tx, reference.field, *reference.templateID)
+		if err != nil {
+			return err
+		}
+		if template.Kind != reference.expectedKind {
 			return apperror.NewInvalid("invalid_value", reference.field,
 				"%s names a template of kind %s, expected %s", reference.field, template.Kind, reference.expectedKind)
 		}

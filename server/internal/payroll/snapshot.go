@@ -52,7 +52,7 @@ func (s snapshot) addEntryItems(items sums[item]) error {
 	err := s.queryApprovedRows("time_entries", getMonday(s.period.From)).
 		Select("'timeEntry' AS entity, id AS record_id, user_id, date, project_id, kind, duration_min, overtime_min").
 		Order("start_at").Find(&entries).Error
-	countersByUserID := map[string]StatutoryOvertimeCounter{}
+	countersByUserID := map[string]statutoryOvertimeCounter{}
 	for _, entry := range entries {
 		addMinutes := func(kind string, minutes int) {
 			if s.period.contains(entry.Date) {
@@ -66,7 +66,7 @@ func (s snapshot) addEntryItems(items sums[item]) error {
 		counter := countersByUserID[entry.UserID]
 		addMinutes(kindOrdinaryHours, entry.DurationMin-entry.OvertimeMin)
 		addMinutes(kindBankedHours, entry.OvertimeMin)
-		addMinutes(kindOvertimeSupplement, counter.AddWork(entry.Date, entry.DurationMin))
+		addMinutes(kindOvertimeSupplement, counter.addWork(entry.Date, entry.DurationMin))
 		countersByUserID[entry.UserID] = counter
 	}
 	return err

@@ -8,16 +8,16 @@ const (
 	weeklyLimitMin = 40 * 60
 )
 
-// StatutoryOvertimeCounter finds the statutory overtime in one person's work. Its zero value is ready to use.
-type StatutoryOvertimeCounter struct {
+// statutoryOvertimeCounter finds the statutory overtime in one person's work. Its zero value is ready to use.
+type statutoryOvertimeCounter struct {
 	date, monday calendar.Date
 	// dayMin and weekMin exclude overtime, so that no minute counts against both limits.
 	dayMin, weekMin int
 }
 
-// AddWork takes work in order of start, and returns how many of its minutes are
+// addWork takes work in order of start, and returns how many of its minutes are
 // beyond 9 hours of the day or 40 hours of the ISO week.
-func (c *StatutoryOvertimeCounter) AddWork(date calendar.Date, workedMin int) (overtimeMin int) {
+func (c *statutoryOvertimeCounter) addWork(date calendar.Date, workedMin int) (overtimeMin int) {
 	if date != c.date {
 		c.date, c.dayMin = date, 0
 	}

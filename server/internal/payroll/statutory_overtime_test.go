@@ -1,4 +1,4 @@
-package payroll_test
+package payroll
 
 import (
 	"encoding/json"
@@ -9,7 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/calendar"
-	"feltvern.no/server/internal/payroll"
 )
 
 func TestStatutoryOvertimeMatchesTheSharedCases(t *testing.T) {
@@ -27,10 +26,10 @@ func TestStatutoryOvertimeMatchesTheSharedCases(t *testing.T) {
 	require.NotEmpty(t, cases)
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {
-			var counter payroll.StatutoryOvertimeCounter
+			var counter statutoryOvertimeCounter
 			overtime := []int{}
 			for _, day := range testCase.Days {
-				overtime = append(overtime, counter.AddWork(day.Date, day.WorkedMin))
+				overtime = append(overtime, counter.addWork(day.Date, day.WorkedMin))
 			}
 
 			assert.Equal(t, testCase.Expected, overtime)

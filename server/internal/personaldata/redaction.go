@@ -36,7 +36,7 @@ func redactForm(form *safetyform.Form, userID string) {
 // redactReportedDeviation removes the injury, since the record does not say that the reporter was the one hurt.
 func redactReportedDeviation(record *deviation.Deviation, _ string) {
 	record.Injury, record.InjuryDetails = "", ""
-	if record.Type == "incident" {
+	if record.IsIncident() {
 		record.CorrectiveAction = ""
 	}
 }

@@ -28,6 +28,15 @@ func QueryByIDs(query *gorm.DB, ids []string) *gorm.DB {
 	return result
 }
 
+// FindFirst returns the first row of query, or nil if it has none.
+func FindFirst[T any](query *gorm.DB) (*T, error) {
+	var rows []*T
+	if err := query.Limit(1).Find(&rows).Error; err != nil || len(rows) == 0 {
+		return nil, err
+	}
+	return rows[0], nil
+}
+
 // ScanRows is GORM's Find for many rows: it resolves the fields of T once, not for each value.
 // A nullable column requires a pointer, a sql.Scanner or the JSON serializer.
 func ScanRows[T any](query *gorm.DB) ([]*T, error) {

@@ -56,8 +56,11 @@ func (e *typedEntity[T, R]) findStoredRecords(tx *Tx, mutations []*mutation) (ma
 	return recordsByID, nil
 }
 
-// prepareWrite runs the hooks that decide one mutation. It stores nothing.
+// prepareWrite runs the hooks that decide one mutation. It does not store the record.
 func (e *typedEntity[T, R]) prepareWrite(tx *Tx, item *mutation, current *T) (*Write[T], error) {
+	if current != nil && e.IsImmutable {
+		return nil, apperror.NewConflict("record_locked", "", "%s %s is immutable", e.name, item.recordID)
+	}
 	if current != nil && e.CheckLock != nil {
 		if err := e.CheckLock(tx.Actor, current); err != nil {
 			return nil, err

@@ -17,6 +17,8 @@ type Definition[T any] struct {
 
 	// WriteRole is the lowest role that may write. If it is empty, only the server writes.
 	WriteRole access.Role
+	// IsImmutable refuses every edit and delete of a stored record.
+	IsImmutable bool
 	// CheckLock refuses any write to a locked record. It runs before the payload is validated.
 	CheckLock func(actor access.Actor, current *T) error
 	// Authorize refuses a write or delete that depends on ownership or status.
@@ -77,6 +79,14 @@ func (w *Write[T]) IsCreate() bool {
 // IsDelete reports whether the write deletes Current.
 func (w *Write[T]) IsDelete() bool {
 	return w.Payload == nil
+}
+
+// LimitInstant returns an instant of the payload, or ModifiedAt if that instant is absent or later.
+func (w *Write[T]) LimitInstant(instant *time.Time) time.Time {
+	if instant == nil || instant.IsZero() || instant.After(w.ModifiedAt) {
+		return w.ModifiedAt
+	}
+	return instant.UTC()
 }
 
 // Resolution is the outcome of a concurrent write.

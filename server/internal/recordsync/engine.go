@@ -3,7 +3,6 @@ package recordsync
 import (
 	"encoding/json"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -46,8 +45,7 @@ type typedEntity[T any, R RecordPointer[T]] struct {
 // NewEntity binds definition to the OpenAPI schema that is named after its entity.
 func NewEntity[T any, R RecordPointer[T]](definition Definition[T]) Entity {
 	name := R(new(T)).GetEntityName()
-	schema := apischema.GetSchema(strings.ToUpper(name[:1]) + name[1:])
-	return &typedEntity[T, R]{Definition: definition, name: name, schema: schema}
+	return &typedEntity[T, R]{Definition: definition, name: name, schema: apischema.GetEntitySchema(name)}
 }
 
 func (e *typedEntity[T, R]) Name() string {

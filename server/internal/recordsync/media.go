@@ -112,9 +112,3 @@ func listMediaKeys(record Record) []string {
 	keys := slices.Compact(slices.Sorted(slices.Values(referrer.ListMediaKeys())))
 	return slices.DeleteFunc(keys, func(key string) bool { return key == "" })
 }
-
-func hasRows(query *gorm.DB) (bool, error) {
-	var rowCount int64
-	err := query.Count(&rowCount).Error
-	return rowCount > 0, err
-}

@@ -67,3 +67,9 @@ func (e *typedEntity[T, R]) redactJSON(encoded json.RawMessage, reader access.Ac
 	e.redactRecord(reader, &record)
 	return json.Marshal(&record)
 }
+
+func hasRows(query *gorm.DB) (bool, error) {
+	var rowCount int64
+	err := query.Count(&rowCount).Error
+	return rowCount > 0, err
+}

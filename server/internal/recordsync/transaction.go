@@ -9,11 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"feltvern.no/server/internal/access"
-	"feltvern.no/server/internal/postgres"
 )
-
-// insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 500
 
 type versionCounter struct {
 	CompanyID string `gorm:"primaryKey"`
@@ -67,56 +63,6 @@ func (e *Engine) RunTransaction(ctx context.Context, actor access.Actor, operati
 		}
 		return db.Updates(counter).Error
 	})
-}
-
-// QueryRecords starts a query over the company's records, tombstones excluded.
-func (tx *Tx) QueryRecords() *gorm.DB {
-	return tx.DB.Where("company_id = ? AND NOT deleted", tx.Actor.CompanyID)
-}
-
-// FindRecord returns the company's record or tombstone with the given id, or nil if there is none.
-func FindRecord[T any](tx *Tx, id string) (*T, error) {
-	var records []*T
-	err := tx.DB.Where("company_id = ? AND id = ?", tx.Actor.CompanyID, id).Find(&records).Error
-	if err != nil || len(records) == 0 {
-		return nil, err
-	}
-	return records[0], nil
-}
-
-// FindRecords returns the company's records and tombstones with the given distinct ids.
-func FindRecords[T any](tx *Tx, ids []string) ([]*T, error) {
-	query := tx.DB.Model(new(T)).Where("company_id = ?", tx.Actor.CompanyID)
-	return postgres.ScanRows[T](postgres.QueryByIDs(query, ids))
-}
-
-// SaveRecords stores records that the server derived, each under a new version.
-// Such a write does not make a client's write concurrent and appends no revision.
-func SaveRecords[R Record](tx *Tx, records ...R) error {
-	for _, record := range records {
-		tx.assignVersion(record)
-	}
-	return upsertRecords(tx, records)
-}
-
-func (tx *Tx) assignVersion(record Record) {
-	tx.counter.Version++
-	tx.counter.EntityVersions[record.GetEntityName()] = tx.counter.Version
-	metadata := record.GetMetadata()
-	metadata.CompanyID, metadata.Version = tx.Actor.CompanyID, tx.counter.Version
-}
-
-func upsertRecords[R Record](tx *Tx, records []R) error {
-	for _, record := range records {
-		if err := tx.storeMediaReferences(record); err != nil {
-			return err
-		}
-	}
-	return insertRows(tx.DB.Clauses(clause.OnConflict{UpdateAll: true}), records)
-}
-
-func insertRows[T any](db *gorm.DB, rows []T) error {
-	return db.CreateInBatches(rows, insertBatchSize).Error
 }
 
 // runInSavepoint rolls back what operation wrote if it returns an error. GORM's nested

@@ -24,7 +24,7 @@ func finalizeForm(tx *recordsync.Tx, write *formWrite, signatures []*Signature) 
 	if err := validateAttendance(form.Participants, signatures); err != nil {
 		return err
 	}
-	form.FinalizedAt = new(resolveEventTime(write.Payload.FinalizedAt, write.ModifiedAt))
+	form.FinalizedAt = new(write.LimitInstant(write.Payload.FinalizedAt))
 	form.FinalizedByID = new(tx.Actor.UserID)
 	for _, signature := range signatures {
 		form.FinalSignatureIDs = append(form.FinalSignatureIDs, signature.ID)

@@ -96,7 +96,7 @@ func applyForm(tx *recordsync.Tx, write *formWrite) error {
 	next, payload := write.Next, write.Payload
 	if write.IsCreate() {
 		next.UserID, next.Kind = tx.Actor.UserID, payload.Kind
-		next.CreatedAt = resolveEventTime(&payload.CreatedAt, write.ModifiedAt)
+		next.CreatedAt = write.LimitInstant(&payload.CreatedAt)
 	}
 	next.Status = payload.Status
 	next.Content = normalizeContent(payload.Content)
@@ -122,13 +122,4 @@ func applyForm(tx *recordsync.Tx, write *formWrite) error {
 		return finalizeForm(tx, write, signatures)
 	}
 	return nil
-}
-
-// resolveEventTime returns the time that the client reports for an event,
-// or modifiedAt if reportedAt is absent or later.
-func resolveEventTime(reportedAt *time.Time, modifiedAt time.Time) time.Time {
-	if reportedAt == nil || reportedAt.IsZero() || reportedAt.After(modifiedAt) {
-		return modifiedAt
-	}
-	return reportedAt.UTC()
 }

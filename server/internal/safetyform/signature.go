@@ -46,12 +46,10 @@ func (s *Signature) getSignerID() string {
 
 func newSignatureEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[Signature]{
-		Read:      recordsync.ReadAccess{Role: access.Worker},
-		WriteRole: access.Worker,
-		CheckLock: func(_ access.Actor, current *Signature) error {
-			return apperror.NewConflict("record_locked", "", "safetyFormSignature %s is immutable", current.ID)
-		},
-		Apply: applySignature,
+		Read:        recordsync.ReadAccess{Role: access.Worker},
+		WriteRole:   access.Worker,
+		IsImmutable: true,
+		Apply:       applySignature,
 		AfterSave: func(tx *recordsync.Tx, writes []*signatureWrite) error {
 			for _, write := range writes {
 				if err := refreshInlineSignatures(tx, write.Next.SafetyFormID); err != nil {
@@ -66,12 +64,9 @@ func newSignatureEntity() recordsync.Entity {
 // applySignature accepts a final form: the participant may have signed offline before it was finalized.
 func applySignature(tx *recordsync.Tx, write *signatureWrite) error {
 	next, payload := write.Next, write.Payload
-	form, err := recordsync.FindRecord[Form](tx, payload.SafetyFormID)
+	form, err := recordsync.FindReferencedRecord[Form](tx, "safetyFormId", payload.SafetyFormID)
 	if err != nil {
 		return err
-	}
-	if form == nil {
-		return recordsync.NewUnknownReferenceError("safetyFormId", payload.SafetyFormID)
 	}
 	if err := form.authorizeEditor(tx.Actor); err != nil {
 		return err
@@ -80,7 +75,7 @@ func applySignature(tx *recordsync.Tx, write *signatureWrite) error {
 		return apperror.NewInvalid("invalid_value", "userId", "expected exactly one of userId and externalParticipantId")
 	}
 	next.UserID, next.ExternalParticipantID, next.Key = payload.UserID, payload.ExternalParticipantID, payload.Key
-	next.SignedAt = resolveEventTime(&payload.SignedAt, write.ModifiedAt)
+	next.SignedAt = write.LimitInstant(&payload.SignedAt)
 	if next.ContentRevisionID, err = resolveSignedRevisionID(tx, form, payload.ContentRevisionID); err != nil {
 		return err
 	}

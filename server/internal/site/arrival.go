@@ -1,8 +1,6 @@
 package site
 
 import (
-	"fmt"
-
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/calendar"
 	"feltvern.no/server/internal/recordsync"
@@ -19,12 +17,9 @@ func applyArrival(tx *recordsync.Tx, next, payload *CheckIn) error {
 	if payload.UserID != nil && payload.GuestID != nil {
 		return apperror.NewInvalid("invalid_value", "guestId", "userId and guestId are both set, expected at most one")
 	}
-	site, err := recordsync.FindRecord[Site](tx, payload.SiteID)
+	site, err := recordsync.FindReferencedRecord[Site](tx, "siteId", payload.SiteID)
 	if err != nil {
-		return fmt.Errorf("read site %s: %w", payload.SiteID, err)
-	}
-	if site == nil {
-		return recordsync.NewUnknownReferenceError("siteId", payload.SiteID)
+		return err
 	}
 	next.SiteID, next.InAt, next.Date = site.ID, payload.InAt, calendar.GetDate(payload.InAt)
 	if !payload.belongsTo(tx.Actor) {

@@ -2,6 +2,7 @@ package site
 
 import (
 	"cmp"
+	"fmt"
 	"time"
 
 	"feltvern.no/server/internal/access"
@@ -71,7 +72,7 @@ func applyCheckIn(tx *recordsync.Tx, write *checkInWrite) error {
 		if err := applyArrival(tx, next, payload); err != nil {
 			return err
 		}
-		next.ServerTiming = newServerTiming(next.InAt, write.ModifiedAt, tx.Now)
+		next.IsFutureDated, next.EstimatedInAt = next.InAt.After(tx.Now.Add(maxClockSkew)), write.LimitInstant(&next.InAt)
 	}
 	// A scan does not wait for a fix, so the position may arrive in a later write.
 	if next.belongsTo(tx.Actor) && !next.hasPosition() && payload.hasPosition() {
@@ -81,6 +82,18 @@ func applyCheckIn(tx *recordsync.Tx, write *checkInWrite) error {
 	if next.OutAt != nil && next.OutAt.Before(next.InAt) {
 		return apperror.NewInvalid("out_before_in", "outAt", "outAt %s is before inAt %s",
 			next.OutAt.Format(time.RFC3339), next.InAt.Format(time.RFC3339))
+	}
+	return nil
+}
+
+// requireNoCheckIns refuses to delete the site or guest that filter names, if a crew list shows it.
+func requireNoCheckIns(tx *recordsync.Tx, filter *CheckIn) error {
+	var checkInCount int64
+	if err := tx.QueryRecords().Model(&CheckIn{}).Where(filter).Count(&checkInCount).Error; err != nil {
+		return fmt.Errorf("count check-ins: %w", err)
+	}
+	if checkInCount > 0 {
+		return apperror.NewConflict("has_check_ins", "", "%d check-ins refer to the record, expected none for a delete", checkInCount)
 	}
 	return nil
 }

@@ -18,14 +18,6 @@ type ServerTiming struct {
 	EstimatedInAt time.Time `json:"-"`
 }
 
-func newServerTiming(inAt, modifiedAt, now time.Time) ServerTiming {
-	timing := ServerTiming{IsFutureDated: inAt.After(now.Add(maxClockSkew)), EstimatedInAt: inAt}
-	if modifiedAt.Before(inAt) {
-		timing.EstimatedInAt = modifiedAt
-	}
-	return timing
-}
-
 // buildInversionCondition selects the stays whose real order relative to c is the reverse of their
 // order by InAt: exactly one of the two is future-dated, and the other was made after it.
 // Two future-dated check-ins keep their order by InAt, since neither clock can be trusted more.

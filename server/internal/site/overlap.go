@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"feltvern.no/server/internal/postgres"
 	"feltvern.no/server/internal/recordsync"
 )
 
@@ -33,7 +34,7 @@ func closeOverlappingStays(tx *recordsync.Tx, writes []*checkInWrite) error {
 }
 
 func closeAtNextStay(tx *recordsync.Tx, checkIn *CheckIn) error {
-	next, err := findFirstStay(queryOrderedStays(tx, checkIn).Where("in_at > ?", checkIn.InAt).Order("in_at"))
+	next, err := postgres.FindFirst[CheckIn](queryOrderedStays(tx, checkIn).Where("in_at > ?", checkIn.InAt).Order("in_at"))
 	if next != nil && checkIn.endsAfter(next.InAt) {
 		checkIn.OutAt = &next.InAt
 	}
@@ -49,17 +50,14 @@ func closePreviousStays(tx *recordsync.Tx, checkIn *CheckIn) error {
 	}
 	for _, stay := range stays {
 		stay.OutAt = &checkIn.InAt
-		if err := recordsync.SaveRecords(tx, stay); err != nil {
-			return err
-		}
 	}
-	return nil
+	return recordsync.SaveRecords(tx, stays...)
 }
 
 // closeFutureDatedStay resolves an inversion between checkIn and the person's open stay.
 // The future-dated one of the two ends at its own InAt, which is its earliest valid OutAt.
 func closeFutureDatedStay(tx *recordsync.Tx, checkIn *CheckIn) error {
-	open, err := findFirstStay(queryOtherStays(tx, checkIn).Where("out_at IS NULL AND ?", checkIn.buildInversionCondition()))
+	open, err := postgres.FindFirst[CheckIn](queryOtherStays(tx, checkIn).Where("out_at IS NULL AND ?", checkIn.buildInversionCondition()))
 	if open == nil {
 		return err
 	}
@@ -85,15 +83,4 @@ func queryOtherStays(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
 // queryOrderedStays selects the person's other check-ins whose order relative to checkIn is that of InAt.
 func queryOrderedStays(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
 	return queryOtherStays(tx, checkIn).Where("NOT ?", checkIn.buildInversionCondition())
-}
-
-func findFirstStay(query *gorm.DB) (*CheckIn, error) {
-	var checkIns []*CheckIn
-	if err := query.Limit(1).Find(&checkIns).Error; err != nil {
-		return nil, fmt.Errorf("read adjacent check-in: %w", err)
-	}
-	if len(checkIns) == 0 {
-		return nil, nil
-	}
-	return checkIns[0], nil
 }

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"feltvern.no/server/internal/access"
-	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/recordsync"
 )
 
@@ -37,12 +36,10 @@ func (*RollCall) GetEntityName() string { return "rollCall" }
 
 func newRollCallEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[RollCall]{
-		Read:      recordsync.ReadAccess{Role: access.Supervisor, HasLargeRecords: true},
-		WriteRole: access.Supervisor,
-		CheckLock: func(_ access.Actor, current *RollCall) error {
-			return apperror.NewConflict("record_locked", "", "roll call %s is immutable", current.ID)
-		},
-		Apply: applyRollCall,
+		Read:        recordsync.ReadAccess{Role: access.Supervisor, HasLargeRecords: true},
+		WriteRole:   access.Supervisor,
+		IsImmutable: true,
+		Apply:       applyRollCall,
 	})
 }
 

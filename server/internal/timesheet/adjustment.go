@@ -27,12 +27,10 @@ func (*TimeBankAdjustment) GetEntityName() string { return "timeBankAdjustment" 
 
 func newAdjustmentEntity() recordsync.Entity {
 	return recordsync.NewEntity(recordsync.Definition[TimeBankAdjustment]{
-		Read:      bankReadAccess,
-		WriteRole: access.Admin,
-		CheckLock: func(_ access.Actor, current *TimeBankAdjustment) error {
-			return apperror.NewConflict("record_locked", "", "adjustment %s is immutable; add a correction", current.ID)
-		},
-		Apply: applyAdjustment,
+		Read:        bankReadAccess,
+		WriteRole:   access.Admin,
+		IsImmutable: true,
+		Apply:       applyAdjustment,
 		AfterSave: func(tx *recordsync.Tx, writes []*recordsync.Write[TimeBankAdjustment]) error {
 			minutesByUserID := map[string]int{}
 			for _, write := range writes {

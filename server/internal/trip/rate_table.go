@@ -7,6 +7,7 @@ import (
 	"feltvern.no/server/internal/access"
 	"feltvern.no/server/internal/apperror"
 	"feltvern.no/server/internal/money"
+	"feltvern.no/server/internal/postgres"
 	"feltvern.no/server/internal/recordsync"
 	"feltvern.no/server/internal/review"
 )
@@ -82,14 +83,14 @@ func applyRateTable(_ *recordsync.Tx, write *recordsync.Write[RateTable]) error 
 
 // findRates returns nil if the company has no table for year.
 func findRates(tx *recordsync.Tx, year int) (*Rates, error) {
-	var tables []RateTable
-	if err := tx.QueryRecords().Where("year = ?", year).Find(&tables).Error; err != nil {
+	table, err := postgres.FindFirst[RateTable](tx.QueryRecords().Where("year = ?", year))
+	if err != nil {
 		return nil, fmt.Errorf("read rate table of %d: %w", year, err)
 	}
-	if len(tables) == 0 {
+	if table == nil {
 		return nil, nil
 	}
-	return &tables[0].Rates, nil
+	return &table.Rates, nil
 }
 
 func recalculateUnapprovedTrips(tx *recordsync.Tx, year int) error {
