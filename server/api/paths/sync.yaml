@@ -67,7 +67,7 @@ Pull:
     operationId: pullChanges
     summary: Read one page of the changes after a cursor.
     description: >-
-      410 means that the cursor is void and the client must pull everything.
+      410 means that the cursor is invalidated and the client must pull everything.
       The code is `role_changed`, or `cursor_invalidated` after a restore, when
       the client also sends back its user's records that the server lacks.
     parameters:
@@ -99,13 +99,13 @@ Push:
             type: object
             required: [deviceId, sentAt, items]
             properties:
-              deviceId: {type: string, minLength: 1, maxLength: 100}
+              deviceId: {type: string, maxLength: 100, pattern: '^[ -~]+$'}
               sentAt: {$ref: '../schemas/common.yaml#/Instant'}
               since:
                 type: string
                 maxLength: 1000
                 description: >-
-                  The client's cursor. If it is void, nothing is applied and
+                  The client's cursor. If it is invalidated, nothing is applied and
                   the response is that of a pull with it.
               items:
                 type: array

@@ -6,6 +6,7 @@ Certificate:
   required: [id, name, issuedOn]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/Id'}
     machineId: {$ref: './common.yaml#/Id'}

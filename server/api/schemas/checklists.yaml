@@ -51,6 +51,7 @@ ChecklistRun:
   required: [id, templateId, status]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/ServerId'}
     templateId: {$ref: './common.yaml#/Id'}

@@ -3,8 +3,8 @@ Chemical:
   required: [id, product]
   properties:
     id: {$ref: './common.yaml#/Id'}
-    version: {$ref: './common.yaml#/Version'}
     companyId: {$ref: './common.yaml#/ServerId'}
+    version: {$ref: './common.yaml#/Version'}
     product: {$ref: './common.yaml#/RequiredText'}
     supplier: {$ref: './common.yaml#/Text'}
     pictograms: {$ref: '#/Pictograms'}

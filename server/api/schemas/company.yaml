@@ -20,6 +20,7 @@ Company:
   required: [id, name, orgNumber]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     name: {$ref: './common.yaml#/RequiredText'}
     orgNumber: {$ref: './common.yaml#/RequiredText'}

@@ -6,6 +6,7 @@ Deviation:
   required: [id, type, title]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     number:
       type: integer
@@ -55,6 +56,7 @@ DeviationEvent:
   required: [id, deviationId]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     deviationId: {$ref: './common.yaml#/Id'}
     userId: {$ref: './common.yaml#/ServerId'}

@@ -34,6 +34,7 @@ Maintenance:
   required: [id, machineId, date, description]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     machineId: {$ref: './common.yaml#/Id'}
     userId: {$ref: './common.yaml#/ServerId'}

@@ -41,6 +41,7 @@ WageType:
   required: [id, kind, number]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     kind: {$ref: '#/WageKind'}
     number: {type: string, pattern: '^[0-9A-Za-z][0-9A-Za-z._-]{0,19}$'}
@@ -52,6 +53,7 @@ PayrollExport:
   required: [id, from, to]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     from: {$ref: './common.yaml#/Date'}
     to: {$ref: './common.yaml#/Date'}

@@ -14,6 +14,7 @@ Job:
   required: [id, projectId, title, status]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     projectId: {$ref: './common.yaml#/Id'}
     title: {$ref: './common.yaml#/RequiredText'}

@@ -4,6 +4,7 @@ SafetyForm:
   required: [id, kind, projectId, date, status]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/ServerId'}
     createdAt: {$ref: './common.yaml#/Instant'}
@@ -107,6 +108,7 @@ SafetyFormSignature:
   required: [id, safetyFormId, key]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     safetyFormId: {$ref: './common.yaml#/Id'}
     contentRevisionId: {$ref: './common.yaml#/Id'}

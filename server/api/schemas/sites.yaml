@@ -4,6 +4,7 @@ Site:
   required: [id, projectId, name, lat, lng]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     projectId: {$ref: './common.yaml#/Id'}
     name: {$ref: './common.yaml#/RequiredText'}
@@ -31,6 +32,7 @@ Guest:
   required: [id, name]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     kind:
       type: string
@@ -45,13 +47,14 @@ Guest:
 CheckIn:
   type: object
   description: >-
-    One stay of a user or a guest on a site; with neither id, it is the caller's.
+    A period that a user or a guest spends on a site; with neither id, it is the caller's.
     An update can set `outAt` and add a missing position, and changes nothing else.
-    A stay ends no later than the person's next `inAt`. A check-in whose `inAt` is over
+    It ends no later than the person's next `inAt`. A check-in whose `inAt` is over
     15 minutes ahead on arrival counts as earlier than a correctly dated one made after it.
   required: [id, siteId, inAt, method]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     siteId: {$ref: './common.yaml#/Id'}
     userId: {$ref: './common.yaml#/Id'}
@@ -83,6 +86,7 @@ RollCall:
   required: [id, siteId, startedAt, finishedAt, people]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     siteId: {$ref: './common.yaml#/Id'}
     userId: {$ref: './common.yaml#/ServerId'}

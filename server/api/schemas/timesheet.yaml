@@ -3,6 +3,7 @@ TimeEntry:
   required: [id, start, status]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/Id'}
     kind:
@@ -35,6 +36,7 @@ TimeBank:
   required: [id]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/ServerId'}
     balanceMin: {type: integer, readOnly: true}
@@ -45,6 +47,7 @@ TimeBankAdjustment:
   required: [id, userId, kind, date, amountMin, reason]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/Id'}
     kind: {type: string, enum: [openingBalance, payout, correction]}

@@ -19,6 +19,7 @@ RateTable:
     - overnightPerDay
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     year: {type: integer, minimum: 2000, maximum: 2100}
     perKm: {$ref: '#/Rate'}
@@ -54,6 +55,7 @@ Trip:
   required: [id, date, startTime, endTime, from, to, km, status]
   properties:
     id: {$ref: './common.yaml#/Id'}
+    companyId: {$ref: './common.yaml#/ServerId'}
     version: {$ref: './common.yaml#/Version'}
     userId: {$ref: './common.yaml#/Id'}
     projectId: {$ref: './common.yaml#/Id'}
