@@ -24,7 +24,8 @@ func newCreateCompanyCommand() *cobra.Command {
 			}
 			details.AdminPassword = lines.Text()
 			return runWithDependencies(func(dependencies application.Dependencies) error {
-				admin, err := application.NewAccountService(dependencies).CreateCompany(command.Context(), details)
+				accounts := application.NewAccountService(application.NewEngine(dependencies), dependencies.Hasher)
+				admin, err := accounts.CreateCompany(command.Context(), details)
 				if err != nil {
 					return err
 				}

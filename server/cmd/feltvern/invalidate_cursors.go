@@ -6,7 +6,6 @@ import (
 	"github.com/spf13/cobra"
 
 	"feltvern.no/server/internal/application"
-	"feltvern.no/server/internal/recordsync"
 )
 
 func newInvalidateCursorsCommand() *cobra.Command {
@@ -17,8 +16,7 @@ func newInvalidateCursorsCommand() *cobra.Command {
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			return runWithDependencies(func(dependencies application.Dependencies) error {
-				engine := recordsync.NewEngine(dependencies.DB, dependencies.Now, application.ListEntities())
-				companyCount, err := engine.InvalidateCursors(command.Context())
+				companyCount, err := application.NewEngine(dependencies).InvalidateCursors(command.Context())
 				if err != nil {
 					return err
 				}

@@ -52,7 +52,7 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 	if err != nil {
 		return nil, err
 	}
-	engine := newEngine(dependencies)
+	engine := NewEngine(dependencies)
 	authService := auth.NewService(dependencies.DB, dependencies.Now, settings.JWTSecret, dependencies.Hasher)
 	services := httpapi.Services{
 		DB:          dependencies.DB,
@@ -64,7 +64,7 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 		Auth:        authService,
 		AccountMail: accountmail.NewService(dependencies.DB, authService, mailSender, dependencies.Logger),
 		Imports:     importer.NewService(dependencies.DB, engine, dependencies.Now),
-		Accounts:    NewAccountService(dependencies),
+		Accounts:    NewAccountService(engine, dependencies.Hasher),
 		Payroll:     payroll.NewService(dependencies.DB),
 		DataSheets:  datasheet.NewExtractor(),
 	}
@@ -76,10 +76,11 @@ func New(settings config.Server, dependencies Dependencies) (*Application, error
 }
 
 // NewAccountService returns the one service that the create-company command needs.
-func NewAccountService(dependencies Dependencies) *account.Service {
-	return account.NewService(newEngine(dependencies), dependencies.Hasher, trip.CreateDefaultRateTables)
+func NewAccountService(engine *recordsync.Engine, hasher *auth.PasswordHasher) *account.Service {
+	return account.NewService(engine, hasher, trip.CreateDefaultRateTables)
 }
 
-func newEngine(dependencies Dependencies) *recordsync.Engine {
+// NewEngine returns an engine for every entity. A process uses one, so that its writers share a queue.
+func NewEngine(dependencies Dependencies) *recordsync.Engine {
 	return recordsync.NewEngine(dependencies.DB, dependencies.Now, ListEntities())
 }
