@@ -111,9 +111,9 @@ func TestLiveUpdatesResumeAfterADatabaseRestart(t *testing.T) {
 	socket := openIdleSocket(t, server, company.Supervisor)
 	proxy.setStopped(true)
 	proxy.setStopped(false)
-	require.Equal(t, "changes", readMessage(t, socket), "the signal for commits made during the outage")
+	require.Equal(t, "changes", socket.ReadSignal(), "the signal for commits made during the outage")
 
 	company.Worker.Push(newEntryItem(company))
 
-	assert.Equal(t, "changes", readMessage(t, socket))
+	assert.Equal(t, "changes", socket.ReadSignal())
 }

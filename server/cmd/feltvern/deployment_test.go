@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/apitest"
@@ -64,24 +63,12 @@ func startTwoReplicas(t *testing.T, environment ...string) (company *apitest.Com
 }
 
 // openIdleSocket returns a live connection that has read the signal with which every connection starts.
-func openIdleSocket(t *testing.T, server replica, client *apitest.Client) *websocket.Conn {
+func openIdleSocket(t *testing.T, server replica, client *apitest.Client) apitest.Socket {
 	t.Helper()
 	server.WaitForSessions(fmt.Sprintf("application_name = '%s' AND state = 'idle' AND query LIKE 'LISTEN%%'", server.name), 1)
-	socket, response, err := websocket.DefaultDialer.Dial("ws://"+server.waitForAddress("api")+"/live", nil)
-	require.NoError(t, err)
-	response.Body.Close()
-	t.Cleanup(func() { socket.Close() })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(apitest.Timeout)))
-	require.NoError(t, socket.WriteMessage(websocket.TextMessage, []byte("Bearer "+client.AccessToken)))
-	require.Equal(t, "changes", readMessage(t, socket))
+	socket := client.OpenSocket(server.waitForAddress("api"))
+	require.Equal(t, "changes", socket.ReadSignal())
 	return socket
-}
-
-func readMessage(t *testing.T, socket *websocket.Conn) string {
-	t.Helper()
-	_, message, err := socket.ReadMessage()
-	require.NoError(t, err)
-	return string(message)
 }
 
 func newEntryItem(company *apitest.Company) apitest.Object {

@@ -5,7 +5,6 @@ import (
 	"crypto/rand"
 	"io"
 	"net/http"
-	"net/http/httptest"
 	"os"
 	"slices"
 	"strings"
@@ -13,12 +12,11 @@ import (
 	"syscall"
 	"testing"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/apitest"
+	"feltvern.no/server/internal/media/mediatest"
 )
 
 func TestCommitOnOneReplicaSignalsAConnectionOnAnother(t *testing.T) {
@@ -28,7 +26,7 @@ func TestCommitOnOneReplicaSignalsAConnectionOnAnother(t *testing.T) {
 
 	company.Worker.Push(newEntryItem(company))
 
-	assert.Equal(t, "changes", readMessage(t, socket))
+	assert.Equal(t, "changes", socket.ReadSignal())
 }
 
 func TestLogoutOnOneReplicaEndsTheSessionOnAnother(t *testing.T) {
@@ -70,11 +68,8 @@ func getS3Environment(t *testing.T) (environment []string) {
 	if len(environment) > 0 {
 		return environment
 	}
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket("media"))
-	store := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(store.Close)
-	return []string{"S3_ENDPOINT=" + store.URL, "S3_BUCKET=media", "S3_REGION=test"}
+	store := mediatest.StartS3Server(t)
+	return []string{"S3_ENDPOINT=" + store.Endpoint, "S3_BUCKET=" + store.Bucket, "S3_REGION=" + store.Region}
 }
 
 func TestS3FileOutlivesTheReplicaThatReceivedIt(t *testing.T) {

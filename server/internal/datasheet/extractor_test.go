@@ -31,6 +31,15 @@ func TestWorkerIsKilledAtItsTimeout(t *testing.T) {
 	_, err := extractor.ExtractLabel(t.Context(), strings.NewReader("%PDF-1.4"))
 
 	assert.ErrorIs(t, err, errTooComplex)
+}
+
+func TestKilledWorkerReleasesItsSlot(t *testing.T) {
+	t.Parallel()
+	extractor := NewExtractor()
+	extractor.workerTimeout = time.Millisecond
+
+	_, _ = extractor.ExtractLabel(t.Context(), strings.NewReader("%PDF-1.4"))
+
 	assert.True(t, extractor.workerSlots.TryAcquire(maxWorkerCount))
 }
 

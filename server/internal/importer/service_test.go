@@ -64,7 +64,7 @@ func TestPreviewChangesNothing(t *testing.T) {
 	assert.Empty(t, admin.Pull(cursor).Changes)
 }
 
-func TestImportCreatesUsersWithDefaultsAndTimeBanks(t *testing.T) {
+func TestImportCreatesUsersWithDefaults(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 
@@ -72,7 +72,15 @@ func TestImportCreatesUsersWithDefaultsAndTimeBanks(t *testing.T) {
 
 	user := findUser(company, "per@example.com")
 	assert.Subset(t, user, apitest.Object{"name": "Per Holm", "role": "worker", "active": true, "employeeNumber": "4", "contractHoursPerDay": 6.0})
-	assert.NotNil(t, company.Admin.PullRecord("timeBank", user.ID()))
+}
+
+func TestImportedUserHasATimeBank(t *testing.T) {
+	t.Parallel()
+	company := apitest.NewCompany(t)
+
+	uploadFile(company.Admin, "user", employeesFile)
+
+	assert.NotNil(t, company.Admin.PullRecord("timeBank", findUser(company, "per@example.com").ID()))
 }
 
 func TestImportingTwiceChangesNothing(t *testing.T) {

@@ -4,36 +4,26 @@ import (
 	"bytes"
 	"io"
 	"net/http"
-	"net/http/httptest"
 	"os"
 	"testing"
 	"testing/iotest"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/apitest"
 	"feltvern.no/server/internal/config"
+	"feltvern.no/server/internal/media/mediatest"
 )
 
 const maxFileBytes = 25 << 20
-
-func startS3Server(t *testing.T) config.S3 {
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket("media"))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	return config.S3{Endpoint: server.URL, Bucket: "media", Region: "test"}
-}
 
 // runOnEachStore is the contract that the disk store and the S3 store share.
 func runOnEachStore(t *testing.T, check func(t *testing.T, company *apitest.Company)) {
 	t.Parallel()
 	t.Run("disk", func(t *testing.T) { check(t, apitest.NewCompany(t)) })
 	t.Run("s3", func(t *testing.T) {
-		useS3 := func(settings *config.Server) { settings.Media.S3 = startS3Server(t) }
+		useS3 := func(settings *config.Server) { settings.Media.S3 = mediatest.StartS3Server(t) }
 		check(t, apitest.NewServer(t, useS3).AddCompany())
 	})
 }

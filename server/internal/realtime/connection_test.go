@@ -2,7 +2,6 @@ package realtime_test
 
 import (
 	"net/http/httptest"
-	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -14,32 +13,20 @@ import (
 	"feltvern.no/server/internal/apitest"
 )
 
-func openSocket(t *testing.T, company *apitest.Company, accessToken string) *websocket.Conn {
+func openSocket(t *testing.T, company *apitest.Company, client *apitest.Client) apitest.Socket {
 	server := httptest.NewServer(company.Handler)
 	t.Cleanup(server.Close)
-	socket, response, err := websocket.DefaultDialer.Dial("ws"+strings.TrimPrefix(server.URL, "http")+"/live", nil)
-	require.NoError(t, err)
-	response.Body.Close()
-	t.Cleanup(func() { socket.Close() })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(25*time.Second)))
-	require.NoError(t, socket.WriteMessage(websocket.TextMessage, []byte("Bearer "+accessToken)))
-	return socket
-}
-
-func readText(t *testing.T, socket *websocket.Conn) string {
-	_, message, err := socket.ReadMessage()
-	require.NoError(t, err)
-	return string(message)
+	return client.OpenSocket(server.Listener.Addr().String())
 }
 
 // openIdleSocket returns a socket that has read the signals for its own start and for the listener's.
-func openIdleSocket(t *testing.T, company *apitest.Company) *websocket.Conn {
-	socket := openSocket(t, company, company.Supervisor.AccessToken)
-	readText(t, socket)
+func openIdleSocket(t *testing.T, company *apitest.Company) apitest.Socket {
+	socket := openSocket(t, company, company.Supervisor)
+	socket.ReadSignal()
 	var hub sync.WaitGroup
 	hub.Go(func() { assert.NoError(t, company.Live.Run(t.Context())) })
 	t.Cleanup(hub.Wait)
-	readText(t, socket)
+	socket.ReadSignal()
 	return socket
 }
 
@@ -50,7 +37,7 @@ func TestCommitSignalsAReader(t *testing.T) {
 
 	company.Worker.MustSave("timeEntry", company.NewTimeEntry("2026-05-04 07:00", time.Hour))
 
-	assert.Equal(t, "changes", readText(t, socket))
+	assert.Equal(t, "changes", socket.ReadSignal())
 }
 
 func TestListenerSignalsEveryoneAfterLosingItsConnection(t *testing.T) {
@@ -61,12 +48,14 @@ func TestListenerSignalsEveryoneAfterLosingItsConnection(t *testing.T) {
 	require.NoError(t, company.DB.Exec(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 		WHERE datname = current_database() AND query LIKE 'LISTEN%'`).Error)
 
-	assert.Equal(t, "changes", readText(t, socket))
+	assert.Equal(t, "changes", socket.ReadSignal())
 }
 
 func TestInvalidTokenClosesTheSocket(t *testing.T) {
 	t.Parallel()
-	socket := openSocket(t, apitest.NewCompany(t), "invalid")
+	company := apitest.NewCompany(t)
+	company.Worker.AccessToken = "invalid"
+	socket := openSocket(t, company, company.Worker)
 
 	_, _, err := socket.ReadMessage()
 

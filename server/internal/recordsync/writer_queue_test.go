@@ -4,7 +4,6 @@ import (
 	"context"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -18,7 +17,7 @@ func TestWaitingWritersLeaveConnectionsForPulls(t *testing.T) {
 	const writerCount, pullCount = 30, 20
 	company := apitest.NewCompany(t)
 	actor := access.Actor{CompanyID: company.ID, UserID: company.Worker.UserID, Role: access.Worker}
-	ctx, cancel := context.WithTimeout(t.Context(), 25*time.Second)
+	ctx, cancel := context.WithTimeout(t.Context(), apitest.Timeout)
 	var writers sync.WaitGroup
 	defer writers.Wait()
 	defer cancel()
@@ -30,6 +29,7 @@ func TestWaitingWritersLeaveConnectionsForPulls(t *testing.T) {
 			})
 		})
 	}
+	company.WaitForSessions("wait_event_type = 'Lock'", 1)
 
 	for range pullCount {
 		_, err := company.Sync.Pull(ctx, actor, "")
