@@ -86,7 +86,7 @@ func TestAnotherCompanysUserCannotBeInvited(t *testing.T) {
 	assert.Empty(t, company.inbox.ListMessages())
 }
 
-func TestServerWithoutSMTPSettingsSaysSo(t *testing.T) {
+func TestServerWithoutSMTPSettingsReportsMailAsNotConfigured(t *testing.T) {
 	t.Parallel()
 	company := &fixture{Company: apitest.NewCompany(t), t: t}
 

@@ -29,7 +29,7 @@ const (
 const (
 	codeValueCount      = 100_000_000
 	maxCodeAttemptCount = 5
-	// maxResetCodeCount bounds both the mail that a stranger can trigger and the guesses that they get.
+	// maxResetCodeCount bounds the messages and the code attempts of an unauthenticated caller.
 	maxResetCodeCount = 3
 )
 

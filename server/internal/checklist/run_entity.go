@@ -14,7 +14,7 @@ import (
 
 type runWrite = recordsync.Write[Run]
 
-// A phone does without an old run only if it is a passed machine check that does not hold the
+// A first pull omits an old run only if it is a passed machine check that does not hold the
 // machine's latest reading. The out-of-service state and the hours meter are derived from the others.
 const retainedRunCondition = `machine_id IS NULL OR status = 'draft' OR has_failed_answer
 	OR (hours_meter IS NOT NULL AND NOT EXISTS (

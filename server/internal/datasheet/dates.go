@@ -35,7 +35,7 @@ var (
 	}
 )
 
-// detectDateOrder looks for a date that can be read only one way, and otherwise goes by the language.
+// detectDateOrder looks for a date that can be read only one way, and otherwise decides by the language.
 func detectDateOrder(text string) dateOrder {
 	for _, match := range slashDate.FindAllStringSubmatch(text, -1) {
 		if order := getEvidentOrder(match); order != unknownOrder {

@@ -11,12 +11,12 @@ import (
 const (
 	// A scanner may stamp a few words on pages that are otherwise images.
 	minTextLength = 200
-	// These keep a misread sheet within the limits of a chemical.
+	// These keep the label of a misparsed sheet within the limits of the Chemical schema.
 	maxFieldLength    = 1000
 	maxStatementCount = 100
 
-	danger  = "danger"
-	warning = "warning"
+	signalWordDanger  = "danger"
+	signalWordWarning = "warning"
 )
 
 // Label is what sections 1 and 2 of a data sheet state. A field that was not found is empty.
@@ -32,7 +32,7 @@ type Label struct {
 
 var (
 	captionedSignalWord = regexp.MustCompile(`(?i)(?:signal ?w?ord|varselord|advarselsord)\w*(?: ?\(\w+\))?[\s:"'–-]*(fare|danger|advarsel|warning)\b`)
-	signalWordsByText   = map[string]string{"fare": danger, "danger": danger, "advarsel": warning, "warning": warning}
+	signalWordsByText   = map[string]string{"fare": signalWordDanger, "danger": signalWordDanger, "advarsel": signalWordWarning, "warning": signalWordWarning}
 )
 
 func parseLabel(pages []page) (Label, error) {

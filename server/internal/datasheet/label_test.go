@@ -11,7 +11,7 @@ import (
 var expectedLabelsByFixture = map[string]Label{
 	"captioned_table": {
 		Product: "Forskalingsolje FO 20", Supplier: "Ørland Byggkjemi AS", RevisedOn: "2026-03-12",
-		SignalWord: danger, Pictograms: []string{"GHS02", "GHS08", "GHS09"},
+		SignalWord: signalWordDanger, Pictograms: []string{"GHS02", "GHS08", "GHS09"},
 		HStatements: []string{
 			"H226 Væsken og dampen kan ta fyr.", "H304 Livstruende om den svelges og havner i lungene.",
 			"H410 Skader livet i vann i lang tid.", "EUH066 Tørker ut huden over tid.",
@@ -23,7 +23,7 @@ var expectedLabelsByFixture = map[string]Label{
 	},
 	"trailing_codes": {
 		Product: "Fjøsvask Sterk", Supplier: "Gårdshygiene AS", RevisedOn: "2025-05-03",
-		SignalWord: danger, Pictograms: []string{"GHS05"},
+		SignalWord: signalWordDanger, Pictograms: []string{"GHS05"},
 		HStatements: []string{"H290 Tærer på metall.", "H314 Etser hud og øyne.", "EUH031 Avgir giftig gass sammen med syre."},
 		PStatements: []string{
 			"P280 Ta på hansker og visir.",
@@ -32,7 +32,7 @@ var expectedLabelsByFixture = map[string]Label{
 	},
 	"colon_columns": {
 		Product: "Steelcoat 40 Hardener", Supplier: "Example Coatings Ltd", RevisedOn: "2025-03-04",
-		SignalWord: warning, Pictograms: []string{"GHS07", "GHS08"},
+		SignalWord: signalWordWarning, Pictograms: []string{"GHS07", "GHS08"},
 		HStatements: []string{"H302+H332 Unsafe to swallow or breathe.", "H361d Might affect a pregnancy."},
 		PStatements: []string{
 			"P280 Put on gloves, overalls and goggles before the tin is opened.", "P304+P340 AFTER INHALATION: Go outdoors. Rest there.",
@@ -40,7 +40,7 @@ var expectedLabelsByFixture = map[string]Label{
 	},
 	"code_column": {
 		Product: "Drain Opener Granules", Supplier: "Example Trading Limited", RevisedOn: "2024-09-17",
-		SignalWord: danger, Pictograms: []string{"GHS05", "GHS07"},
+		SignalWord: signalWordDanger, Pictograms: []string{"GHS05", "GHS07"},
 		HStatements: []string{"H314 Burns skin and eyes"},
 		PStatements: []string{
 			"P305+P351+P338 SPLASH IN THE EYES: Hold the eye open under running water for a long time.",
@@ -49,7 +49,7 @@ var expectedLabelsByFixture = map[string]Label{
 	},
 	"uncoded_wording": {
 		Product: "Roof Primer", Supplier: "Example Roofing Inc.", RevisedOn: "2024-03-05",
-		SignalWord: danger, Pictograms: []string{"GHS02", "GHS07"}, HStatements: []string{"H225", "H336"}, PStatements: []string{},
+		SignalWord: signalWordDanger, Pictograms: []string{"GHS02", "GHS07"}, HStatements: []string{"H225", "H336"}, PStatements: []string{},
 	},
 	"unclassified": {
 		Product: "Sagkjedeolje Bio 68", Supplier: "Skogsolje AS", RevisedOn: "2025-11-30",

@@ -77,7 +77,7 @@ func readPages(ctx context.Context, content []byte) ([]page, error) {
 			return pages, nil
 		}
 	}
-	// Part of a label must not pass for all of it.
+	// A label that continues past maxPageCount would be returned incomplete.
 	if counted.PageCount > maxPageCount && hasHeading(pages, hazardsHeading) && !hasHeading(pages, otherHazardsHeading) {
 		return nil, errTooComplex
 	}

@@ -51,7 +51,7 @@ func derivePictograms(statements []statement, signalWord string) (pictograms []s
 		}
 	}
 	// H221 has the flame only in category 1B, whose signal word is Danger.
-	if isStated["H221"] && signalWord == danger {
+	if isStated["H221"] && signalWord == signalWordDanger {
 		pictograms = append(pictograms, "GHS02")
 	}
 	// Article 26 omits GHS07 where a more severe pictogram covers the same hazard.

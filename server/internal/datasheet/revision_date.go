@@ -8,7 +8,7 @@ import (
 )
 
 var (
-	// The date of issue stands in for a sheet that was never revised.
+	// The date of issue is the fallback for a sheet that was never revised.
 	dateCaptions = []*regexp.Regexp{
 		regexp.MustCompile(`(?i)(?:revisjons?|reviderings|redigerings|endrings|oppdaterings|versjons) ?dato|revision date|version date|` +
 			`(?:revidert|endret|oppdatert|redigert|omarbeidet|bearbeidet)(?: den| dato)?|(?:revised|updated)(?: on)?|revisjon|revision`),

@@ -15,71 +15,71 @@ func newComment(deviation object) object {
 }
 
 func TestEachHandlingChangeAppendsAnEvent(t *testing.T) {
-	crew := newCrew(t)
-	deviation := crew.Assignee.MustSave("deviation", crew.reportDeviation("hazard", nil).With(inProgress))
-	crew.Supervisor.MustSave("deviation", deviation.With(closed))
+	company := newFixture(t)
+	deviation := company.Assignee.MustSave("deviation", company.reportDeviation("hazard", nil).With(inProgress))
+	company.Supervisor.MustSave("deviation", deviation.With(closed))
 
-	events := crew.Colleague.PullRecords("deviationEvent")
+	events := company.Colleague.PullRecords("deviationEvent")
 
 	require.Len(t, events, 4)
-	assert.Subset(t, events[0], object{"kind": "assignee", "assigneeId": crew.Assignee.UserID, "userId": crew.Worker.UserID})
-	assert.Subset(t, events[1], object{"kind": "status", "status": "inProgress", "userId": crew.Assignee.UserID})
-	assert.Subset(t, events[2], object{"kind": "correctiveAction", "text": "Rail replaced", "userId": crew.Supervisor.UserID})
-	assert.Subset(t, events[3], object{"kind": "status", "status": "closed", "userId": crew.Supervisor.UserID})
+	assert.Subset(t, events[0], object{"kind": "assignee", "assigneeId": company.Assignee.UserID, "userId": company.Worker.UserID})
+	assert.Subset(t, events[1], object{"kind": "status", "status": "inProgress", "userId": company.Assignee.UserID})
+	assert.Subset(t, events[2], object{"kind": "correctiveAction", "text": "Rail replaced", "userId": company.Supervisor.UserID})
+	assert.Subset(t, events[3], object{"kind": "status", "status": "closed", "userId": company.Supervisor.UserID})
 }
 
 func TestEditOfTheReportAppendsNoEvent(t *testing.T) {
-	crew := newCrew(t)
+	company := newFixture(t)
 
-	crew.Worker.MustSave("deviation", crew.reportDeviation("hazard", object{"assigneeId": nil}).With(object{"title": "Edited"}))
+	company.Worker.MustSave("deviation", company.reportDeviation("hazard", object{"assigneeId": nil}).With(object{"title": "Edited"}))
 
-	assert.Empty(t, crew.Worker.PullRecords("deviationEvent"))
+	assert.Empty(t, company.Worker.PullRecords("deviationEvent"))
 }
 
 func TestSupersededWriteAppendsNoEvent(t *testing.T) {
-	crew := newCrew(t)
-	deviation := crew.reportDeviation("hazard", object{"assigneeId": nil})
-	crew.Admin.MustSave("deviation", deviation.With(object{"dueOn": "2026-07-01"}))
+	company := newFixture(t)
+	deviation := company.reportDeviation("hazard", object{"assigneeId": nil})
+	company.Admin.MustSave("deviation", deviation.With(object{"dueOn": "2026-07-01"}))
 
-	crew.Supervisor.Push(crew.Supervisor.NewItem("deviation", deviation.With(closed)).With(object{"modifiedAt": crew.Now().Add(-time.Hour)}))
+	company.Supervisor.Push(company.Supervisor.NewItem("deviation", deviation.With(closed)).With(object{"modifiedAt": company.Now().Add(-time.Hour)}))
 
-	assert.Empty(t, crew.Worker.PullRecords("deviationEvent"))
+	assert.Empty(t, company.Worker.PullRecords("deviationEvent"))
 }
 
 func TestAnyReaderComments(t *testing.T) {
-	crew := newCrew(t)
+	company := newFixture(t)
 
-	comment := crew.Colleague.MustSave("deviationEvent", newComment(crew.reportDeviation("hazard", nil)).With(object{"userId": crew.Worker.UserID}))
+	comment := company.Colleague.MustSave("deviationEvent", newComment(company.reportDeviation("hazard", nil)).With(object{"userId": company.Worker.UserID}))
 
-	assert.Subset(t, comment, object{"kind": "comment", "userId": crew.Colleague.UserID})
+	assert.Subset(t, comment, object{"kind": "comment", "userId": company.Colleague.UserID})
 }
 
 func TestCommentNeedsTextOrAPhoto(t *testing.T) {
-	crew := newCrew(t)
-	blankComment := newComment(crew.reportDeviation("hazard", nil)).With(object{"text": " "})
-	photo := object{"photoKeys": []string{crew.Worker.MustUploadMedia("jpg")}}
+	company := newFixture(t)
+	blankComment := newComment(company.reportDeviation("hazard", nil)).With(object{"text": " "})
+	photo := object{"photoKeys": []string{company.Worker.MustUploadMedia("jpg")}}
 
-	assert.Equal(t, "empty_comment", crew.Worker.Save("deviationEvent", blankComment).Error.Code)
-	assert.Equal(t, http.StatusOK, crew.Worker.Save("deviationEvent", blankComment.With(photo)).Status)
+	assert.Equal(t, "empty_comment", company.Worker.Save("deviationEvent", blankComment).Error.Code)
+	assert.Equal(t, http.StatusOK, company.Worker.Save("deviationEvent", blankComment.With(photo)).Status)
 }
 
 func TestCommentOnAnUnknownDeviationIsAnUnknownReference(t *testing.T) {
-	crew := newCrew(t)
+	company := newFixture(t)
 
-	assert.Equal(t, "unknown_reference", crew.Worker.Save("deviationEvent", newComment(object{"id": uuid.NewString()})).Error.Code)
+	assert.Equal(t, "unknown_reference", company.Worker.Save("deviationEvent", newComment(object{"id": uuid.NewString()})).Error.Code)
 }
 
 func TestClientCannotWriteAStatusEvent(t *testing.T) {
-	crew := newCrew(t)
-	payload := newComment(crew.reportDeviation("hazard", nil)).With(object{"kind": "status"})
+	company := newFixture(t)
+	payload := newComment(company.reportDeviation("hazard", nil)).With(object{"kind": "status"})
 
-	assert.Equal(t, http.StatusForbidden, crew.Admin.Save("deviationEvent", payload).Status)
+	assert.Equal(t, http.StatusForbidden, company.Admin.Save("deviationEvent", payload).Status)
 }
 
 func TestEventIsImmutable(t *testing.T) {
-	crew := newCrew(t)
-	comment := crew.Worker.MustSave("deviationEvent", newComment(crew.reportDeviation("hazard", nil)))
+	company := newFixture(t)
+	comment := company.Worker.MustSave("deviationEvent", newComment(company.reportDeviation("hazard", nil)))
 
-	assert.Equal(t, "record_locked", crew.Worker.Save("deviationEvent", comment.With(object{"text": "Edited"})).Error.Code)
-	assert.Equal(t, "record_locked", crew.Admin.Delete("deviationEvent", comment).Error.Code)
+	assert.Equal(t, "record_locked", company.Worker.Save("deviationEvent", comment.With(object{"text": "Edited"})).Error.Code)
+	assert.Equal(t, "record_locked", company.Admin.Delete("deviationEvent", comment).Error.Code)
 }

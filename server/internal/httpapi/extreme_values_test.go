@@ -67,7 +67,7 @@ func TestExtremeValueInAnyFieldIsStoredOrRefused(t *testing.T) {
 	}
 }
 
-func TestRecordFromAPhoneWithAnAbsurdClockStaysEditable(t *testing.T) {
+func TestRecordFromAPhoneWithAnExtremeClockSkewStaysEditable(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	item := company.Worker.NewItem("deviation", company.NewDeviation("hazard"))

@@ -92,7 +92,7 @@ func TestEveryRouteHasARow(t *testing.T) {
 	assert.ElementsMatch(t, routes, slices.Collect(maps.Keys(buildRouteTable(company))))
 }
 
-func TestEveryRouteAnswersEachCallerAsItsRowSays(t *testing.T) {
+func TestEveryRouteReturnsTheExpectedStatusToEachCaller(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewServer(t, func(settings *config.Server) { settings.SMTP = mailtest.NewInbox(t).Settings }).AddCompany()
 	clients := []*apitest.Client{company.NewAnonymousClient(), company.Worker, company.Supervisor, company.Admin, company.AddCompany().Admin}

@@ -43,7 +43,7 @@ type mediaFile struct {
 	UploadedAt time.Time
 }
 
-// getObjectName includes the uploader, so that the loser of a race for a key cannot overwrite the winner.
+// getObjectName includes the uploader, so that concurrent uploads of one key cannot overwrite each other.
 func (f mediaFile) getObjectName() string {
 	return f.CompanyID + "/" + f.UploaderID + "/" + f.Key
 }

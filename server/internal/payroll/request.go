@@ -41,7 +41,7 @@ func resolveRequest(db *gorm.DB, companyID string, request Request) (Request, er
 	return request, nil
 }
 
-// hasWageTypes tells a wage format from an hour format.
+// hasWageTypes reports whether Format is a wage format and not an hour format.
 func (r Request) hasWageTypes() bool {
 	_, isWageFormat := wageFormats[r.Format]
 	return isWageFormat

@@ -64,13 +64,13 @@ func (s section[R]) addRecords(db *gorm.DB, actor access.Actor, data *document) 
 	if err := query.Order("sync_version").Find(&records).Error; err != nil {
 		return fmt.Errorf("read %s records: %w", entity, err)
 	}
-	var past history
+	var recordHistory history
 	if s.redact == nil {
-		if err := past.readFrom(db.Where("entity = ? AND record_id IN (?)", entity, query.Select("id"))); err != nil {
+		if err := recordHistory.readFrom(db.Where("entity = ? AND record_id IN (?)", entity, query.Select("id"))); err != nil {
 			return fmt.Errorf("read %s history: %w", entity, err)
 		}
 	}
-	data.mediaKeys = append(data.mediaKeys, past.mediaKeys...)
+	data.mediaKeys = append(data.mediaKeys, recordHistory.mediaKeys...)
 	exported := make([]exportedRecord, len(records))
 	for index, record := range records {
 		if s.redact != nil {
@@ -80,7 +80,7 @@ func (s section[R]) addRecords(db *gorm.DB, actor access.Actor, data *document) 
 			data.mediaKeys = append(data.mediaKeys, referrer.ListMediaKeys()...)
 		}
 		metadata := record.GetMetadata()
-		exported[index] = exportedRecord{Record: record, IsDeleted: metadata.Deleted, Revisions: past.revisionsByID[metadata.ID]}
+		exported[index] = exportedRecord{Record: record, IsDeleted: metadata.Deleted, Revisions: recordHistory.revisionsByID[metadata.ID]}
 	}
 	data.Records[cmp.Or(s.name, entity)] = exported
 	return nil

@@ -19,7 +19,7 @@ func (e *typedEntity[T, R]) resolveConcurrentWrite(tx *Tx, write *Write[T]) (Out
 		return Outcome{}, apperror.NewConflict("concurrent_change", "baseVersion",
 			"%s %s was changed by another user or device after baseVersion", e.name, stored.ID)
 	case stored.Writer == tx.writer:
-		// An earlier item of this device already won the conflict, and a device's items arrive in order.
+		// An earlier item of this device already overwrote the other write, and a device's items arrive in order.
 		return Outcome{Status: http.StatusOK}, nil
 	case resolution == LastWriteWins && write.ModifiedAt.Before(stored.ModifiedAt):
 		return Outcome{Status: http.StatusOK, Superseded: true}, nil

@@ -98,7 +98,7 @@ func TestPullSkipsNothingUnderConcurrentWriters(t *testing.T) {
 	assert.Equal(t, writerCount*writesPerWriter, pulledCount)
 }
 
-func TestRoleChangeVoidsTheCursor(t *testing.T) {
+func TestRoleChangeInvalidatesTheCursor(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	cursor := company.Worker.Pull("").Cursor

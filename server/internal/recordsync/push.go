@@ -18,7 +18,7 @@ type PushRequest struct {
 	DeviceID string    `json:"deviceId" binding:"required,max=100,printascii"`
 	SentAt   time.Time `json:"sentAt" binding:"required"`
 	Items    []any     `json:"items" binding:"required"`
-	// Since is the client's cursor, if it has one. A void cursor refuses the whole request.
+	// Since is the client's cursor, if it has one. An invalidated cursor refuses the whole request.
 	Since string `json:"since" binding:"max=1000"`
 }
 

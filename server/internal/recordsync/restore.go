@@ -15,7 +15,7 @@ type versionGap struct {
 	Before int64 `json:"before"`
 }
 
-// InvalidateCursors voids every cursor issued so far, and returns the number of companies.
+// InvalidateCursors invalidates every cursor issued so far, and returns the number of companies.
 // It is run after a restore, and repeating it is safe.
 func (e *Engine) InvalidateCursors(ctx context.Context) (int, error) {
 	var companyIDs []string
@@ -24,7 +24,7 @@ func (e *Engine) InvalidateCursors(ctx context.Context) (int, error) {
 	}
 	for _, companyID := range companyIDs {
 		err := e.RunTransaction(ctx, access.Actor{CompanyID: companyID}, func(tx *Tx) error {
-			// The backup does not know the last version issued, but no counter advances once a microsecond.
+			// The backup lacks the last version issued, but a counter advances less than once a microsecond.
 			// The clock therefore exceeds it, also after an earlier restore of the same backup.
 			tx.counter.skipTo(max(tx.Now.UnixMicro(), tx.counter.Version+1))
 			return nil

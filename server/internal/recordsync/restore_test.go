@@ -41,7 +41,7 @@ func saveDraft(company *apitest.Company) object {
 	return company.Worker.MustSave("timeEntry", company.NewTimeEntry("2026-05-04 07:00", time.Hour))
 }
 
-func TestInvalidationVoidsTheCursorsOfEveryCompany(t *testing.T) {
+func TestInvalidationCoversTheCursorsOfEveryCompany(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	otherWorker := company.AddCompany().Worker
@@ -64,7 +64,7 @@ func TestInvalidationIsReportedBeforeARoleChange(t *testing.T) {
 	assertCursorInvalidated(t, company.Worker, cursor)
 }
 
-func TestSecondRestoreOfABackupVoidsTheCursorsOfTheFirst(t *testing.T) {
+func TestSecondRestoreOfABackupInvalidatesTheCursorsOfTheFirst(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	restoreBackup := createBackup(t, company)
@@ -77,7 +77,7 @@ func TestSecondRestoreOfABackupVoidsTheCursorsOfTheFirst(t *testing.T) {
 	assertCursorInvalidated(t, company.Worker, cursor)
 }
 
-func TestCursorAheadOfTheServerIsVoidWithoutInvalidation(t *testing.T) {
+func TestCursorAheadOfTheServerIsRefusedWithoutInvalidation(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	restoreBackup := createBackup(t, company)
@@ -163,7 +163,7 @@ func TestOnlyWriterSubmitsFromALostVersion(t *testing.T) {
 	assert.Subset(t, result.Record, object{"note": "Lost", "status": "submitted"})
 }
 
-func TestPushWithAVoidCursorIsRefused(t *testing.T) {
+func TestPushWithAnInvalidatedCursorIsRefused(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	cursor := company.Worker.Pull("").Cursor

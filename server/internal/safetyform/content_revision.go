@@ -59,7 +59,7 @@ func assignContentRevision(tx *recordsync.Tx, write *formWrite) error {
 }
 
 // bindRevisionID binds requestedID to digest and returns it.
-// If requestedID is empty or bound to another digest, a new id takes its place.
+// If requestedID is empty or bound to another digest, it binds a new id instead.
 func bindRevisionID(tx *recordsync.Tx, formID, requestedID, digest string) (string, error) {
 	boundDigest, err := findRevisionDigest(tx, formID, requestedID)
 	if err != nil {

@@ -117,7 +117,7 @@ func applyForm(tx *recordsync.Tx, write *formWrite) error {
 	if err != nil {
 		return err
 	}
-	next.Signatures = toInlineSignatures(signatures)
+	next.Signatures = convertToInlineSignatures(signatures)
 	if next.Status == statusFinal {
 		return finalizeForm(tx, write, signatures)
 	}

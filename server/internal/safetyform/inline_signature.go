@@ -15,7 +15,7 @@ type InlineSignature struct {
 	Key    string `json:"key"`
 }
 
-func toInlineSignatures(signatures []*Signature) []InlineSignature {
+func convertToInlineSignatures(signatures []*Signature) []InlineSignature {
 	inlineSignatures := []InlineSignature{}
 	for _, signature := range signatures {
 		if signature.UserID != nil {
@@ -33,7 +33,7 @@ func storeInlineSignatures(tx *recordsync.Tx, write *formWrite) error {
 	if err != nil {
 		return err
 	}
-	knownSignatures := toInlineSignatures(storedSignatures)
+	knownSignatures := convertToInlineSignatures(storedSignatures)
 	for _, inline := range write.Payload.Signatures {
 		if slices.Contains(knownSignatures, inline) {
 			continue
@@ -67,7 +67,7 @@ func refreshInlineSignatures(tx *recordsync.Tx, formID string) error {
 	if err != nil {
 		return err
 	}
-	inlineSignatures := toInlineSignatures(signatures)
+	inlineSignatures := convertToInlineSignatures(signatures)
 	if slices.Equal(form.Signatures, inlineSignatures) {
 		return nil
 	}

@@ -11,7 +11,7 @@ import (
 	"feltvern.no/server/internal/recordsync"
 )
 
-// CheckIn is one stay of a user or a guest on a site. It is open while OutAt is nil.
+// CheckIn is a period that a user or a guest spends on a site. It is open while OutAt is nil.
 type CheckIn struct {
 	recordsync.Metadata
 	ServerTiming
@@ -35,7 +35,7 @@ type checkInWrite = recordsync.Write[CheckIn]
 // GetEntityName implements recordsync.Record.
 func (*CheckIn) GetEntityName() string { return "checkIn" }
 
-// belongsTo reports whether the stay is actor's own. A payload that names nobody is.
+// belongsTo reports whether the check-in is actor's own. A payload that names nobody is.
 func (c *CheckIn) belongsTo(actor access.Actor) bool {
 	return c.GuestID == nil && (c.UserID == nil || *c.UserID == actor.UserID)
 }
@@ -55,7 +55,7 @@ func newCheckInEntity() recordsync.Entity {
 		WriteRole:  access.Worker,
 		Authorize:  authorizeCheckIn,
 		Apply:      applyCheckIn,
-		BeforeSave: closeOverlappingStays,
+		BeforeSave: closeOverlappingCheckIns,
 	})
 }
 

@@ -9,13 +9,13 @@ import (
 	"feltvern.no/server/internal/apitest"
 )
 
-// toInstant returns a UTC time of day on the date of apitest.StartTime, as the server formats it.
-func toInstant(timeOfDay string) string {
+// formatInstant returns a UTC time of day on the date of apitest.StartTime, as the server formats it.
+func formatInstant(timeOfDay string) string {
 	return "2026-06-15T" + timeOfDay + ":00Z"
 }
 
 func newCheckIn(site object, timeOfDay string) object {
-	return object{"siteId": site.ID(), "inAt": toInstant(timeOfDay), "method": "qr", "qrToken": site["qrToken"]}
+	return object{"siteId": site.ID(), "inAt": formatInstant(timeOfDay), "method": "qr", "qrToken": site["qrToken"]}
 }
 
 // newGPSCheckIn returns a check-in made distanceM north of site.
@@ -75,10 +75,10 @@ func TestCheckOutChangesOnlyOutAt(t *testing.T) {
 	checkIn := company.Worker.MustSave("checkIn", newGPSCheckIn(company.AddSite(), 0))
 
 	closed := company.Worker.MustSave("checkIn", checkIn.With(object{
-		"outAt": toInstant("09:00"), "inAt": toInstant("05:00"), "method": "qr", "lat": 1, "siteId": company.AddSite().ID(),
+		"outAt": formatInstant("09:00"), "inAt": formatInstant("05:00"), "method": "qr", "lat": 1, "siteId": company.AddSite().ID(),
 	}))
 
-	assert.Equal(t, checkIn.With(object{"outAt": toInstant("09:00"), "version": closed["version"]}), closed)
+	assert.Equal(t, checkIn.With(object{"outAt": formatInstant("09:00"), "version": closed["version"]}), closed)
 }
 
 func TestPositionCanFollowAScan(t *testing.T) {
@@ -95,7 +95,7 @@ func TestCheckOutBeforeCheckInIsInvalid(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 
-	result := company.Worker.Save("checkIn", newCheckIn(company.AddSite(), "07:00").With(object{"outAt": toInstant("06:59")}))
+	result := company.Worker.Save("checkIn", newCheckIn(company.AddSite(), "07:00").With(object{"outAt": formatInstant("06:59")}))
 
 	assert.Equal(t, "out_before_in", result.Error.Code)
 }
@@ -117,7 +117,7 @@ func TestWorkerCannotCheckAnotherPersonInOrOut(t *testing.T) {
 	for _, payload := range []object{
 		checkIn.With(object{"userId": company.Admin.UserID}),
 		checkIn.With(object{"guestId": addGuest(company).ID()}),
-		company.Admin.MustSave("checkIn", checkIn).With(object{"userId": company.Worker.UserID, "outAt": toInstant("08:00")}),
+		company.Admin.MustSave("checkIn", checkIn).With(object{"userId": company.Worker.UserID, "outAt": formatInstant("08:00")}),
 	} {
 		assert.Equal(t, http.StatusForbidden, company.Worker.Save("checkIn", payload).Status)
 	}
@@ -146,9 +146,9 @@ func TestSupervisorClosesTheCheckInOfAWorker(t *testing.T) {
 	company := apitest.NewCompany(t)
 	checkIn := company.Worker.MustSave("checkIn", newCheckIn(company.AddSite(), "07:00"))
 
-	company.Supervisor.MustSave("checkIn", checkIn.With(object{"outAt": toInstant("09:00")}))
+	company.Supervisor.MustSave("checkIn", checkIn.With(object{"outAt": formatInstant("09:00")}))
 
-	assert.Subset(t, company.Worker.PullRecord("checkIn", checkIn.ID()), object{"method": "qr", "outAt": toInstant("09:00")})
+	assert.Subset(t, company.Worker.PullRecord("checkIn", checkIn.ID()), object{"method": "qr", "outAt": formatInstant("09:00")})
 }
 
 func TestFirstPullKeepsAnOldCheckInOnlyIfItIsOpen(t *testing.T) {

@@ -18,7 +18,7 @@ type ServerTiming struct {
 	EstimatedInAt time.Time `json:"-"`
 }
 
-// buildInversionCondition selects the stays whose real order relative to c is the reverse of their
+// buildInversionCondition selects the check-ins whose real order relative to c is the reverse of their
 // order by InAt: exactly one of the two is future-dated, and the other was made after it.
 // Two future-dated check-ins keep their order by InAt, since neither clock can be trusted more.
 func (c *CheckIn) buildInversionCondition() clause.Expr {

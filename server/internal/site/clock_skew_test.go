@@ -60,7 +60,7 @@ func TestFutureDatedCheckInClosesAnEarlierOneThatArrivesLast(t *testing.T) {
 	assert.Nil(t, getOutAt(company, skewed))
 }
 
-func TestUpdateDoesNotCloseAStayAtAFutureDatedCheckIn(t *testing.T) {
+func TestUpdateDoesNotCloseACheckInAtAFutureDatedOne(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	pushSkewedCheckIn(t, company, 3*time.Hour)
@@ -71,7 +71,7 @@ func TestUpdateDoesNotCloseAStayAtAFutureDatedCheckIn(t *testing.T) {
 	assert.Nil(t, updated["outAt"])
 }
 
-func TestStayThatSpansAFutureDatedCheckInEndsAtTheNextOne(t *testing.T) {
+func TestCheckInThatSpansAFutureDatedOneEndsAtTheNextOne(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	pushSkewedCheckIn(t, company, 3*time.Hour)
@@ -94,6 +94,6 @@ func TestFutureDatedCheckInsAreOrderedByInAt(t *testing.T) {
 
 	first := company.Worker.MustSave("checkIn", newCheckIn(site, "14:00"))
 
-	assert.Equal(t, toInstant("15:00"), first["outAt"])
+	assert.Equal(t, formatInstant("15:00"), first["outAt"])
 	assert.Nil(t, getOutAt(company, second))
 }

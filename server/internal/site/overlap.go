@@ -10,54 +10,54 @@ import (
 	"feltvern.no/server/internal/recordsync"
 )
 
-// closeOverlappingStays ends each stay no later than the person's next one begins,
+// closeOverlappingCheckIns ends each check-in no later than the person's next one begins,
 // whatever the order in which the two reach the server.
-func closeOverlappingStays(tx *recordsync.Tx, writes []*checkInWrite) error {
+func closeOverlappingCheckIns(tx *recordsync.Tx, writes []*checkInWrite) error {
 	for _, write := range writes {
 		if write.IsDelete() {
 			continue
 		}
-		if err := closeAtNextStay(tx, write.Next); err != nil {
+		if err := closeAtNextCheckIn(tx, write.Next); err != nil {
 			return err
 		}
 		if !write.IsCreate() && !write.Current.Deleted {
 			continue
 		}
-		if err := closePreviousStays(tx, write.Next); err != nil {
+		if err := closePreviousCheckIns(tx, write.Next); err != nil {
 			return err
 		}
-		if err := closeFutureDatedStay(tx, write.Next); err != nil {
+		if err := closeFutureDatedCheckIn(tx, write.Next); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func closeAtNextStay(tx *recordsync.Tx, checkIn *CheckIn) error {
-	next, err := postgres.FindFirst[CheckIn](queryOrderedStays(tx, checkIn).Where("in_at > ?", checkIn.InAt).Order("in_at"))
+func closeAtNextCheckIn(tx *recordsync.Tx, checkIn *CheckIn) error {
+	next, err := postgres.FindFirst[CheckIn](queryOrderedCheckIns(tx, checkIn).Where("in_at > ?", checkIn.InAt).Order("in_at"))
 	if next != nil && checkIn.endsAfter(next.InAt) {
 		checkIn.OutAt = &next.InAt
 	}
 	return err
 }
 
-func closePreviousStays(tx *recordsync.Tx, checkIn *CheckIn) error {
-	var stays []*CheckIn
-	err := queryOrderedStays(tx, checkIn).
-		Where("in_at <= ? AND (out_at IS NULL OR out_at > ?)", checkIn.InAt, checkIn.InAt).Find(&stays).Error
+func closePreviousCheckIns(tx *recordsync.Tx, checkIn *CheckIn) error {
+	var previousCheckIns []*CheckIn
+	err := queryOrderedCheckIns(tx, checkIn).
+		Where("in_at <= ? AND (out_at IS NULL OR out_at > ?)", checkIn.InAt, checkIn.InAt).Find(&previousCheckIns).Error
 	if err != nil {
 		return fmt.Errorf("read overlapping check-ins: %w", err)
 	}
-	for _, stay := range stays {
-		stay.OutAt = &checkIn.InAt
+	for _, previous := range previousCheckIns {
+		previous.OutAt = &checkIn.InAt
 	}
-	return recordsync.SaveRecords(tx, stays...)
+	return recordsync.SaveRecords(tx, previousCheckIns...)
 }
 
-// closeFutureDatedStay resolves an inversion between checkIn and the person's open stay.
+// closeFutureDatedCheckIn resolves an inversion between checkIn and the person's open check-in.
 // The future-dated one of the two ends at its own InAt, which is its earliest valid OutAt.
-func closeFutureDatedStay(tx *recordsync.Tx, checkIn *CheckIn) error {
-	open, err := postgres.FindFirst[CheckIn](queryOtherStays(tx, checkIn).Where("out_at IS NULL AND ?", checkIn.buildInversionCondition()))
+func closeFutureDatedCheckIn(tx *recordsync.Tx, checkIn *CheckIn) error {
+	open, err := postgres.FindFirst[CheckIn](queryOtherCheckIns(tx, checkIn).Where("out_at IS NULL AND ?", checkIn.buildInversionCondition()))
 	if open == nil {
 		return err
 	}
@@ -75,12 +75,12 @@ func (c *CheckIn) endsAfter(instant time.Time) bool {
 	return c.OutAt == nil || c.OutAt.After(instant)
 }
 
-// queryOtherStays selects the other check-ins of the same person.
-func queryOtherStays(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
+// queryOtherCheckIns selects the other check-ins of the same person.
+func queryOtherCheckIns(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
 	return tx.QueryRecords().Where(&CheckIn{UserID: checkIn.UserID, GuestID: checkIn.GuestID}).Where("id <> ?", checkIn.ID)
 }
 
-// queryOrderedStays selects the person's other check-ins whose order relative to checkIn is that of InAt.
-func queryOrderedStays(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
-	return queryOtherStays(tx, checkIn).Where("NOT ?", checkIn.buildInversionCondition())
+// queryOrderedCheckIns selects the person's other check-ins whose order relative to checkIn is that of InAt.
+func queryOrderedCheckIns(tx *recordsync.Tx, checkIn *CheckIn) *gorm.DB {
+	return queryOtherCheckIns(tx, checkIn).Where("NOT ?", checkIn.buildInversionCondition())
 }

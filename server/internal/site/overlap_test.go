@@ -12,12 +12,12 @@ func getOutAt(company *apitest.Company, checkIn object) any {
 	return company.Supervisor.PullRecord("checkIn", checkIn.ID())["outAt"]
 }
 
-func TestStayEndsAtTheNextCheckInForEveryOrderOfArrival(t *testing.T) {
+func TestCheckInEndsAtTheNextOneForEveryOrderOfArrival(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	site := company.AddSite()
 	times := []string{"06:00", "07:00", "08:00"}
-	expected := map[any]any{toInstant("06:00"): toInstant("07:00"), toInstant("07:00"): toInstant("08:00"), toInstant("08:00"): nil}
+	expected := map[any]any{formatInstant("06:00"): formatInstant("07:00"), formatInstant("07:00"): formatInstant("08:00"), formatInstant("08:00"): nil}
 
 	for _, order := range [][]int{{0, 1, 2}, {0, 2, 1}, {1, 0, 2}, {1, 2, 0}, {2, 0, 1}, {2, 1, 0}} {
 		worker := company.AddUser("worker")
@@ -40,7 +40,7 @@ func TestLateCheckOutIsKeptOnlyUpToTheNextCheckIn(t *testing.T) {
 	company.LogIn(company.Worker.Email).MustSave("checkIn", newCheckIn(company.AddSite(), "08:00"))
 
 	for outAt, expected := range map[string]string{"07:00": "07:00", "09:00": "08:00"} {
-		assert.Equal(t, toInstant(expected), company.Worker.MustSave("checkIn", first.With(object{"outAt": toInstant(outAt)}))["outAt"])
+		assert.Equal(t, formatInstant(expected), company.Worker.MustSave("checkIn", first.With(object{"outAt": formatInstant(outAt)}))["outAt"])
 	}
 }
 
@@ -48,11 +48,11 @@ func TestNewCheckInLeavesAnEarlierCheckOutUnchanged(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	site := company.AddSite()
-	first := company.Worker.MustSave("checkIn", newCheckIn(site, "06:00").With(object{"outAt": toInstant("07:00")}))
+	first := company.Worker.MustSave("checkIn", newCheckIn(site, "06:00").With(object{"outAt": formatInstant("07:00")}))
 
 	company.Worker.MustSave("checkIn", newCheckIn(site, "08:00"))
 
-	assert.Equal(t, toInstant("07:00"), getOutAt(company, first))
+	assert.Equal(t, formatInstant("07:00"), getOutAt(company, first))
 }
 
 func TestLastOfSeveralCheckInsAtOneInstantStaysOpen(t *testing.T) {
@@ -64,22 +64,22 @@ func TestLastOfSeveralCheckInsAtOneInstantStaysOpen(t *testing.T) {
 	second := company.Worker.MustSave("checkIn", payload)
 	third := company.Worker.MustSave("checkIn", payload)
 
-	assert.Equal(t, toInstant("07:00"), getOutAt(company, second))
+	assert.Equal(t, formatInstant("07:00"), getOutAt(company, second))
 	assert.Nil(t, getOutAt(company, third))
 }
 
-func TestWriteWithoutOutAtDoesNotReopenAStay(t *testing.T) {
+func TestWriteWithoutOutAtDoesNotReopenACheckIn(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	checkIn := company.Worker.MustSave("checkIn", newCheckIn(company.AddSite(), "07:00"))
-	company.Supervisor.MustSave("checkIn", checkIn.With(object{"outAt": toInstant("08:00")}))
+	company.Supervisor.MustSave("checkIn", checkIn.With(object{"outAt": formatInstant("08:00")}))
 
 	company.Worker.MustSave("checkIn", checkIn)
 
-	assert.Equal(t, toInstant("08:00"), getOutAt(company, checkIn))
+	assert.Equal(t, formatInstant("08:00"), getOutAt(company, checkIn))
 }
 
-func TestCheckInOfAGuestClosesOnlyTheirOwnStay(t *testing.T) {
+func TestCheckInOfAGuestClosesOnlyTheirPreviousOne(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	site, guestID := company.AddSite(), addGuest(company).ID()
@@ -89,7 +89,7 @@ func TestCheckInOfAGuestClosesOnlyTheirOwnStay(t *testing.T) {
 
 	company.Supervisor.MustSave("checkIn", newCheckIn(site, "08:00").With(object{"guestId": guestID}))
 
-	assert.Equal(t, toInstant("08:00"), getOutAt(company, own))
+	assert.Equal(t, formatInstant("08:00"), getOutAt(company, own))
 	assert.Nil(t, getOutAt(company, otherGuest))
 	assert.Nil(t, getOutAt(company, supervisor))
 }
