@@ -29,7 +29,7 @@ test('a tapped alert opens the certificate, and renewing it moves the alerts', a
   await phone.tapButton('Renew');
   await phone.tapButton('Save');
 
-  await expect(phone.getText('Until 2 November 2031')).toBeVisible();
+  await expect(phone.getText('Until 2 Nov 2031')).toBeVisible();
   await expect
     .poll(() => listAlertDates(phone))
     .toEqual(['2031-09-03', '2031-10-03', '2031-10-26']);

@@ -44,6 +44,15 @@ test('clock and hours', async ({seed, openPhone}) => {
   await captureScreen(phone, 'time-entry-overlap');
 });
 
+test("a supervisor's Home and More", async ({seed, openPhone}) => {
+  const phone = await openPhone(seed.people.ola);
+  const {t} = phone;
+  await phone.getText(t('approval.hoursToApprove')).waitFor();
+  await captureScreen(phone, 'home-supervisor');
+  await phone.tapTab(t('more.title'));
+  await captureScreen(phone, 'more-supervisor');
+});
+
 test('sync and settings', async ({seed, openPhone}) => {
   const {kari} = seed.people;
   const date = addDays(seed.today, 1);

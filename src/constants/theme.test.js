@@ -15,6 +15,7 @@ describe.each([lightTheme, darkTheme])('$colorScheme colours', ({colors}) => {
     ['onPrimary', 'primary'],
     ['onPrimary', 'heroEnd'],
     ['onPrimary', 'destructive'],
+    ['onAccent', 'chartHighlight'],
     ['muted', 'surface'],
     ...TONES.map(tone => [tone, `${tone}Tint`]),
     ...TONES.map(tone => [tone, 'surface']),

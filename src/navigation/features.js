@@ -81,6 +81,7 @@ import {tripsFeature} from '@screens/trips/feature';
 /** @type {Feature[]} In the order of their tabs, tiles and attention rows. */
 const FEATURES = [
   timeFeature,
+  approvalFeature,
   safetyFeature,
   deviationsFeature,
   checklistsFeature,
@@ -90,7 +91,6 @@ const FEATURES = [
   tripsFeature,
   chemicalsFeature,
   certificatesFeature,
-  approvalFeature,
   payrollFeature,
   projectsFeature,
   inspectionFeature,

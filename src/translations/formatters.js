@@ -49,27 +49,34 @@ export function translateError(i18n, {code, values = {}}) {
 export function createFormatters(i18n, today) {
   const {t, language} = i18n;
 
+  function isThisYear(date) {
+    return date.slice(0, 4) === today.slice(0, 4);
+  }
+
   /** @param {keyof typeof import('./common/en.json').dateFormats} [style] Omit for day and month, with the year unless it is this one. */
   function formatDate(date, style) {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
     return formatLocalizedDate(
       i18n,
       date,
-      style ?? (isThisYear ? 'dayMonth' : 'full'),
+      style ?? (isThisYear(date) ? 'dayMonth' : 'full'),
     );
   }
 
-  /** Formats a date as `today`, `yesterday`, `tomorrow` or the date. */
+  /** Formats a date as `today`, `yesterday`, `tomorrow`, `4 January` or, to fit a row, `28 Dec 2026`. */
   function formatRelativeDate(date) {
     const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
-    return key ? t(key) : formatDate(date);
+    return key
+      ? t(key)
+      : formatDate(date, isThisYear(date) ? 'dayMonth' : 'medium');
   }
 
-  /** Formats a period as `4–10 January` or `28 Dec – 3 January`. */
+  /** Formats a period as `4–10 January` or `28 Dec – 3 Jan`. */
   function formatPeriod({firstDate, lastDate}) {
-    return firstDate.slice(0, 7) === lastDate.slice(0, 7)
-      ? `${formatDate(firstDate, 'day')}–${formatDate(lastDate)}`
-      : `${formatDate(firstDate, 'short')} – ${formatDate(lastDate)}`;
+    if (firstDate.slice(0, 7) === lastDate.slice(0, 7)) {
+      return `${formatDate(firstDate, 'day')}–${formatDate(lastDate)}`;
+    }
+    const lastStyle = isThisYear(lastDate) ? 'short' : 'medium';
+    return `${formatDate(firstDate, 'short')} – ${formatDate(lastDate, lastStyle)}`;
   }
 
   function formatInstant(instant, formatDay) {

@@ -23,7 +23,7 @@ export function SheetHeader({title, onClose, children}) {
   return (
     <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
       <Row style={styles.header}>
-        <AppText role="heading" variant="title" isFlexible>
+        <AppText role="heading" variant="title" isFlexible style={styles.title}>
           {title}
         </AppText>
         {children || (
@@ -112,6 +112,7 @@ const createStyles = ({colors, radii, spacing}) =>
     },
     closing: {pointerEvents: 'none'},
     header: {padding: spacing.sm, paddingLeft: spacing.lg},
+    title: {paddingVertical: spacing.sm},
     content: {padding: spacing.lg, paddingTop: 1},
     footer: {paddingBottom: spacing.md, paddingHorizontal: spacing.lg},
   });

@@ -39,16 +39,18 @@ export function Banner({
           {message}
         </AppText>
         {actionLabel ? (
-          <AppText variant="label" color={tone} style={styles.action}>
-            {actionLabel}
-          </AppText>
+          <View style={styles.action}>
+            <AppText variant="label" color={tone}>
+              {actionLabel}
+            </AppText>
+          </View>
         ) : null}
       </View>
     </Container>
   );
 }
 
-const createStyles = ({radii, sizes, spacing}) =>
+const createStyles = ({colors, radii, sizes, spacing}) =>
   StyleSheet.create({
     banner: {
       alignItems: 'center',
@@ -58,6 +60,20 @@ const createStyles = ({radii, sizes, spacing}) =>
       minHeight: sizes.touchTarget,
       padding: spacing.md,
     },
-    texts: {flex: 1, gap: spacing.xs},
-    action: {textDecorationLine: 'underline'},
+    // The action is beside a short message, and under a long one.
+    texts: {
+      alignItems: 'center',
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.sm,
+      justifyContent: 'space-between',
+    },
+    action: {
+      backgroundColor: colors.surface,
+      borderRadius: radii.badge,
+      maxWidth: '100%',
+      paddingHorizontal: spacing.md,
+      paddingVertical: 6,
+    },
   });

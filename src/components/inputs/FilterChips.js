@@ -1,11 +1,13 @@
 import {ScrollView, StyleSheet} from 'react-native';
+import {joinTexts} from '@domain/text';
 import {useStyles} from '@providers/ThemeProvider';
 import {Touchable} from '../buttons/Touchable';
 import {Row} from '../layout/Stack';
 import {AppText} from '../text/AppText';
 
 /**
- * The filters of a list, one of which is selected. They scroll sideways through the screen's padding.
+ * The filters of a list, one of which is selected. They fill the width, or scroll sideways
+ * through the screen's padding.
  *
  * @param {object} props
  * @param {{value: string, label: string, count?: number}[]} props.options
@@ -18,10 +20,10 @@ export function FilterChips({options, value, onChange, label}) {
   return (
     <ScrollView
       horizontal
-
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}>
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}>
       <Row role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map(option => {
           const isSelected = option.value === value;
@@ -32,12 +34,8 @@ export function FilterChips({options, value, onChange, label}) {
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={[styles.chip, isSelected && styles.selected]}>
-              <AppText
-                variant="option"
-                color={isSelected ? 'onPrimary' : 'text'}>
-                {option.count
-                  ? `${option.label} · ${option.count}`
-                  : option.label}
+              <AppText variant="option" color={isSelected ? 'info' : 'text'}>
+                {joinTexts([option.label, option.count], ' ')}
               </AppText>
             </Touchable>
           );
@@ -50,15 +48,24 @@ export function FilterChips({options, value, onChange, label}) {
 const createStyles = ({colors, radii, sizes, spacing}) =>
   StyleSheet.create({
     scrollView: {flexGrow: 0, marginHorizontal: -spacing.lg},
-    chips: {paddingHorizontal: spacing.lg},
+    content: {flexGrow: 1},
+    chips: {flexGrow: 1, paddingHorizontal: spacing.lg},
     chip: {
+      alignItems: 'center',
       backgroundColor: colors.surface,
-      borderColor: colors.border,
-      borderRadius: radii.round,
+      borderColor: colors.outline,
+      borderRadius: radii.input,
       borderWidth: 1,
+      flexGrow: 1,
       justifyContent: 'center',
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.lg,
+      minWidth: sizes.primaryAction,
+      paddingHorizontal: spacing.md,
     },
-    selected: {backgroundColor: colors.primary, borderColor: colors.primary},
+    selected: {
+      backgroundColor: colors.infoTint,
+      borderColor: colors.info,
+      borderWidth: 2,
+      paddingHorizontal: spacing.md - 1,
+    },
   });

@@ -24,6 +24,7 @@ async function isVoiceOverRunning() {
  * @param {string} [props.noneLabel] Adds an option that sets the value to the empty string.
  * @param {string} [props.placeholder]
  * @param {string} [props.searchPlaceholder] Makes the list searchable.
+ * @param {import('react').ComponentType} [props.Trigger] Opens the list, given the props of `InputButton`.
  */
 export function Select({
   label,
@@ -35,6 +36,7 @@ export function Select({
   noneLabel,
   placeholder,
   searchPlaceholder,
+  Trigger = InputButton,
   ...buttonProps
 }) {
   const {t} = useTranslation();
@@ -86,7 +88,7 @@ export function Select({
 
   return (
     <View>
-      <InputButton
+      <Trigger
         label={label}
         icon="chevron-down"
         value={

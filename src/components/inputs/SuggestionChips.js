@@ -5,19 +5,19 @@ import {AppText} from '../text/AppText';
 
 /**
  * Texts that one tap enters instead of typing, in a line that scrolls sideways.
- * With `isFullBleed` the line extends through the padding of a screen to its edges.
+ * It extends through the padding of a screen or sheet to its edges, unless `isInCard`.
  *
- * @param {{suggestions: string[], onSelect: (suggestion: string) => void, isFullBleed?: boolean}} props
+ * @param {{suggestions: string[], onSelect: (suggestion: string) => void, isInCard?: boolean}} props
  */
-export function SuggestionChips({suggestions, onSelect, isFullBleed}) {
+export function SuggestionChips({suggestions, onSelect, isInCard}) {
   const styles = useStyles(createStyles);
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.scrollView, isFullBleed && styles.fullBleed]}
-      contentContainerStyle={[styles.chips, isFullBleed && styles.inset]}>
+      style={[styles.scrollView, !isInCard && styles.fullBleed]}
+      contentContainerStyle={[styles.chips, !isInCard && styles.inset]}>
       {suggestions.map(suggestion => (
         <Touchable
           key={suggestion}

@@ -6,7 +6,7 @@ import {SplitRow} from './Stack';
 /** A heading with an optional link at its end. */
 export function SectionHeader({title, actionLabel, onAction}) {
   return (
-    <SplitRow>
+    <SplitRow style={styles.header}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
@@ -22,7 +22,9 @@ export function SectionHeader({title, actionLabel, onAction}) {
   );
 }
 
-// The link's touch target extends into the gaps around the heading.
 const styles = StyleSheet.create({
+  // A heading is nearer to its section than to the one before.
+  header: {marginBottom: -2, marginTop: 6},
+  // The link's touch target extends into the gaps around the heading.
   action: {marginHorizontal: -12, marginVertical: -10},
 });

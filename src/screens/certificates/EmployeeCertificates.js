@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/feedback/EmptyState';
+import {FilterBanner} from '@components/feedback/FilterBanner';
+import {FilterButton} from '@components/inputs/FilterButton';
 import {FilterChips} from '@components/inputs/FilterChips';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {Select} from '@components/inputs/Select';
-import {Stack} from '@components/layout/Stack';
+import {Row, Stack} from '@components/layout/Stack';
 import {RecordList} from '@components/lists/RecordList';
 import {useToday} from '@hooks/useNow';
 import {buildEmployeeQuery} from '@redux/certificates/certificateReads';
@@ -21,6 +23,7 @@ export function EmployeeCertificates({users, validity, onValidityChange}) {
   const classOptions = useOperatorClassOptions();
   const [search, setSearch] = useState('');
   const [operatorClass, setOperatorClass] = useState('');
+  const classOption = classOptions.find(({value}) => value === operatorClass);
   const userNames = new Map(users.map(({id, name}) => [id, name]));
   return (
     <>
@@ -35,18 +38,23 @@ export function EmployeeCertificates({users, validity, onValidityChange}) {
           })}
           header={
             <>
-              <SearchInput
-                placeholder={t('certificates.search')}
-                value={search}
-                onChangeText={setSearch}
-              />
-              <Select
-                label={t('certificates.operatorClass')}
-                noneLabel={t('certificates.allClasses')}
-                options={classOptions}
-                value={operatorClass}
-                onChange={setOperatorClass}
-              />
+              <Row gap="xs">
+                <Stack isFlexible>
+                  <SearchInput
+                    placeholder={t('certificates.search')}
+                    value={search}
+                    onChangeText={setSearch}
+                  />
+                </Stack>
+                <Select
+                  Trigger={FilterButton}
+                  label={t('certificates.operatorClass')}
+                  noneLabel={t('certificates.allClasses')}
+                  options={classOptions}
+                  value={operatorClass}
+                  onChange={setOperatorClass}
+                />
+              </Row>
               <FilterChips
                 label={t('common.status')}
                 options={VALIDITY_FILTERS.map(value => ({
@@ -55,6 +63,10 @@ export function EmployeeCertificates({users, validity, onValidityChange}) {
                 }))}
                 value={validity}
                 onChange={onValidityChange}
+              />
+              <FilterBanner
+                description={classOption?.label}
+                onClear={() => setOperatorClass('')}
               />
             </>
           }

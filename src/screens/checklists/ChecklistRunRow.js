@@ -12,7 +12,12 @@ import {useRunTarget} from './useRunTarget';
 import {useStarterText} from './useStarterText';
 
 /** `isDateHidden` and `isTargetHidden` omit the date, and the machine or project, where the screen shows them. */
-export function ChecklistRunRow({run, isDateHidden, isTargetHidden}) {
+export function ChecklistRunRow({
+  run,
+  isDateHidden,
+  isTargetHidden,
+  ...rowProps
+}) {
   const navigation = useNavigation();
   const {formatRelativeDateTime} = useFormat();
   const translateText = useStarterText();
@@ -35,6 +40,7 @@ export function ChecklistRunRow({run, isDateHidden, isTargetHidden}) {
         </>
       }
       onPress={() => navigation.navigate(CHECKLIST_ROUTES.run, {runId: run.id})}
+      {...rowProps}
     />
   );
 }

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/buttons/IconButton';
+import {FilterBanner} from '@components/feedback/FilterBanner';
+import {FilterButton} from '@components/inputs/FilterButton';
+import {FilterChips} from '@components/inputs/FilterChips';
 import {SearchInput} from '@components/inputs/SearchInput';
-import {Select} from '@components/inputs/Select';
-import {Columns, Row, Stack} from '@components/layout/Stack';
+import {Row, Stack} from '@components/layout/Stack';
+import {getProjectLabel} from '@domain/projects';
 import {useHasRole} from '@hooks/useCurrentUser';
-import {useRecordsQuery} from '@redux/records';
+import {useRecord} from '@redux/records';
 import {ProjectFilter} from '@screens/projects/ProjectFilter';
 import {CHECKLIST_ROUTES} from './routes';
 
@@ -16,8 +19,8 @@ export function RunFilters({filters, onChange}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const hasRuns =
-    useRecordsQuery({entity: 'checklistRun', limit: 1}).data?.length !== 0;
+  const project = useRecord('project', filters.projectId);
+  const setProjectId = projectId => onChange({...filters, projectId});
   return (
     <>
       <Row gap="xs">
@@ -31,31 +34,30 @@ export function RunFilters({filters, onChange}) {
         {isSupervisor && (
           <IconButton
             icon="clipboard-edit-outline"
-            color="link"
             label={t('checklists.templates.manage')}
             onPress={() => navigation.navigate(CHECKLIST_ROUTES.templates)}
           />
         )}
+        <ProjectFilter
+          Trigger={FilterButton}
+          status="active"
+          value={filters.projectId}
+          onChange={setProjectId}
+        />
       </Row>
-      {hasRuns && (
-        <Columns gap="sm">
-          <Select
-            label={t('checklists.show')}
-            options={SCOPES.map(value => ({
-              value,
-              label: t(`checklists.scopes.${value}`),
-            }))}
-            value={filters.scope}
-            onChange={scope => onChange({...filters, scope})}
-          />
-          <ProjectFilter
-            isCompact
-            status="active"
-            value={filters.projectId}
-            onChange={projectId => onChange({...filters, projectId})}
-          />
-        </Columns>
-      )}
+      <FilterChips
+        label={t('checklists.show')}
+        options={SCOPES.map(value => ({
+          value,
+          label: t(`checklists.scopes.${value}`),
+        }))}
+        value={filters.scope}
+        onChange={scope => onChange({...filters, scope})}
+      />
+      <FilterBanner
+        description={getProjectLabel(project)}
+        onClear={() => setProjectId('')}
+      />
     </>
   );
 }

@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
+import {DateStamp} from '@components/cards/DateStamp';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {Screen} from '@components/layout/Screen';
 import {RecordList} from '@components/lists/RecordList';
+import {getOsloDate} from '@domain/calendar';
 import {useFormat} from '@hooks/useFormat';
 import {ArchivedChecksNote} from '@screens/checklists/ArchivedChecksNote';
 import {ChecklistRunRow} from '@screens/checklists/ChecklistRunRow';
+import {capitalizeText} from '@translations/formatters';
 import {MachineBoundary} from './MachineBoundary';
 
 export function CheckHistoryScreen() {
   const {t} = useTranslation();
-  const {formatDayTitle} = useFormat();
+  const {formatDate} = useFormat();
   return (
     <MachineBoundary>
       {machine => (
@@ -22,9 +25,18 @@ export function CheckHistoryScreen() {
               status: 'submitted',
               isDescending: true,
             }}
-            getSectionTitle={run => formatDayTitle(run.submittedAt)}
+            getSectionTitle={run =>
+              capitalizeText(
+                formatDate(getOsloDate(run.submittedAt), 'monthYear'),
+              )
+            }
             renderItem={run => (
-              <ChecklistRunRow isDateHidden isTargetHidden run={run} />
+              <ChecklistRunRow
+                isDateHidden
+                isTargetHidden
+                run={run}
+                leading={<DateStamp date={getOsloDate(run.submittedAt)} />}
+              />
             )}
             footer={<ArchivedChecksNote machineId={machine.id} />}
             empty={

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FloatingButton} from '@components/buttons/FloatingButton';
 import {EmptyState} from '@components/feedback/EmptyState';
-import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
+import {FilterChips} from '@components/inputs/FilterChips';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {RecordList} from '@components/lists/RecordList';
 import {canCreateForm} from '@domain/safetyForms/form';
@@ -60,7 +60,7 @@ export function SafetyFormsSection({section}) {
               value={search}
               onChangeText={setSearch}
             />
-            <ChoiceGroup
+            <FilterChips
               label={t('common.status')}
               options={FILTERS.map(value => ({
                 value,

@@ -4,8 +4,8 @@ import {ListRow} from '@components/cards/ListRow';
 import {ReviewStatusBadge} from '@components/feedback/ReviewStatusBadge';
 import {Screen} from '@components/layout/Screen';
 import {ScrollBody} from '@components/layout/ScrollBody';
-import {SectionHeader} from '@components/layout/SectionHeader';
 import {Row} from '@components/layout/Stack';
+import {AppText} from '@components/text/AppText';
 import {Figure} from '@components/text/Figure';
 import {LabelledText} from '@components/text/LabelledText';
 import {getMinutesUntil} from '@domain/time/clock';
@@ -73,7 +73,9 @@ export function EntryDetail({entry, notice, footer}) {
         <FlagsBanner flags={flags} />
         {day && hasOvertime(user, day) && (
           <Card>
-            <SectionHeader title={t('overtime.title')} />
+            <AppText role="heading" variant="heading">
+              {t('overtime.title')}
+            </AppText>
             <OvertimeCalculation user={user} day={day} />
           </Card>
         )}

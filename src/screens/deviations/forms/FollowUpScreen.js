@@ -43,7 +43,6 @@ function DueDateField() {
         placeholder={t('deviations.noDueDate')}
       />
       <SuggestionChips
-        isFullBleed
         suggestions={[...datesByLabel.keys()]}
         onSelect={label => setValue(datesByLabel.get(label))}
       />

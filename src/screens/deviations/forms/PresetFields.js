@@ -44,7 +44,6 @@ export function TitleField() {
         [0, 1].map(lineIndex => (
           <SuggestionChips
             key={`${type}/${lineIndex}`}
-            isFullBleed
             suggestions={presets.filter((_, index) => index % 2 === lineIndex)}
             onSelect={setValue}
           />
@@ -67,7 +66,6 @@ export function SentenceField({name, presetsKey, ...fieldProps}) {
       />
       <SuggestionChips
         key={presetsKey}
-        isFullBleed
         suggestions={listPresets(t, presetsKey).filter(
           sentence => !value.includes(sentence),
         )}

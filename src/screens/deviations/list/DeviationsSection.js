@@ -20,7 +20,7 @@ function EmptyList({status, isFiltered}) {
   return (
     <EmptyState
       icon={isFiltered ? 'filter-variant' : 'shield-check-outline'}
-      accent={isFiltered ? 'administration' : 'deviations'}
+      accent={isFiltered ? 'administration' : 'checklists'}
       title={t(`deviations.emptyTitles.${status}`)}
       message={t(`deviations.emptyHints.${isFiltered ? 'filtered' : status}`)}
     />

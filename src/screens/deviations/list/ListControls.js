@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@components/feedback/Banner';
-import {ChoiceGroup} from '@components/inputs/ChoiceGroup';
+import {FilterBanner} from '@components/feedback/FilterBanner';
+import {FilterChips} from '@components/inputs/FilterChips';
 import {
   DEVIATION_STATUSES,
   UNRESOLVED_STATUSES,
@@ -18,14 +18,12 @@ export function StatusChoice({query, value, onChange}) {
     status: isBlank(query.search) ? UNRESOLVED_STATUSES : DEVIATION_STATUSES,
   });
   return (
-    <ChoiceGroup
+    <FilterChips
       label={t('common.status')}
       options={DEVIATION_STATUSES.map(status => ({
         value: status,
-        label: joinTexts(
-          [t(`deviations.statusFilters.${status}`), counts[status]],
-          ' ',
-        ),
+        label: t(`deviations.statusFilters.${status}`),
+        count: counts[status],
       }))}
       value={value}
       onChange={onChange}
@@ -40,13 +38,5 @@ export function ActiveFilterBanner({filter, onClear}) {
     filter.type && t(`deviations.types.${filter.type}`),
     getProjectLabel(useRecord('project', filter.projectId)),
   ];
-  return (
-    <Banner
-      tone="info"
-      icon="filter-variant"
-      message={joinTexts(parts)}
-      actionLabel={t('deviations.clearFilter')}
-      onPress={onClear}
-    />
-  );
+  return <FilterBanner description={joinTexts(parts)} onClear={onClear} />;
 }

@@ -19,6 +19,7 @@ function FindingFields({name}) {
       />
       {description.value === '' && (
         <SuggestionChips
+          isInCard
           suggestions={Object.values(getPhrases(i18n.language).findings)}
           onSelect={description.setValue}
         />

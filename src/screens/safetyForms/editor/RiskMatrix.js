@@ -15,13 +15,23 @@ import {describeRating} from '../describeRating';
 
 const PROBABILITY_ROWS = [...RATINGS].reverse();
 
+/** Returns the names of a cell's colours. The warning tone is brown as a fill, so amber replaces it. */
+function getCellColors(tone, isSelected) {
+  if (!isSelected) {
+    return {fill: `${tone}Tint`, text: tone};
+  }
+  return tone === 'warning'
+    ? {fill: 'chartHighlight', text: 'onAccent'}
+    : {fill: tone, text: 'surface'};
+}
+
 function RiskCell({rating, isSelected, onPress}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const score = getRiskScore(rating);
   const level = getRiskLevel(score);
-  const tone = RISK_TONES[level];
+  const {fill, text} = getCellColors(RISK_TONES[level], isSelected);
   return (
     <Touchable
       role="radio"
@@ -33,12 +43,12 @@ function RiskCell({rating, isSelected, onPress}) {
       onPress={() => onPress(rating)}
       style={[
         styles.cell,
-        {backgroundColor: colors[isSelected ? tone : `${tone}Tint`]},
+        {backgroundColor: colors[fill]},
         isSelected && styles.selectedCell,
       ]}>
       <AppText
         variant={isSelected ? 'heading' : 'label'}
-        color={isSelected ? 'surface' : tone}
+        color={text}
         maxFontSizeMultiplier={1.6}>
         {score}
       </AppText>

@@ -45,6 +45,7 @@ function RollCallResult({rollCall}) {
       title={t('sites.rollCall.title')}
       footer={
         <ShareReportButton
+          variant="primary"
           buildReport={context => buildRollCallReport(context, rollCall)}
         />
       }>
