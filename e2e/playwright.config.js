@@ -1,9 +1,10 @@
 import {defineConfig} from '@playwright/test';
 import which from 'which';
 
+// The headless shell comes first: the full browser also renders a toolbar for each phone.
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map(name => which.sync(name, {nothrow: true}))
     .find(Boolean);
 

@@ -108,7 +108,7 @@ export class Workspace {
     await records.waitUntilIdle();
   }
 
-  /** Pushes, then pulls. The pull comes first if the cursor is void, or if it may make resent items needless. */
+  /** Pushes, then pulls. The pull comes first if the cursor is invalidated, or if it may make resent items needless. */
   async syncRecords() {
     if (!this.outbox.listPendingItems().some(item => item.resend)) {
       try {

@@ -227,7 +227,7 @@ test('large items are sent in separate requests', async () => {
   expect(pushItems.mock.calls.map(([items]) => items.length)).toEqual([1, 1]);
 });
 
-test('an item that is refused for a void cursor is sent after the pull', async () => {
+test('an item that is refused for an invalidated cursor is sent after the pull', async () => {
   await phone.dispatch(saveRecord('project', PROJECT));
 
   await phone.syncThrough(
