@@ -106,8 +106,10 @@ const createStyles = ({colors, radii, spacing}) =>
     keyboardArea: {flexShrink: 1, paddingTop: spacing.xl},
     sheet: {
       backgroundColor: colors.surface,
+      borderColor: colors.border,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
+      borderTopWidth: 1,
       flexShrink: 1,
     },
     closing: {pointerEvents: 'none'},

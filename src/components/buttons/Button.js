@@ -24,7 +24,7 @@ const CONTENT_COLORS = {
  * @param {keyof typeof CONTENT_COLORS} [props.variant] The hero variants are for a `HeroCard`.
  * @param {string} [props.icon]
  * @param {boolean} [props.isCompact] 48 dp high instead of 56, for buttons inside content.
- * @param {boolean} [props.isFlexible] Shares the width of a `Row` with other buttons.
+ * @param {boolean} [props.isFlexible] Shares the width of a `Row` with other buttons. A primary one takes the most.
  * @param {boolean} [props.isLoading]
  */
 export function Button({
@@ -48,6 +48,7 @@ export function Button({
         styles[variant],
         (isCompact || isText) && styles.compact,
         isFlexible && styles.flexible,
+        isFlexible && variant === 'primary' && styles.wide,
         style,
       ]}
       {...props}>
@@ -87,6 +88,7 @@ const createStyles = ({colors, radii, sizes, spacing}) =>
     },
     compact: {minHeight: sizes.touchTarget},
     flexible: {flexGrow: 1, flexShrink: 1},
+    wide: {flexGrow: 4},
     primary: {backgroundColor: colors.primary},
     secondary: {
       backgroundColor: colors.surface,

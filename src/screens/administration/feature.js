@@ -1,3 +1,4 @@
+import {TIME_ROUTES} from '@screens/time/routes';
 import {CompanyScreen} from './CompanyScreen';
 import {ImportScreen} from './ImportScreen';
 import {ADMINISTRATION_PRESENTERS} from './presenters';
@@ -34,6 +35,12 @@ export const administrationFeature = {
       labelKey: 'company.title',
       icon: 'domain',
       destination: [ADMINISTRATION_ROUTES.company],
+    },
+    {
+      ...ADMIN_TILE,
+      labelKey: 'limits.title',
+      icon: 'scale-balance',
+      destination: [TIME_ROUTES.limits],
     },
   ],
   homeSections: [SetupChecklist],

@@ -1,4 +1,3 @@
-import {TIME_ROUTES} from '@screens/time/routes';
 import {adjustmentPresenter} from './adjustmentPresenter';
 import {BankAdjustmentScreen} from './BankAdjustmentScreen';
 import {EmployeeHoursScreen} from './EmployeeHoursScreen';
@@ -21,14 +20,6 @@ export const approvalFeature = {
       destination: APPROVAL_DESTINATION,
       section: 'administration',
       minimumRole: 'supervisor',
-    },
-    {
-      labelKey: 'limits.title',
-      icon: 'scale-balance',
-      accent: 'administration',
-      destination: [TIME_ROUTES.limits],
-      section: 'administration',
-      minimumRole: 'admin',
     },
   ],
   attentionSources: [submissionsSource],

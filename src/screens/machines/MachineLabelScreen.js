@@ -27,7 +27,7 @@ export function MachineLabelScreen() {
           }>
           <ScrollBody>
             <QrCode {...getMachineLabel(t, machine)} />
-            <AppText color="muted" align="center">
+            <AppText variant="caption" color="muted" align="center">
               {t('machines.label.hint')}
             </AppText>
           </ScrollBody>

@@ -10,6 +10,8 @@ import {
 } from '@screens/certificates/routes';
 import {getValidityAppearance} from '@screens/certificates/ValidityBadge';
 
+const REQUIREMENTS = ['training', 'inspection'];
+
 /** Returns the form for a missing certificate, or null if `user` may not add it. */
 function getFormDestination(requirement, machine, user) {
   if (requirement === 'training') {
@@ -29,28 +31,40 @@ export function RequirementBanners({overview}) {
   const {formatRelativeDate} = useFormat();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  return ['training', 'inspection']
-    .filter(requirement => overview[requirement])
-    .map(requirement => {
-      const {status, certificate} = overview[requirement];
-      const expiresOn = certificate?.expiresOn;
-      const destination =
-        status === 'missing' &&
-        getFormDestination(requirement, overview.machine, user);
-      const actionProps = destination && {
-        actionLabel: t('certificates.add'),
-        onPress: () => navigation.navigate(...destination),
-      };
-      return (
-        <Banner
-          key={requirement}
-          {...getValidityAppearance(status)}
-          {...actionProps}
-          message={t(`machines.${requirement}.${status}`, {
-            operatorClass: overview.machine.operatorClass,
-            date: expiresOn && formatRelativeDate(expiresOn),
-          })}
-        />
-      );
+  const requirements = REQUIREMENTS.filter(name => overview[name]);
+  const describeRequirement = requirement => {
+    const {status, certificate} = overview[requirement];
+    const expiresOn = certificate?.expiresOn;
+    return t(`machines.${requirement}.${status}`, {
+      operatorClass: overview.machine.operatorClass,
+      date: expiresOn && formatRelativeDate(expiresOn),
     });
+  };
+
+  if (REQUIREMENTS.every(name => overview[name]?.status === 'valid')) {
+    return (
+      <Banner
+        {...getValidityAppearance('valid')}
+        message={REQUIREMENTS.map(describeRequirement).join('\n')}
+      />
+    );
+  }
+  return requirements.map(requirement => {
+    const {status} = overview[requirement];
+    const destination =
+      status === 'missing' &&
+      getFormDestination(requirement, overview.machine, user);
+    const actionProps = destination && {
+      actionLabel: t('certificates.add'),
+      onPress: () => navigation.navigate(...destination),
+    };
+    return (
+      <Banner
+        key={requirement}
+        {...getValidityAppearance(status)}
+        {...actionProps}
+        message={describeRequirement(requirement)}
+      />
+    );
+  });
 }

@@ -38,6 +38,7 @@ export function FindingCard({form, finding, number}) {
             <DeviationRow
               key={deviation.id}
               deviation={deviation}
+              leading={null}
               subtitle={t('safetyForms.linkedDeviation')}
             />
           ))}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '@components/cards/Card';
 import {FieldError} from '@components/forms/FieldFrame';
-import {Row, Stack} from '@components/layout/Stack';
+import {Row, SplitRow, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
 import {Icon} from '@components/text/Icon';
 import {
@@ -28,12 +28,12 @@ export function StepCard({step, number}) {
         title={step.task || t('safetyForms.stepNumber', {number})}
       />
       <Stack gap="xs" style={styles.hazard}>
-        <Row wraps style={styles.hazardTitle}>
+        <SplitRow>
           <AppText variant="strong">
             {step.hazard || t('safetyForms.hazard')}
           </AppText>
           <RiskBadge score={score} />
-        </Row>
+        </SplitRow>
         {score > 0 && (
           <AppText variant="caption" color="muted">
             {describeRating(step, t)}
@@ -69,6 +69,5 @@ const createStyles = ({colors, radii, spacing}) =>
       borderRadius: radii.input,
       padding: spacing.md,
     },
-    hazardTitle: {justifyContent: 'space-between'},
     measure: {alignItems: 'flex-start'},
   });
