@@ -7,9 +7,10 @@ import {Row, Stack} from '../layout/Stack';
 import {RevealContext} from '../layout/useReveal';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
+import {useFieldRegistration} from './RenderedFields';
 
 /** `error` is a schema's message, an error from `onSubmit`, or the errors of a list's elements. */
-function translateFieldError(i18n, error) {
+export function translateFieldError(i18n, error) {
   if (typeof error === 'string') {
     return i18n.t(error);
   }
@@ -47,7 +48,7 @@ export function useFormField(name) {
   const setValue = value => {
     setFieldValue(name, value, submitCount > 0);
   };
-  return {value: getIn(values, name), setValue, error, ref};
+  return {name, value: getIn(values, name), setValue, error, ref};
 }
 
 export function FieldError({message}) {
@@ -62,6 +63,12 @@ export function FieldError({message}) {
   ) : null;
 }
 
+/** Shows the error of `field`, the result of `useFormField`, so that `FormError` does not. */
+export function FormFieldError({field}) {
+  useFieldRegistration(field.name);
+  return <FieldError message={field.error} />;
+}
+
 /** The label, hint and error around a control. `field` is the result of `useFormField`. */
 export function FieldFrame({field, label, hint, children}) {
   return (
@@ -73,7 +80,7 @@ export function FieldFrame({field, label, hint, children}) {
           {hint}
         </AppText>
       ) : null}
-      <FieldError message={field.error} />
+      <FormFieldError field={field} />
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '@components/cards/Card';
-import {FieldError, useFormField} from '@components/forms/FieldFrame';
+import {FormFieldError, useFormField} from '@components/forms/FieldFrame';
 import {isFailed} from '@domain/checklists/answers';
 import {useStyles} from '@providers/ThemeProvider';
 import {useStarterText} from '../useStarterText';
@@ -45,7 +45,7 @@ export function AnswerCard({index, subject}) {
         setFieldValue={setFieldValue}
         setIsExpanded={setIsExpanded}
       />
-      <FieldError message={valueField.error} />
+      <FormFieldError field={valueField} />
       {hasDetails && (
         <AnswerDetails
           name={name}
