@@ -59,12 +59,18 @@ export function createEmptyTrip({id, userId, date, projectId}) {
   return {id, userId, date, projectId, status: 'draft'};
 }
 
-/** Returns a new draft like `trip` that starts on `date`. Provided meals seldom repeat, and are left out. */
-export function repeatTrip(trip, {id, userId, date}) {
+/**
+ * Returns a new draft like `trip` that starts on `date`. Provided meals seldom repeat, and are left
+ * out. So is a project that is not among `activeProjects`.
+ */
+export function repeatTrip(trip, {id, userId, date}, activeProjects) {
   const {version, rejectReason, providedMeals, syncState, ...content} = trip;
   const endDate =
     trip.endDate && addDays(date, countDaysBetween(trip.date, trip.endDate));
-  return {...content, id, userId, date, endDate, status: 'draft'};
+  const projectId = activeProjects.find(
+    project => project.id === trip.projectId,
+  )?.id;
+  return {...content, id, userId, date, endDate, projectId, status: 'draft'};
 }
 
 /**

@@ -85,6 +85,20 @@ test('values without an end time have no preview', () => {
   expect(previewTripFormValues(EMPTY_TRIP, values)).toBeNull();
 });
 
+test.each([
+  ['active', 'active'],
+  ['completed', undefined],
+])(
+  'a repeated trip on the %s project has the projectId %s',
+  (projectId, expected) => {
+    const repeated = repeatTrip({projectId}, {date: '2026-06-01'}, [
+      {id: 'active'},
+    ]);
+
+    expect(repeated.projectId).toBe(expected);
+  },
+);
+
 test('a repeated trip is a new draft with the same number of nights', () => {
   const earlierTrip = {
     ...EMPTY_TRIP,
@@ -95,7 +109,7 @@ test('a repeated trip is a new draft with the same number of nights', () => {
   };
   const fields = {id: 'trip-2', userId: 'user-1', date: '2026-05-30'};
 
-  expect(repeatTrip(earlierTrip, fields)).toEqual({
+  expect(repeatTrip(earlierTrip, fields, [{id: 'project-1'}])).toEqual({
     ...EMPTY_TRIP,
     ...fields,
     endDate: '2026-06-02',

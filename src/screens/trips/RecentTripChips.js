@@ -6,6 +6,7 @@ import {AppText} from '@components/text/AppText';
 import {repeatTrip, toTripFormValues} from '@domain/trips/tripForm';
 import {formatRoute} from '@domain/trips/trips';
 import {useFormat} from '@hooks/useFormat';
+import {useRecordsQuery} from '@redux/records';
 import {useRecentTripsQuery} from '@redux/trips/queries';
 
 /** Fills the form from the user's latest trip on a route. */
@@ -14,11 +15,14 @@ export function RecentTripChips() {
   const {formatNumberInput} = useFormat();
   const {values, setValues} = useFormikContext();
   const {data: trips = []} = useRecentTripsQuery();
+  const {data: activeProjects = []} = useRecordsQuery({
+    entity: 'project',
+    status: 'active',
+  });
   const fillForm = route => {
-    const earlierTrip = trips.find(trip => formatRoute(trip) === route);
-    setValues(
-      toTripFormValues(repeatTrip(earlierTrip, values), formatNumberInput),
-    );
+    const earlierTrip = trips.find(recent => formatRoute(recent) === route);
+    const trip = repeatTrip(earlierTrip, values, activeProjects);
+    setValues(toTripFormValues(trip, formatNumberInput));
   };
   return trips.length > 0 ? (
     <Stack gap="xs">

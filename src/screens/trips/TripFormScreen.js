@@ -5,7 +5,7 @@ import {createEmptyTrip, repeatTrip} from '@domain/trips/tripForm';
 import {useCurrentUser} from '@hooks/useCurrentUser';
 import {useDefaultProjectId} from '@hooks/useDefaultProjectId';
 import {useToday} from '@hooks/useNow';
-import {useRecord} from '@redux/records';
+import {useRecord, useRecordsQuery} from '@redux/records';
 import {createId} from '@utils/ids';
 import {TripForm} from './TripForm';
 
@@ -14,8 +14,12 @@ function NewTrip({repeatedTripId}) {
   const userId = useCurrentUser().id;
   const projectId = useDefaultProjectId();
   const repeatedTrip = useRecord('trip', repeatedTripId);
+  const {data: activeProjects = [], isLoading} = useRecordsQuery({
+    entity: 'project',
+    status: 'active',
+  });
   const [id] = useState(createId);
-  if (projectId === undefined || repeatedTrip === undefined) {
+  if (projectId === undefined || repeatedTrip === undefined || isLoading) {
     return null;
   }
   const fields = {id, userId, date: today, projectId};
@@ -25,7 +29,7 @@ function NewTrip({repeatedTripId}) {
       draftKey={repeatedTrip ? `trip/repeat-${repeatedTripId}` : 'trip/new'}
       trip={
         repeatedTrip
-          ? repeatTrip(repeatedTrip, fields)
+          ? repeatTrip(repeatedTrip, fields, activeProjects)
           : createEmptyTrip(fields)
       }
     />
