@@ -68,7 +68,7 @@ export function CertificateFormScreen({route}) {
       {certificate => (
         <CertificateForm
           title={title}
-          draftKey={`certificate/${certificateId}`}
+          draftKey={`certificate/${certificateId}${isRenewal ? '/renewal' : ''}`}
           initialValues={
             isRenewal
               ? toRenewalFormValues(certificate, today)
