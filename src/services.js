@@ -87,6 +87,7 @@
  * @property {(path: string, base64: string) => Promise<void>} writeBase64
  * @property {(uri: string, path: string) => Promise<void>} moveFile
  * @property {(path: string) => Promise<void>} deletePath Deletes a file or directory, if it exists.
+ * @property {() => Promise<void>} deleteCachedFiles Deletes the app's copies of shared files and picked documents.
  * @property {(request: Transfer & {method: string, uri: string}) => Promise<{status: number, text: string}>} uploadFile
  * @property {(request: Transfer & {path: string}) => Promise<{status: number, headers: Headers}>} downloadFile
  *   Writes the response body to `path`, whatever the status.

@@ -34,6 +34,8 @@ export function createFakeFileService({disk, device, fetch}) {
       );
       await Promise.all(diskKeys.map(key => disk.del(key)));
     },
+    // The fake share sheet and pickers write no files.
+    async deleteCachedFiles() {},
     async uploadFile({method, url, headers, uri, signal, onProgress}) {
       const response = await fetch(
         new Request(url, {method, headers, signal, body: readDataUri(uri)}),

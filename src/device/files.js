@@ -1,6 +1,9 @@
 import BlobUtil from 'react-native-blob-util';
+import uuid from 'react-native-uuid';
 
 const {fs} = BlobUtil;
+
+const SHARED_DIRECTORY_NAME = 'shared';
 
 export function resolvePath(path) {
   return `${fs.dirs.DocumentDir}/${path}`;
@@ -10,15 +13,35 @@ function convertUriToPath(uri) {
   return decodeURIComponent(uri.replace('file://', ''));
 }
 
-/** Creates the directory of `path` and returns the absolute path. */
-async function preparePath(path) {
-  const directory = resolvePath(path.slice(0, path.lastIndexOf('/')));
-  await fs.mkdir(directory).catch(error => {
+function createDirectoryIfMissing(directory) {
+  return fs.mkdir(directory).catch(error => {
     if (error.code !== 'EEXIST') {
       throw error;
     }
   });
+}
+
+/** Creates the directory of `path` and returns the absolute path. */
+async function preparePath(path) {
+  await createDirectoryIfMissing(
+    resolvePath(path.slice(0, path.lastIndexOf('/'))),
+  );
   return resolvePath(path);
+}
+
+/** Returns the absolute path of a file to share. The share library's Android file provider serves only the cache. */
+export async function prepareSharedPath(fileName) {
+  const directory = `${fs.dirs.CacheDir}/${SHARED_DIRECTORY_NAME}`;
+  await createDirectoryIfMissing(directory);
+  return `${directory}/${fileName}`;
+}
+
+/**
+ * The document picker copies each file into a cache directory named by a UUID. The other entries
+ * belong to the system and to libraries, which may have them open.
+ */
+function isUserCacheEntry(name) {
+  return name === SHARED_DIRECTORY_NAME || uuid.validate(name);
 }
 
 /** @type {import('../services').FileService} */
@@ -42,6 +65,12 @@ export const files = {
     if (await fs.exists(resolvePath(path))) {
       await fs.unlink(resolvePath(path));
     }
+  },
+  async deleteCachedFiles() {
+    const names = (await fs.ls(fs.dirs.CacheDir)).filter(isUserCacheEntry);
+    await Promise.all(
+      names.map(name => fs.unlink(`${fs.dirs.CacheDir}/${name}`)),
+    );
   },
   async uploadFile({method, url, headers, uri, signal, onProgress}) {
     const task = BlobUtil.config({}).fetch(

@@ -5,10 +5,12 @@ jest.mock('react-native-blob-util', () => ({
   config: jest.fn(),
   wrap: path => `wrapped:${path}`,
   fs: {
-    dirs: {DocumentDir: '/documents'},
+    dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     exists: jest.fn(),
+    ls: jest.fn(),
     mkdir: jest.fn(),
     mv: jest.fn(),
+    unlink: jest.fn(),
   },
 }));
 
@@ -60,6 +62,21 @@ test('the size of a missing file is 0', async () => {
 
   expect(await files.getSize('media/a.jpg')).toBe(0);
 });
+
+test.each([
+  ['shared files', 'shared'],
+  ['a document picked on Android', '3f2b8c1e-9d4a-4c6b-a1e7-5b0d2f8c9a34'],
+  ['a document picked on iOS', '3F2B8C1E-9D4A-4C6B-A1E7-5B0D2F8C9A34'],
+])(
+  'deleteCachedFiles deletes only the directory of %s',
+  async (_description, name) => {
+    fs.ls.mockResolvedValue(['WebView', name]);
+
+    await files.deleteCachedFiles();
+
+    expect(fs.unlink.mock.calls).toEqual([[`/cache/${name}`]]);
+  },
+);
 
 test('aborting the signal cancels an upload', async () => {
   const task = mockTask({status: 200});

@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
-import {resolvePath} from './files';
+import {prepareSharedPath, resolvePath} from './files';
 
 const {fs} = BlobUtil;
 
@@ -16,11 +16,6 @@ const A4_OPTIONS = {
   shouldPrintBackgrounds: true,
 };
 
-/** The library's Android file provider serves only the cache directory. */
-function getSharedPath(fileName) {
-  return `${fs.dirs.CacheDir}/${fileName}`;
-}
-
 async function shareFile(path, mimeType) {
   const {success} = await Share.open({
     url: `file://${path.split('/').map(encodeURIComponent).join('/')}`,
@@ -32,7 +27,7 @@ async function shareFile(path, mimeType) {
 }
 
 async function shareBytes({fileName, mimeType, base64}) {
-  const path = getSharedPath(fileName);
+  const path = await prepareSharedPath(fileName);
   await fs.writeFile(path, base64, 'base64');
   return shareFile(path, mimeType);
 }
@@ -44,7 +39,7 @@ function shareText({text, ...file}) {
 }
 
 async function moveAndShareFile(sourcePath, {fileName, mimeType}) {
-  const path = getSharedPath(fileName);
+  const path = await prepareSharedPath(fileName);
   if (await fs.exists(path)) {
     await fs.unlink(path);
   }

@@ -7,6 +7,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     exists: jest.fn(),
+    mkdir: async () => true,
     mv: jest.fn(),
     unlink: jest.fn(),
     writeFile: jest.fn(),
@@ -37,7 +38,7 @@ test('the file name is percent-encoded in the shared URL', async () => {
   await share.shareText(FILE);
 
   expect(Share.open.mock.lastCall[0].url).toBe(
-    'file:///cache/l%C3%B8nn%20%231.csv',
+    'file:///cache/shared/l%C3%B8nn%20%231.csv',
   );
 });
 
@@ -59,7 +60,7 @@ test('a PDF is renamed to the requested file name', async () => {
 
   expect(fs.mv).toHaveBeenCalledWith(
     '/cache/PDF_8231.pdf',
-    '/cache/Avvik-12.pdf',
+    '/cache/shared/Avvik-12.pdf',
   );
 });
 
@@ -68,7 +69,7 @@ test('an earlier PDF of the same name is deleted, since a move on iOS does not o
 
   await share.sharePdf(REPORT);
 
-  expect(fs.unlink).toHaveBeenCalledWith('/cache/Avvik-12.pdf');
+  expect(fs.unlink).toHaveBeenCalledWith('/cache/shared/Avvik-12.pdf');
 });
 
 test('a stored file is moved to the cache directory', async () => {
@@ -80,6 +81,6 @@ test('a stored file is moved to the cache directory', async () => {
 
   expect(fs.mv).toHaveBeenCalledWith(
     '/documents/exports/1.zip',
-    '/cache/Data.zip',
+    '/cache/shared/Data.zip',
   );
 });

@@ -97,4 +97,5 @@ export const signOut = () => async (dispatch, _getState, runtime) => {
   clearUserState(dispatch, runtime);
   const notificationIds = await services.push.listScheduledIds();
   await Promise.all(notificationIds.map(id => services.push.cancelLocal(id)));
+  await services.files.deleteCachedFiles();
 };
