@@ -88,11 +88,22 @@ export class Phone {
     return expect(this.getControl('tab', this.t('home.title'))).toBeVisible();
   }
 
+  /** Polls inside the page, because on a busy machine a toast can pass between two outside checks. */
+  waitForToast(message) {
+    return this.page.waitForFunction(
+      text =>
+        document.querySelector('[role="status"]')?.textContent.includes(text),
+      message,
+    );
+  }
+
   /** Syncs from the Sync screen and returns to Home. The tabs must be visible. */
   async syncNow() {
     await this.openTile(this.t('sync.title'));
-    await this.tapButton(this.t('sync.syncNow'));
-    await expect(this.getText(this.t('sync.finished'))).toBeVisible();
+    await Promise.all([
+      this.waitForToast(this.t('sync.finished')),
+      this.tapButton(this.t('sync.syncNow')),
+    ]);
     await this.goBack();
     await this.tapTab(this.t('home.title'));
   }

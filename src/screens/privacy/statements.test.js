@@ -5,7 +5,7 @@ const STATEMENT_NAMES_BY_MODULE = {
   'redux/sites/checkIns.js': 'checkIn',
   'redux/time/clock.js': 'clock',
   'screens/deviations/forms/usePositionValue.js': 'deviation',
-  'screens/sites/checkIn/CheckInScreen.js': 'checkIn',
+  'screens/sites/checkIn/useLocation.js': 'checkIn',
   'screens/sites/register/CoordinatesField.js': 'site',
 };
 
