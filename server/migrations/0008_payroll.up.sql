@@ -15,6 +15,8 @@ CREATE TABLE payroll_exports (
     data_version bigint NOT NULL CHECK (data_version < sync_version),
     user_id uuid NOT NULL,
     exported_at timestamptz NOT NULL,
+    snapshot bytea,
+    is_version_lost boolean NOT NULL DEFAULT false,
     FOREIGN KEY (company_id, user_id) REFERENCES users
 );
 

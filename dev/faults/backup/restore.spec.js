@@ -4,7 +4,7 @@ import {buildServer} from '../../support/goServer';
 import {PHOTO_BYTES} from '../../testing/serveMedia';
 import {getEmail} from '../firm';
 import {TestServer} from '../TestServer';
-import {runRestoreScenario} from './scenario';
+import {EXPORTED_PERIOD, runRestoreScenario} from './scenario';
 
 let server, session, phones, ids, refreshError;
 
@@ -33,6 +33,17 @@ test("an approved entry on another phone's new project returns as submitted", as
   expect(await pullRecord('timeEntry', ids.approvedEntry)).toMatchObject({
     projectId: ids.newProject,
     status: 'submitted',
+  });
+});
+
+test('an exported entry that is approved again is not paid twice', async () => {
+  const query = new URLSearchParams({...EXPORTED_PERIOD, scope: 'unexported'});
+
+  const response = await session.sendRequest(`/payroll/summary?${query}`);
+
+  expect(await response.json()).toMatchObject({
+    rowCount: 0,
+    changedPeriods: [],
   });
 });
 

@@ -5,6 +5,8 @@ import {createFirm, getEmail, logIn} from '../firm';
 import {SimulatedPhone} from '../SimulatedPhone';
 import {createBackup, restoreBackup} from './operator';
 
+export const EXPORTED_PERIOD = {from: '2026-05-01', to: '2026-05-31'};
+
 /** Pulls, saves a record or changes the one with `fields.id`, pushes, and resolves to its id. */
 async function syncChange(phone, entity, fields, options) {
   const {reader, writer} = phone.workspace;
@@ -19,6 +21,15 @@ async function syncChange(phone, entity, fields, options) {
 function addEntry(phone, projectId, date, status = 'draft') {
   const [start, end] = [`${date}T05:00:00Z`, `${date}T13:00:00Z`];
   return syncChange(phone, 'timeEntry', {projectId, start, end, status});
+}
+
+function approveEntry(phone, id) {
+  return syncChange(
+    phone,
+    'timeEntry',
+    {id, status: 'approved'},
+    {isReview: true},
+  );
 }
 
 async function addFinalForm(author, signer, projectId) {
@@ -63,12 +74,18 @@ async function workAfterBackup({admin, supervisor, worker}, ids) {
     '2026-05-07',
     'submitted',
   );
-  await syncChange(
-    supervisor,
-    'timeEntry',
-    {id: ids.approvedEntry, status: 'approved'},
-    {isReview: true},
+  ids.reapprovedEntry = await addEntry(
+    worker,
+    ids.newProject,
+    '2026-05-08',
+    'submitted',
   );
+  await approveEntry(supervisor, ids.approvedEntry);
+  await approveEntry(supervisor, ids.reapprovedEntry);
+  await syncChange(admin, 'payrollExport', {
+    ...EXPORTED_PERIOD,
+    exportedAt: new Date().toISOString(),
+  });
   await syncChange(worker, 'timeEntry', {id: ids.editedEntry, note: 'Edited'});
   await syncChange(worker, 'timeEntry', {
     id: ids.correctedEntry,
@@ -145,5 +162,6 @@ export async function runRestoreScenario(server) {
   for (const phone of [worker, supervisor, worker, supervisor, worker, admin]) {
     await syncWithCrashes(phone);
   }
+  await approveEntry(supervisor, ids.reapprovedEntry);
   return {phones, ids, refreshError};
 }

@@ -62,3 +62,11 @@ PayrollExport:
     dataVersion: {$ref: '#/DataVersion'}
     userId: {$ref: './common.yaml#/ServerId'}
     exportedAt: {type: string, format: date-time, readOnly: true}
+    snapshot:
+      type: string
+      format: byte
+      maxLength: 2000000
+      description: >-
+        An opaque copy of the records that the file was built from. The server
+        sets it, and keeps a pushed value only if a restore has lost
+        `dataVersion`. Summaries omit it.

@@ -6,6 +6,9 @@ import (
 	"slices"
 
 	"gorm.io/gorm"
+
+	"feltvern.no/server/internal/apperror"
+	"feltvern.no/server/internal/recordsync"
 )
 
 // changedUsersQuery selects the users whose approved records have changed after a data version.
@@ -23,7 +26,7 @@ type calculation struct {
 	companyID string
 	request   Request
 	numbers   externalNumbers
-	// exports are those recorded by the request's data version, oldest first.
+	// exports are those recorded by the request's data version, oldest first, without their snapshots.
 	exports []Export
 }
 
@@ -32,8 +35,15 @@ func newCalculation(db *gorm.DB, companyID string, request Request) (*calculatio
 	if err != nil {
 		return nil, err
 	}
+	isLost, err := recordsync.IsVersionLost(db, companyID, request.DataVersion)
+	if err != nil {
+		return nil, err
+	}
+	if isLost {
+		return nil, apperror.NewConflict("data_version_lost", "dataVersion", "dataVersion %d was lost in a restore", request.DataVersion)
+	}
 	var exports []Export
-	err = db.Where("company_id = ? AND NOT deleted AND sync_version <= ?", companyID, request.DataVersion).
+	err = db.Omit("snapshot").Where("company_id = ? AND NOT deleted AND sync_version <= ?", companyID, request.DataVersion).
 		Order("sync_version").Find(&exports).Error
 	if err != nil {
 		return nil, fmt.Errorf("read exports of company %s: %w", companyID, err)
@@ -53,7 +63,7 @@ func (c *calculation) listComparableExports() []Export {
 // readRequestedItems returns the items that the file consists of.
 func (c *calculation) readRequestedItems() (sums[item], error) {
 	if c.request.Scope == scopeAll {
-		return c.readItems(c.request.Period, c.request.DataVersion, nil)
+		return c.readApprovedItems(c.request.Period)
 	}
 	items := sums[item]{}
 	for _, dates := range splitPeriod(c.request.Period, c.listComparableExports()) {
@@ -69,29 +79,54 @@ func (c *calculation) readRequestedItems() (sums[item], error) {
 // readUnexportedItems returns the items of a segment less those that have been exported.
 func (c *calculation) readUnexportedItems(dates segment) (sums[item], error) {
 	if dates.exportedVersion == 0 {
-		return c.readItems(dates.Period, c.request.DataVersion, nil)
+		return c.readApprovedItems(dates.Period)
 	}
-	// A change earlier in the first week can alter the overtime supplement within the segment.
+	// changedUsersQuery misses changes to records that only a snapshot holds as approved, so userIDs then stays nil.
 	var userIDs []string
-	if err := c.db.Raw(changedUsersQuery, c.companyID, getMonday(dates.From), dates.To, dates.exportedVersion).Scan(&userIDs).Error; err != nil {
-		return nil, fmt.Errorf("find changes after version %d: %w", dates.exportedVersion, err)
+	if len(c.listLostExports(dates.Period, dates.exportedVersion)) == 0 {
+		// A change earlier in the first week can alter the overtime supplement within the segment.
+		if err := c.db.Raw(changedUsersQuery, c.companyID, getMonday(dates.From), dates.To, dates.exportedVersion).Scan(&userIDs).Error; err != nil {
+			return nil, fmt.Errorf("find changes after version %d: %w", dates.exportedVersion, err)
+		}
+		if len(userIDs) == 0 {
+			return sums[item]{}, nil
+		}
 	}
-	if len(userIDs) == 0 {
-		return sums[item]{}, nil
-	}
-	items, err := c.readItems(dates.Period, c.request.DataVersion, userIDs)
+	items, err := c.readPayableItems(dates.Period, c.request.DataVersion, userIDs)
 	if err != nil {
 		return nil, err
 	}
-	exportedItems, err := c.readItems(dates.Period, dates.exportedVersion, userIDs)
+	exportedItems, err := c.readPayableItems(dates.Period, dates.exportedVersion, userIDs)
 	items.subtractSums(exportedItems)
 	return items, err
 }
 
-func (c *calculation) readItems(period Period, version int64, userIDs []string) (sums[item], error) {
-	items, err := snapshot{db: c.db, companyID: c.companyID, period: period, version: version, userIDs: userIDs}.readItems()
+func (c *calculation) readApprovedItems(period Period) (sums[item], error) {
+	records, err := c.newSnapshot(period, c.request.DataVersion, nil).readRecords()
+	return c.convertToFileItems(records, period), err
+}
+
+// readPayableItems returns one side of a difference.
+func (c *calculation) readPayableItems(period Period, version int64, userIDs []string) (sums[item], error) {
+	items := sums[item]{}
+	for _, dates := range splitPeriod(period, c.listLostExports(period, version)) {
+		records, err := c.readPayableRecords(dates, version, userIDs)
+		if err != nil {
+			return nil, err
+		}
+		maps.Copy(items, c.convertToFileItems(records, dates.Period))
+	}
+	return items, nil
+}
+
+func (c *calculation) newSnapshot(period Period, version int64, userIDs []string) snapshot {
+	return snapshot{db: c.db, companyID: c.companyID, period: period, version: version, userIDs: userIDs}
+}
+
+func (c *calculation) convertToFileItems(records []payRecord, period Period) sums[item] {
+	items := convertToItems(records, period)
 	if !c.request.hasWageTypes() {
 		removeUnworkedItems(items)
 	}
-	return items, err
+	return items
 }

@@ -2,6 +2,7 @@ package payroll
 
 import (
 	"cmp"
+	"errors"
 	"maps"
 	"slices"
 )
@@ -29,6 +30,10 @@ func (c *calculation) listChangedPeriods() ([]ChangedPeriod, error) {
 			continue
 		}
 		items, err := c.readUnexportedItems(dates)
+		// The changes of these dates are unknown, which must not block the export of other dates.
+		if errors.Is(err, errSnapshotMissing) {
+			continue
+		}
 		if err != nil {
 			return nil, err
 		}

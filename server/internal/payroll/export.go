@@ -15,6 +15,10 @@ type Export struct {
 	Request
 	UserID     string    `json:"userId"`
 	ExportedAt time.Time `json:"exportedAt"`
+	// Snapshot is the result of encodeSnapshot, which a phone sends back after a restore.
+	Snapshot []byte `json:"snapshot,omitempty"`
+	// IsVersionLost is set if a restore has lost DataVersion.
+	IsVersionLost bool `json:"-"`
 }
 
 // GetEntityName implements recordsync.Record.
@@ -28,12 +32,21 @@ func newExportEntity() recordsync.Entity {
 		Read:      recordsync.ReadAccess{Role: access.Admin},
 		WriteRole: access.Admin,
 		Authorize: authorizeExport,
-		Apply: func(tx *recordsync.Tx, write *recordsync.Write[Export]) (err error) {
-			write.Next.UserID, write.Next.ExportedAt = tx.Actor.UserID, write.ModifiedAt
-			write.Next.Request, err = resolveRequest(tx.DB, tx.Actor.CompanyID, write.Payload.Request)
-			return err
-		},
+		Apply:     applyExport,
 	})
+}
+
+func applyExport(tx *recordsync.Tx, write *recordsync.Write[Export]) (err error) {
+	export := write.Next
+	export.UserID, export.ExportedAt = tx.Actor.UserID, write.ModifiedAt
+	if export.Request, err = resolveRequest(tx.DB, tx.Actor.CompanyID, write.Payload.Request); err != nil {
+		return err
+	}
+	if export.IsVersionLost, err = recordsync.IsVersionLost(tx.DB, tx.Actor.CompanyID, export.DataVersion); err != nil {
+		return err
+	}
+	export.Snapshot, err = resolveSnapshot(tx, export, write.Payload.Snapshot)
+	return err
 }
 
 func authorizeExport(tx *recordsync.Tx, write *recordsync.Write[Export]) error {

@@ -110,6 +110,7 @@ func TestSummaryListsOverlappingExportsOfAnyFormat(t *testing.T) {
 	company := newFixture(t)
 	overlapping := company.recordExport(object{"from": "2026-02-15", "to": "2026-03-01"})
 	company.recordExport(aprilWages)
+	delete(overlapping, "snapshot")
 
 	assert.Equal(t, []object{overlapping}, company.getSummary(marchWages).OverlappingExports)
 }

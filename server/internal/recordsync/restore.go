@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"slices"
 
+	"gorm.io/gorm"
+
 	"feltvern.no/server/internal/access"
 )
 
@@ -34,6 +36,15 @@ func (e *Engine) InvalidateCursors(ctx context.Context) (int, error) {
 		}
 	}
 	return len(companyIDs), nil
+}
+
+// IsVersionLost reports whether version is absent from the history of the company's records.
+func IsVersionLost(db *gorm.DB, companyID string, version int64) (bool, error) {
+	counter, err := readCounter(db, companyID)
+	if err != nil {
+		return false, err
+	}
+	return counter.isLost(version), nil
 }
 
 // skipTo starts a new epoch at version. Every entity counts as changed, so live clients pull at once.

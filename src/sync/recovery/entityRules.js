@@ -61,7 +61,7 @@ export const ENTITY_RULES = {
     getAdjustment: getReviewAdjustment,
   },
   wageType: {},
-  payrollExport: {derivedFields: ['exportedAt']},
+  payrollExport: {derivedFields: ['exportedAt', 'snapshot']},
   chemical: {},
   checklistTemplate: {},
   machine: {derivedFields: ['createdAt', 'hoursMeterAt']},
