@@ -1,9 +1,10 @@
+import {clamp} from 'date-fns/clamp';
 import {
   addDays,
   addMinutes,
+  HOUR_MS,
   listDates,
   toInstant,
-  toTimestamp,
 } from '@domain/calendar';
 import {isWorkingDay} from '@domain/workingDays';
 
@@ -70,10 +71,12 @@ const GUESTS = [
   },
 ];
 
-/** Returns 07:00 today, or two hours ago if that is earlier, so that no arrival is in the future. */
+/** Returns 07:00 today, clamped to 2–12 hours ago, so that no stay is in the future or over 16 hours. */
 function getShiftStart(today) {
-  const starts = [toInstant(today, '07:00'), addMinutes(Date.now(), -120)];
-  return Math.min(...starts.map(toTimestamp));
+  return clamp(toInstant(today, '07:00'), {
+    start: Date.now() - 12 * HOUR_MS,
+    end: Date.now() - 2 * HOUR_MS,
+  }).getTime();
 }
 
 function listCheckIns(site, personIndex, today) {

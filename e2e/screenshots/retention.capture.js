@@ -4,6 +4,19 @@ import {createMachine} from '@domain/machines/machineForm';
 import {openApproval} from '../support/time';
 import {captureScreen, test} from './fixtures';
 
+/** Jan has statutory overtime last week on any date, and his card must be one that the list renders. */
+async function approveHoursExceptJans({ingrid, jan}) {
+  const entries = await ingrid.pullRecords('timeEntry');
+  await ingrid.saveRecords(
+    'timeEntry',
+    entries
+      .filter(
+        ({status, userId}) => status === 'submitted' && userId !== jan.user.id,
+      )
+      .map(entry => ({...entry, status: 'approved'})),
+  );
+}
+
 test('notices about records that the phone does not keep', async ({
   seed,
   openPhone,
@@ -17,6 +30,7 @@ test('notices about records that the phone does not keep', async ({
     },
     {modifiedAt: toInstant(addDays(seed.today, -500))},
   );
+  await approveHoursExceptJans(seed.people);
   const phone = await openPhone(seed.people.ola);
   const {t} = phone;
   await phone.setDeviceState({isOnline: false});
