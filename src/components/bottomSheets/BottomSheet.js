@@ -58,6 +58,7 @@ function SheetBody({children}) {
     <ScrollView
       ref={scrollRef}
       bounces={false}
+      style={styles.body}
       keyboardShouldPersistTaps="handled">
       <Stack ref={contentRef} collapsable={false} style={styles.content}>
         <RevealContext value={revealView}>{children}</RevealContext>
@@ -115,6 +116,7 @@ const createStyles = ({colors, radii, spacing}) =>
     closing: {pointerEvents: 'none'},
     header: {padding: spacing.sm, paddingLeft: spacing.lg},
     title: {paddingVertical: spacing.sm},
-    content: {padding: spacing.lg, paddingTop: 1},
+    content: {padding: spacing.lg, paddingTop: 1, paddingBottom: spacing.sm},
+    body: {marginBottom: spacing.sm},
     footer: {paddingBottom: spacing.md, paddingHorizontal: spacing.lg},
   });

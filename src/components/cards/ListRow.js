@@ -6,7 +6,7 @@ import {Icon} from '../text/Icon';
 
 /**
  * A title and subtitle between optional `leading` and `trailing` icons or buttons.
- * With `onPress` it is a button, and ends in a chevron if nothing else is at its end.
+ * With `onPress` it is a button, and ends in a chevron unless it has `trailing`, `value` or `badges`.
  * A `value`, such as an amount, and `badges` are at the end, or under the text where they would
  * crowd it. `isFlush` removes its padding, for the first row of a `Card`.
  */
@@ -26,7 +26,7 @@ export function ListRow({
   const endValue = !isTextLarge && value;
   const endBadges = !isNarrow && badges;
   const hasChevron =
-    props.onPress && trailing === undefined && !endValue && !endBadges;
+    props.onPress && trailing === undefined && !endValue && !badges;
   return (
     <Container style={[styles.row, isFlush && styles.flush]} {...props}>
       {leading}

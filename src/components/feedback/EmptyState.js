@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {ACCENTS} from '@constants/theme';
-import {useStyles} from '@providers/ThemeProvider';
+import {useStyles, useTheme} from '@providers/ThemeProvider';
 import {Button} from '../buttons/Button';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
@@ -17,6 +17,7 @@ import {Icon} from '../text/Icon';
  * @param {object} [props.action] Props of the `Button` for the next action.
  */
 export function EmptyState({icon, accent, title, message, action}) {
+  const {isNarrow} = useTheme();
   const styles = useStyles(createStyles);
   return (
     <ScrollView
@@ -25,7 +26,7 @@ export function EmptyState({icon, accent, title, message, action}) {
       contentContainerStyle={styles.container}>
       <View style={[styles.halo, {backgroundColor: `${ACCENTS[accent]}33`}]}>
         <View style={[styles.circle, {backgroundColor: ACCENTS[accent]}]}>
-          <Icon name={icon} size={48} color="onAccent" />
+          <Icon name={icon} size={isNarrow ? 32 : 48} color="onAccent" />
         </View>
       </View>
       <AppText role="heading" variant="title" align="center">
@@ -53,26 +54,26 @@ export function NoSearchResults() {
   );
 }
 
-const createStyles = ({radii, spacing}) =>
+const createStyles = ({radii, spacing, isNarrow}) =>
   StyleSheet.create({
     container: {
       alignItems: 'center',
       flexGrow: 1,
       gap: spacing.sm,
       justifyContent: 'center',
-      padding: spacing.xl,
+      padding: isNarrow ? spacing.md : spacing.xl,
     },
     halo: {
       borderRadius: radii.round,
       marginBottom: spacing.xs,
-      padding: spacing.xl,
+      padding: isNarrow ? spacing.md : spacing.xl,
     },
     circle: {
       alignItems: 'center',
       borderRadius: radii.round,
-      height: 96,
+      height: isNarrow ? 60 : 96,
       justifyContent: 'center',
-      width: 96,
+      width: isNarrow ? 60 : 96,
     },
     action: {marginTop: spacing.lg, paddingHorizontal: spacing.xl},
   });

@@ -1,20 +1,23 @@
 import {useFormikContext} from 'formik';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useDiscardConfirmation} from '@hooks/useDiscardConfirmation';
+import {useTheme} from '@providers/ThemeProvider';
 import {deleteDraft, readDraft, writeDraft} from '@redux/drafts';
 import {Banner} from '../feedback/Banner';
 import {Screen} from '../layout/Screen';
 import {ScrollBody} from '../layout/ScrollBody';
 import {AppText} from '../text/AppText';
+import {Icon} from '../text/Icon';
 import {Form, FormError} from './Form';
 
 /** Stores the form's values after each change, and says whether that worked. */
 function DraftStatus({draftKey}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {isNarrow} = useTheme();
   const {values} = useFormikContext();
   const [firstValues] = useState(values);
   const [isSaved, setIsSaved] = useState(null);
@@ -28,6 +31,17 @@ function DraftStatus({draftKey}) {
     }
   }, [dispatch, draftKey, firstValues, values]);
 
+  if (isSaved && isNarrow) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t('drafts.saved')}
+        style={styles.draftStatus}>
+        <Icon name="content-save-check-outline" color="muted" />
+      </View>
+    );
+  }
   return isSaved === null ? null : (
     <AppText
       variant="caption"

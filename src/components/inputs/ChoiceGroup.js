@@ -75,7 +75,7 @@ const createStyles = ({colors, radii, sizes, spacing, isNarrow}) =>
       minHeight: sizes.input,
       padding: spacing.sm,
     },
-    half: {minWidth: '48%'},
+    half: {minWidth: isNarrow ? '44%' : '48%'},
     third: {minWidth: '28%'},
     dense: {
       flexDirection: isNarrow ? 'column' : 'row',

@@ -45,7 +45,7 @@ export function FilterChips({options, value, onChange, label}) {
   );
 }
 
-const createStyles = ({colors, radii, sizes, spacing}) =>
+const createStyles = ({colors, radii, sizes, spacing, isNarrow}) =>
   StyleSheet.create({
     scrollView: {flexGrow: 0, marginHorizontal: -spacing.lg},
     content: {flexGrow: 1},
@@ -60,12 +60,12 @@ const createStyles = ({colors, radii, sizes, spacing}) =>
       justifyContent: 'center',
       minHeight: sizes.touchTarget,
       minWidth: sizes.primaryAction,
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: isNarrow ? spacing.sm : spacing.md,
     },
     selected: {
       backgroundColor: colors.infoTint,
       borderColor: colors.info,
       borderWidth: 2,
-      paddingHorizontal: spacing.md - 1,
+      paddingHorizontal: (isNarrow ? spacing.sm : spacing.md) - 1,
     },
   });

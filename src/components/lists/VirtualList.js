@@ -75,7 +75,7 @@ export function VirtualList({
   );
 }
 
-const createStyles = ({sizes, spacing}) =>
+const createStyles = ({sizes, spacing, isNarrow}) =>
   StyleSheet.create({
     // The last row scrolls clear of a floating button and the safe area.
     content: {
@@ -83,5 +83,5 @@ const createStyles = ({sizes, spacing}) =>
       paddingBottom: sizes.primaryAction + spacing.xl,
     },
     spaced: {paddingBottom: spacing.md},
-    empty: {paddingTop: spacing.xl},
+    empty: {paddingTop: isNarrow ? 0 : spacing.xl},
   });

@@ -1,22 +1,31 @@
 import {StyleSheet} from 'react-native';
-import {Row, SplitRow, Stack} from '@components/layout/Stack';
+import {Row, Stack} from '@components/layout/Stack';
 import {AppText} from '@components/text/AppText';
+import {useTheme} from '@providers/ThemeProvider';
 import {useStarterText} from './useStarterText';
 
-/** The whole numbered text of an item, with the badges in `children` at its end. */
+/** The whole numbered text of an item. The badges in `children` are at its end, or under it on a narrow screen. */
 export function ItemLine({number, text, style, children}) {
+  const {isNarrow} = useTheme();
   const translateText = useStarterText();
   return (
     <Row accessible style={[styles.line, style]}>
       <AppText variant="strong" color="muted" style={styles.number}>
         {number}.
       </AppText>
-      <SplitRow isFlexible style={styles.line}>
+      <Stack isFlexible gap="xs">
         <AppText>{translateText(text)}</AppText>
+        {isNarrow && (
+          <Row wraps gap="xs">
+            {children}
+          </Row>
+        )}
+      </Stack>
+      {!isNarrow && (
         <Stack gap="xs" style={styles.badges}>
           {children}
         </Stack>
-      </SplitRow>
+      )}
     </Row>
   );
 }

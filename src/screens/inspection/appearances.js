@@ -1,3 +1,5 @@
+import {KIND_ICONS} from '@screens/safetyForms/kinds';
+
 export const INSPECTION_APPEARANCE = {
   icon: 'clipboard-text-search-outline',
   accent: 'checklists',
@@ -5,12 +7,12 @@ export const INSPECTION_APPEARANCE = {
 
 export const CHAPTER_APPEARANCES = {
   crew: {icon: 'account-group-outline', accent: 'sites'},
-  analyses: {icon: 'hard-hat', accent: 'safetyForms'},
-  rounds: {icon: 'walk', accent: 'safetyForms'},
-  meetings: {icon: 'forum-outline', accent: 'safetyForms'},
+  analyses: {icon: KIND_ICONS.sja, accent: 'safetyForms'},
+  rounds: {icon: KIND_ICONS.safetyRound, accent: 'safetyForms'},
+  meetings: {icon: KIND_ICONS.hseMeeting, accent: 'safetyForms'},
   deviations: {icon: 'alert-outline', accent: 'deviations'},
   machineChecks: {icon: 'excavator', accent: 'machines'},
-  certificates: {icon: 'card-account-details-outline', accent: 'certificates'},
+  certificates: {icon: 'certificate-outline', accent: 'certificates'},
   chemicals: {icon: 'flask-outline', accent: 'chemicals'},
 };
 

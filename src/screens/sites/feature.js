@@ -43,7 +43,7 @@ export const sitesFeature = {
     },
     {
       labelKey: 'sites.title',
-      icon: 'account-group-outline',
+      icon: 'map-marker-multiple-outline',
       accent: 'sites',
       destination: [SITE_ROUTES.list],
       section: 'administration',

@@ -18,7 +18,7 @@ export function StarterRow({
   const {t} = useTranslation();
   const translateText = useStarterText();
   const name = translateText(starter.name);
-  const icon = !useTheme().isTextLarge && (
+  const icon = !useTheme().isNarrow && (
     <ChecklistIcon kind={starter.kind} name={starter.name} />
   );
   return (

@@ -43,6 +43,7 @@ function Briefing({checkIn}) {
         <Row wraps>
           {!checkIn.outAt && (
             <CheckOutButton
+              isFlexible
               checkIn={checkIn}
               variant="secondary"
               onCheckedOut={openHome}
