@@ -21,7 +21,7 @@ test('writing an SJA', async ({seed, openPhone}) => {
   await captureScreen(phone, 'sja-employee-picker');
   await phone.tapButton(t('common.done'));
   await phone.tapButton(t('safetyForms.addExternal'));
-  await phone.fillField(t('common.name'), 'Nils Berg');
+  await phone.fillField(t('users.fields.name'), 'Nils Berg');
   await phone.fillField(t('safetyForms.employer'), 'Berg Rør AS');
   await captureScreen(phone, 'sja-external-participant');
   await phone.tapButton(t('common.add'));

@@ -19,7 +19,7 @@ export function ExternalParticipantSheet({defaultEmployer, onAdd, onClosed}) {
       <AppText color="muted">{t('safetyForms.externalHint')}</AppText>
       <TextField
         name="name"
-        label={t('common.name')}
+        label={t('users.fields.name')}
         autoCapitalize="words"
         autoCorrect={false}
       />
