@@ -115,12 +115,13 @@ func TestPushHoldsAtMost500Items(t *testing.T) {
 }
 
 // pushToEveryField returns the result of pushing value in each field of the given JSON type, by "<entity>.<path>".
+// Binary fields are left out: they are base64 strings with their own limit.
 func pushToEveryField(t *testing.T, fieldType string, value any) map[string]apitest.Result {
 	company, resultsByField := apitest.NewCompany(t), map[string]apitest.Result{}
 	for _, sample := range listPushableSamples() {
 		payload := sample.NewPayload(company)
 		for _, field := range listWritableFields(sample.Entity) {
-			if field.schema.Type.Is(fieldType) {
+			if field.schema.Type.Is(fieldType) && field.schema.Format != "byte" {
 				resultsByField[sample.Entity+"."+field.path] = company.Admin.Save(sample.Entity, payload.With(field.wrapValue(value)))
 			}
 		}
