@@ -17,6 +17,12 @@ async function openCard(phone) {
   await phone.tapButton(/^Volvo EC220/);
 }
 
+async function openPhoneOnCard(openPhone, session) {
+  const phone = await openPhone(session);
+  await openCard(phone);
+  return phone;
+}
+
 async function failCriticalItem(phone, comment) {
   await phone.tapButton('Start daily check');
   await answerItems(phone, ['notOk', 'ok', 'ok']);
@@ -107,8 +113,7 @@ test('a failed check that syncs after a release still stops the machine', async 
       answersByIndex: {0: {value: 'notOk', comment: 'Found in the yard'}},
     }),
   );
-  const supervisor = await openPhone(company.supervisor);
-  await openCard(supervisor);
+  const supervisor = await openPhoneOnCard(openPhone, company.supervisor);
   await releaseMachine(supervisor);
   await expect
     .poll(() => company.admin.pullRecords('maintenance'))
@@ -126,8 +131,7 @@ test('a field worker picks the responsible employee', async ({
   openPhone,
 }) => {
   await saveMachine(company);
-  const phone = await openPhone(company.worker);
-  await openCard(phone);
+  const phone = await openPhoneOnCard(openPhone, company.worker);
 
   await phone.pickOption('Responsible employee', /^Ola Haugen/);
 
@@ -203,8 +207,7 @@ test('an archived machine moves from the list to the archive', async ({
   openPhone,
 }) => {
   await saveMachine(company);
-  const phone = await openPhone(company.supervisor);
-  await openCard(phone);
+  const phone = await openPhoneOnCard(openPhone, company.supervisor);
 
   await phone.tapButton('Archive machine');
   await phone.tapButton('Archive');
@@ -221,8 +224,7 @@ test('a service sets the hours meter and counts down to the next one', async ({
   openPhone,
 }) => {
   await saveMachine(company);
-  const phone = await openPhone(company.worker);
-  await openCard(phone);
+  const phone = await openPhoneOnCard(openPhone, company.worker);
   await phone.tapTab('Maintenance');
 
   await phone.tapButton('Add maintenance');
@@ -253,8 +255,7 @@ test('a supervisor corrects a mistyped reading by editing the machine', async ({
     description: 'Greased',
     hoursAt: 42180,
   });
-  const phone = await openPhone(company.supervisor);
-  await openCard(phone);
+  const phone = await openPhoneOnCard(openPhone, company.supervisor);
   await expect(phone.getText('42,180 h')).toBeVisible();
 
   await phone.tapButton('Edit machine');

@@ -10,7 +10,18 @@ import {
 
 const TUESDAY = addDays(MONDAY, 1);
 
-test('clocking in on the last project takes two taps, and clocking out one', async ({
+async function openClockedInPhone(openPhone, session) {
+  const phone = await openPhone(session);
+  await phone.setClock(MONDAY, '07:00');
+  await clockIn(phone);
+  return phone;
+}
+
+function pollNotifications(phone) {
+  return expect.poll(async () => (await phone.getDeviceState()).notifications);
+}
+
+test('clocking in on the last project takes two taps', async ({
   company,
   openPhone,
 }) => {
@@ -20,17 +31,22 @@ test('clocking in on the last project takes two taps, and clocking out one', asy
 
   await phone.tapButton('Clock in');
   await phone.tapButton(/^Clock in at/);
+
   await expect(phone.page.getByRole('timer')).toBeVisible();
-  await phone.setClock(TUESDAY, '12:00');
+  await pollEntries(company.worker).toMatchObject([
+    {date: MONDAY},
+    {projectId: company.projects['P-102'].id, status: 'running'},
+  ]);
+});
+
+test('clocking out takes one tap', async ({company, openPhone}) => {
+  const phone = await openClockedInPhone(openPhone, company.worker);
+  await phone.setClock(MONDAY, '12:00');
+
   await phone.tapButton('Clock out');
 
   await pollEntries(company.worker).toMatchObject([
-    {date: MONDAY},
-    {
-      projectId: company.projects['P-102'].id,
-      status: 'draft',
-      startLat: 63.3069,
-    },
+    {status: 'draft', startLat: 63.3069},
   ]);
 });
 
@@ -38,9 +54,7 @@ test('a day with a break and a project switch becomes two entries', async ({
   company,
   openPhone,
 }) => {
-  const phone = await openPhone(company.worker);
-  await phone.setClock(MONDAY, '07:00');
-  await clockIn(phone);
+  const phone = await openClockedInPhone(openPhone, company.worker);
 
   await phone.setClock(MONDAY, '11:00');
   await phone.tapButton('Break');
@@ -63,31 +77,31 @@ test('a day with a break and a project switch becomes two entries', async ({
   ]);
 });
 
-test('a reminder is scheduled for 16 hours while the clock runs', async ({
+test('clocking in schedules a reminder for 16 hours later', async ({
   company,
   openPhone,
 }) => {
-  const phone = await openPhone(company.worker);
-  const listNotifications = async () =>
-    (await phone.getDeviceState()).notifications;
-  await phone.setClock(MONDAY, '07:00');
+  const phone = await openClockedInPhone(openPhone, company.worker);
 
-  await clockIn(phone);
-  await expect
-    .poll(listNotifications)
-    .toMatchObject([{date: toInstant(MONDAY, '23:00')}]);
+  await pollNotifications(phone).toMatchObject([
+    {date: toInstant(MONDAY, '23:00')},
+  ]);
+});
+
+test('clocking out cancels the reminder', async ({company, openPhone}) => {
+  const phone = await openClockedInPhone(openPhone, company.worker);
+  await pollNotifications(phone).toHaveLength(1);
 
   await phone.tapButton('Clock out');
-  await expect.poll(listNotifications).toEqual([]);
+
+  await pollNotifications(phone).toEqual([]);
 });
 
 test('clocking out after more than 16 hours asks for the real end time', async ({
   company,
   openPhone,
 }) => {
-  const phone = await openPhone(company.worker);
-  await phone.setClock(MONDAY, '07:00');
-  await clockIn(phone);
+  const phone = await openClockedInPhone(openPhone, company.worker);
   await phone.setClock(TUESDAY, '08:00');
 
   await phone.tapButton('Clock out');

@@ -66,3 +66,14 @@ export async function signOpenForm(phone, name) {
   await phone.tapButton(phone.t('safetyForms.confirmSignature'));
   await expect(phone.page.getByRole('dialog')).toBeHidden();
 }
+
+/** Saves an SJA with the worker as its participant, and returns the worker's phone showing it. */
+export async function openPhoneOnAnalysis(openPhone, company) {
+  await company.worker.saveRecord(
+    'safetyForm',
+    buildAnalysis(company, [company.worker]),
+  );
+  const phone = await openPhone(company.worker);
+  await phone.tapButton(/Deep trench/);
+  return phone;
+}

@@ -53,10 +53,7 @@ test('search finds a chemical by product, supplier or code', async ({
   }
 });
 
-test('a worker reads the explained label, and cannot change it', async ({
-  company,
-  openPhone,
-}) => {
+test('a worker reads the explained label', async ({company, openPhone}) => {
   const phone = await openRegister(openPhone, company.worker);
 
   await phone.tapButton(/^Aceton/);
@@ -65,6 +62,14 @@ test('a worker reads the explained label, and cannot change it', async ({
   await expect(
     phone.getText('Eyes sting and turn red. Wear goggles.'),
   ).toBeVisible();
+});
+
+test('a worker cannot edit a chemical', async ({company, openPhone}) => {
+  const phone = await openRegister(openPhone, company.worker);
+
+  await phone.tapButton(/^Aceton/);
+  await phone.getText('Irriterer øynene kraftig.').waitFor();
+
   await expect(phone.getControl('button', 'Edit')).toBeHidden();
 });
 

@@ -3,6 +3,7 @@ import {expect, test} from '../../support/fixtures';
 import {takePhoto} from '../../support/media';
 import {
   buildAnalysis,
+  openPhoneOnAnalysis,
   openSection,
   startAnalysis,
   startMeeting,
@@ -151,12 +152,7 @@ test('a form says that an edit is unsaved until it is saved', async ({
   company,
   openPhone,
 }) => {
-  await company.worker.saveRecord(
-    'safetyForm',
-    buildAnalysis(company, [company.worker]),
-  );
-  const phone = await openPhone(company.worker);
-  await phone.tapButton(/Deep trench/);
+  const phone = await openPhoneOnAnalysis(openPhone, company);
   await phone.tapButton('Edit');
   await phone.fillField('What is the job?', 'Shallow trench');
   await phone.goBack();

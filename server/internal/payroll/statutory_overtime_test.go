@@ -1,19 +1,15 @@
 package payroll
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/calendar"
+	"feltvern.no/server/internal/testcases"
 )
 
 func TestStatutoryOvertimeMatchesTheSharedCases(t *testing.T) {
-	encoded, err := os.ReadFile("../../testdata/statutory-overtime-cases.json")
-	require.NoError(t, err)
 	var cases []struct {
 		Name string
 		Days []struct {
@@ -22,8 +18,7 @@ func TestStatutoryOvertimeMatchesTheSharedCases(t *testing.T) {
 		}
 		Expected []int
 	}
-	require.NoError(t, json.Unmarshal(encoded, &cases))
-	require.NotEmpty(t, cases)
+	testcases.DecodeFile(t, "statutory-overtime-cases.json", &cases)
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {
 			var counter statutoryOvertimeCounter

@@ -41,6 +41,15 @@ func saveDraft(company *apitest.Company) object {
 	return company.Worker.MustSave("timeEntry", company.NewTimeEntry("2026-05-04 07:00", time.Hour))
 }
 
+// saveLostEntry saves entry, restores the backup made just before, and returns the lost version.
+func saveLostEntry(t *testing.T, company *apitest.Company, writer *apitest.Client, entry object) object {
+	restoreBackup := createBackup(t, company)
+	lostEntry := writer.MustSave("timeEntry", entry)
+	restoreBackup()
+	invalidateCursors(t, company)
+	return lostEntry
+}
+
 func TestInvalidationCoversTheCursorsOfEveryCompany(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
@@ -126,10 +135,7 @@ func TestWriteBasedOnALostVersionIsConcurrentWithALaterOne(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	entry := saveDraft(company)
-	restoreBackup := createBackup(t, company)
-	lostEntry := company.Worker.MustSave("timeEntry", entry.With(object{"note": "Lost"}))
-	restoreBackup()
-	invalidateCursors(t, company)
+	lostEntry := saveLostEntry(t, company, company.Worker, entry.With(object{"note": "Lost"}))
 	corrected := company.Admin.MustSave("timeEntry", entry.With(object{"note": "Corrected"}))
 
 	assert.Equal(t, corrected, company.Worker.Save("timeEntry", lostEntry).Replaced)
@@ -139,10 +145,7 @@ func TestApprovalOfLostContentIsRefused(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	entry := company.Worker.MustSave("timeEntry", saveDraft(company).With(object{"status": "submitted"}))
-	restoreBackup := createBackup(t, company)
-	lostEntry := company.Admin.MustSave("timeEntry", entry.With(object{"breakMin": 30}))
-	restoreBackup()
-	invalidateCursors(t, company)
+	lostEntry := saveLostEntry(t, company, company.Admin, entry.With(object{"breakMin": 30}))
 
 	result := company.Supervisor.Save("timeEntry", lostEntry.With(object{"status": "approved"}))
 
@@ -153,10 +156,7 @@ func TestOnlyWriterSubmitsFromALostVersion(t *testing.T) {
 	t.Parallel()
 	company := apitest.NewCompany(t)
 	entry := saveDraft(company)
-	restoreBackup := createBackup(t, company)
-	lostEntry := company.Worker.MustSave("timeEntry", entry.With(object{"note": "Lost"}))
-	restoreBackup()
-	invalidateCursors(t, company)
+	lostEntry := saveLostEntry(t, company, company.Worker, entry.With(object{"note": "Lost"}))
 
 	result := company.Worker.Save("timeEntry", lostEntry.With(object{"status": "submitted"}))
 

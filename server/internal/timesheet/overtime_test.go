@@ -1,26 +1,23 @@
 package timesheet
 
 import (
-	"encoding/json"
 	"math/rand/v2"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"feltvern.no/server/internal/testcases"
 )
 
 func TestAssignOvertimeMatchesTheSharedCases(t *testing.T) {
-	encoded, err := os.ReadFile("../../testdata/overtime-cases.json")
-	require.NoError(t, err)
 	var cases []struct {
 		Name        string
 		ContractMin int
 		Entries     []dayEntry
 		Expected    []int
 	}
-	require.NoError(t, json.Unmarshal(encoded, &cases))
-	require.NotEmpty(t, cases)
+	testcases.DecodeFile(t, "overtime-cases.json", &cases)
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {
 			assert.Equal(t, testCase.Expected, assignOvertime(testCase.Entries, testCase.ContractMin))

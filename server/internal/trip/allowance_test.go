@@ -1,20 +1,17 @@
 package trip_test
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"feltvern.no/server/internal/apitest"
+	"feltvern.no/server/internal/testcases"
 )
 
 func TestAllowanceMatchesTheSharedCases(t *testing.T) {
 	t.Parallel()
-	encoded, err := os.ReadFile("../../testdata/allowance-cases.json")
-	require.NoError(t, err)
 	var shared struct {
 		Rates, Trip object
 		Cases       []struct {
@@ -22,7 +19,7 @@ func TestAllowanceMatchesTheSharedCases(t *testing.T) {
 			Rates, Trip, Expected object
 		}
 	}
-	require.NoError(t, json.Unmarshal(encoded, &shared))
+	testcases.DecodeFile(t, "allowance-cases.json", &shared)
 	require.NotEmpty(t, shared.Cases)
 	server := apitest.NewServer(t)
 	for _, testCase := range shared.Cases {
