@@ -15,7 +15,7 @@ function buildFilterIndex(name, filterColumns, coveredColumns = []) {
 }
 
 /** The statements at index N move the database from `user_version` N to N + 1. Only append. */
-export const MIGRATIONS = [
+const MIGRATIONS = [
   [
     // Replacing a row gives it a new sequence. The JSON comes last, so that filters need not read past it.
     `CREATE TABLE records (

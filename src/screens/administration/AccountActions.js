@@ -11,6 +11,7 @@ import {useFormat} from '@hooks/useFormat';
 import {useConfirmation} from '@providers/ConfirmationProvider';
 import {useToast} from '@providers/ToastProvider';
 import {updateUser} from '@redux/administration/users';
+import {MailUnconfiguredBanner} from './MailUnconfiguredBanner';
 import {SetPasswordSheet} from './SetPasswordSheet';
 import {useInvitations} from './useInvitations';
 
@@ -23,13 +24,7 @@ function Invitation({user}) {
     return null;
   }
   if (isMailUnconfigured) {
-    return (
-      <Banner
-        tone="warning"
-        icon="email-off-outline"
-        message={t('users.mailMissing')}
-      />
-    );
+    return <MailUnconfiguredBanner />;
   }
   const {invitedAt} = pendingUser;
   return (

@@ -4,7 +4,6 @@ import {Button} from '@components/buttons/Button';
 import {Avatar} from '@components/cards/AccentIcon';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
-import {Banner} from '@components/feedback/Banner';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {SearchInput} from '@components/inputs/SearchInput';
 import {Screen} from '@components/layout/Screen';
@@ -12,6 +11,7 @@ import {UnderlineTabs} from '@components/layout/UnderlineTabs';
 import {RecordList} from '@components/lists/RecordList';
 import {AppText} from '@components/text/AppText';
 import {useConfirmation} from '@providers/ConfirmationProvider';
+import {MailUnconfiguredBanner} from './MailUnconfiguredBanner';
 import {ConnectionBanner} from './ConnectionBanner';
 import {InvitationBadge} from './InvitationBadge';
 import {ListActions} from './ListActions';
@@ -26,13 +26,7 @@ function InvitationPrompt({pendingUsers, isMailUnconfigured, inviteUsers}) {
     .map(user => user.userId);
   const count = userIds.length;
   if (isMailUnconfigured) {
-    return (
-      <Banner
-        tone="warning"
-        icon="email-off-outline"
-        message={t('users.mailMissing')}
-      />
-    );
+    return <MailUnconfiguredBanner />;
   }
   if (count === 0) {
     return null;
